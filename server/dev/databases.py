@@ -1,0 +1,65 @@
+"""Creates and migrates the databases of development, tests and benchmarks."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
+
+import psycopg
+from alembic import command
+from alembic.config import Config
+from psycopg import sql
+from sqlalchemy import make_url
+
+from dev.settings import SERVER_DIRECTORY
+
+
+def connect_to_server(database_url: str) -> psycopg.Connection:
+    try:
+        return psycopg.connect(database_url, dbname="postgres", autocommit=True, connect_timeout=10)
+    except psycopg.OperationalError as error:
+        cause = str(error).splitlines()[0]
+        raise SystemExit(
+            f"Cannot reach PostgreSQL: start it, or set DATABASE_URL in server/.env ({cause})"
+        ) from None
+
+
+def create_database_if_missing(database_url: str) -> None:
+    database_name = str(make_url(database_url).database)
+    with connect_to_server(database_url) as connection:
+        if connection.execute(
+            "SELECT 1 FROM pg_database WHERE datname = %s", [database_name]
+        ).rowcount:
+            return
+        statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+        try:
+            connection.execute(statement.format(sql.Identifier(database_name)))
+        except psycopg.errors.InsufficientPrivilege:
+            raise SystemExit(
+                f'Cannot create {database_name}: run ALTER ROLE "{connection.info.user}" CREATEDB'
+            ) from None
+
+
+def build_alembic_config(database_url: str) -> Config:
+    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
+
+
+def migrate_database(database_url: str, *, revision: str = "head") -> None:
+    command.upgrade(build_alembic_config(database_url), revision)
+
+
+@contextmanager
+def create_temporary_database(database_url: str, *, revision: str = "head") -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the server of `database_url`."""
+    database_name = f"fanlight_temporary_{uuid4().hex}"
+    temporary_url = (
+        make_url(database_url).set(database=database_name).render_as_string(hide_password=False)
+    )
+    create_database_if_missing(temporary_url)
+    try:
+        migrate_database(temporary_url, revision=revision)
+        yield temporary_url
+    finally:
+        with connect_to_server(database_url) as connection:
+            connection.execute(
+                sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(database_name))
+            )

@@ -1,0 +1,9 @@
+"""Creates and migrates the development database: `python -m dev.prepare`."""
+
+from dev.databases import create_database_if_missing, migrate_database
+from dev.settings import DevSettings
+
+if __name__ == "__main__":
+    settings = DevSettings()
+    create_database_if_missing(settings.database_url)
+    migrate_database(settings.database_url)

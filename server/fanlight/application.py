@@ -1,0 +1,53 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from fanlight.config import Settings
+from fanlight.database import create_database_engine, create_session_factory
+from fanlight.gateways import Gateways
+from fanlight.routers.api import api_router
+from fanlight.routers.body_limit import BodyLimitMiddleware
+from fanlight.routers.dependencies import Resources
+from fanlight.routers.error_handlers import register_error_handlers
+from fanlight.services.realtime.hub import RealtimeHub
+from fanlight.services.realtime.listener import run_listener
+
+API_TITLE = "Fanlight"
+API_VERSION = "1.0.0"
+
+
+def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    engine = create_database_engine(settings.database_url)
+    session_factory = create_session_factory(engine)
+    hub = RealtimeHub()
+
+    @asynccontextmanager
+    async def run_background_work(_app: FastAPI) -> AsyncIterator[None]:
+        listener = asyncio.create_task(
+            run_listener(
+                database_url=settings.database_url, session_factory=session_factory, hub=hub
+            )
+        )
+        yield
+        listener.cancel()
+        with suppress(asyncio.CancelledError):
+            await listener
+        await engine.dispose()
+
+    # The interactive documentation pages load scripts from a third party, so they are off.
+    app = FastAPI(
+        title=API_TITLE,
+        version=API_VERSION,
+        lifespan=run_background_work,
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.resources = Resources(settings, gateways, session_factory, hub)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=2_000, compresslevel=1)
+    register_error_handlers(app)
+    app.include_router(api_router)
+    return app

@@ -1,0 +1,10 @@
+from dataclasses import dataclass
+
+from fanlight.gateways.photo_storage import PhotoStorage
+
+
+@dataclass(frozen=True)
+class Gateways:
+    """The external systems that an entry point passes to `create_app`."""
+
+    photo_storage: PhotoStorage

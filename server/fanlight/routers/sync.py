@@ -1,0 +1,48 @@
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response
+from pydantic_core import to_json
+
+from fanlight.limits import DEFAULT_PAGE_ROWS, MAX_PAGE_ROWS
+from fanlight.models.field_types import Timestamp
+from fanlight.models.sync import ChangesRequest, ChangesResponse, ChangeStatus, SyncPage
+from fanlight.routers.dependencies import CurrentMember, DatabaseSession
+from fanlight.services.sync.pull import read_page_json
+from fanlight.services.sync.push import process_changes
+
+router = APIRouter(tags=["sync"])
+
+
+@router.get("/sync", response_model=SyncPage)
+async def get_sync_page(
+    session: DatabaseSession,
+    member: CurrentMember,
+    since: Timestamp | None = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_ROWS)] = DEFAULT_PAGE_ROWS,
+) -> Response:
+    page_json = await read_page_json(session, agency_id=member.agency_id, since=since, limit=limit)
+    return Response(page_json, media_type="application/json")
+
+
+@router.post(
+    "/changes", response_model=ChangesResponse, responses={409: {"model": ChangesResponse}}
+)
+async def post_changes(
+    body: ChangesRequest, session: DatabaseSession, member: CurrentMember
+) -> Response:
+    results = await process_changes(
+        session,
+        agency_id=member.agency_id,
+        author_id=member.id,
+        device_id=body.device_id,
+        changes=body.changes,
+    )
+    await session.commit()
+
+    has_conflict = any(result["status"] is ChangeStatus.CONFLICT for result in results)
+    return Response(
+        to_json({"results": results}),
+        status_code=HTTPStatus.CONFLICT if has_conflict else HTTPStatus.OK,
+        media_type="application/json",
+    )

@@ -1,0 +1,76 @@
+"""Loads every row that a request's changes can read, with one query per table."""
+
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from contextlib import suppress
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fanlight.models.sync import Change
+from fanlight.models.synced import TableName
+from fanlight.models.task import LINK_TABLES
+from fanlight.services.rows import Row, select_rows
+from fanlight.services.sync.batch import RowKey
+from fanlight.services.sync.tables import SYNCED_TABLES
+
+
+def parse_ids(value: object) -> Iterator[UUID]:
+    """Yield the UUIDs in an unvalidated payload value. Validation reports the invalid ones."""
+    for item in value if isinstance(value, list) else [value]:
+        if isinstance(item, str):
+            with suppress(ValueError):
+                yield UUID(item)
+
+
+def list_payload_references(change: Change) -> Iterator[RowKey]:
+    payload = change.payload or {}
+    for column, target_table in SYNCED_TABLES[change.table].references.items():
+        for record_id in parse_ids(payload.get(column)):
+            yield target_table, record_id
+    for person_id in parse_ids(payload.get("person_ids")):
+        yield TableName.PEOPLE, person_id
+    # An update can change `link_id` and omit `link_type`, so the target table is not yet known.
+    for link_id in parse_ids(payload.get("link_id")):
+        for target_table in LINK_TABLES.values():
+            yield target_table, link_id
+
+
+async def load_batch_rows(
+    session: AsyncSession, *, agency_id: UUID, author_id: UUID, changes: Sequence[Change]
+) -> dict[RowKey, Row]:
+    ids_by_table: defaultdict[TableName, set[UUID]] = defaultdict(set)
+    ids_by_table[TableName.MEMBERS].add(author_id)
+    for change in changes:
+        ids_by_table[change.table].add(change.record_id)
+        if history_table := SYNCED_TABLES[change.table].history_table:
+            ids_by_table[history_table].add(change.id)
+        for target_table, record_id in list_payload_references(change):
+            ids_by_table[target_table].add(record_id)
+
+    loaded_rows: dict[RowKey, Row] = {}
+    # Children load first, because the erasure rule needs the person that a stored note is about.
+    for table_name in reversed(TableName):
+        rows = await select_rows(
+            session, agency_id=agency_id, table_name=table_name, ids=ids_by_table[table_name]
+        )
+        if table_name is TableName.PHOTOS:
+            rows = await select_sibling_photos(session, agency_id=agency_id, photos=rows)
+        for row in rows:
+            loaded_rows[table_name, row["id"]] = row
+            if row.get("person_id"):
+                ids_by_table[TableName.PEOPLE].add(row["person_id"])
+    return loaded_rows
+
+
+async def select_sibling_photos(
+    session: AsyncSession, *, agency_id: UUID, photos: list[Row]
+) -> list[Row]:
+    """Return every photo of the properties of `photos`, for the photo limit."""
+    return await select_rows(
+        session,
+        agency_id=agency_id,
+        table_name=TableName.PHOTOS,
+        ids={photo["property_id"] for photo in photos},
+        id_column="property_id",
+    )

@@ -1,0 +1,77 @@
+"""All tests share one database and one server. Each test creates its own agency."""
+
+from contextlib import AsyncExitStack
+
+import pytest
+
+from dev.databases import create_temporary_database
+from dev.settings import DevSettings
+from fanlight.application import create_app
+from fanlight.gateways import Gateways
+from fanlight.gateways.photo_storage import DiskPhotoStorage
+from tests.support.api_client import ApiClient
+from tests.support.live_server import serve_app
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    with create_temporary_database(DevSettings().database_url) as database_url:
+        yield DevSettings(
+            database_url=database_url, photo_directory=tmp_path_factory.mktemp("photos")
+        )
+
+
+@pytest.fixture(scope="session")
+def gateways(settings):
+    return Gateways(photo_storage=DiskPhotoStorage(settings.photo_directory))
+
+
+@pytest.fixture(scope="session")
+def app(settings, gateways):
+    return create_app(settings, gateways)
+
+
+@pytest.fixture(scope="session")
+async def base_url(app):
+    async with serve_app(app) as url:
+        yield url
+
+
+@pytest.fixture
+def session_factory(app):
+    return app.state.resources.session_factory
+
+
+@pytest.fixture
+async def create_client(base_url):
+    async with AsyncExitStack() as exit_stack:
+        yield lambda: exit_stack.enter_async_context(ApiClient(base_url))
+
+
+@pytest.fixture
+async def anonymous_client(create_client):
+    return await create_client()
+
+
+@pytest.fixture
+async def admin_client(create_client):
+    client = await create_client()
+    await client.register_account("Priya Shah")
+    await client.create_agency()
+    return client
+
+
+@pytest.fixture
+async def negotiator_client(create_client, admin_client):
+    client = await create_client()
+    await client.register_account("Megan Cole")
+    await client.join_agency(admin_client.invite_code)
+    return client
+
+
+@pytest.fixture
+async def other_agency_client(create_client):
+    client = await create_client()
+    await client.register_account("Rhys Morgan")
+    await client.create_agency("Other Estates")
+    return client
