@@ -1,3 +1,4 @@
+from enum import StrEnum
 from uuid import UUID
 
 from sqlmodel import Field
@@ -11,6 +12,11 @@ from fanlight.models.synced import (
 )
 
 MAX_POSITION = 1_000_000
+
+
+class PhotoSize(StrEnum):
+    FULL = "full"
+    THUMBNAIL = "thumbnail"
 
 
 class PhotoFields(SyncedFields):
