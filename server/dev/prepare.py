@@ -1,9 +1,11 @@
-"""Creates and migrates the development database: `python -m dev.prepare`."""
+"""Creates, migrates and seeds the development database: `python -m dev.prepare`."""
 
 from dev.databases import create_database_if_missing, migrate_database
+from dev.demo.seed import prepare_demo_agency
 from dev.settings import DevSettings
 
 if __name__ == "__main__":
     settings = DevSettings()
     create_database_if_missing(settings.database_url)
     migrate_database(settings.database_url)
+    prepare_demo_agency(settings)

@@ -1,4 +1,4 @@
-"""Runs the development server: `python -m dev.serve [--temporary]`."""
+"""Runs the development server: `python -m dev.serve [--temporary [--demo]]`."""
 
 import argparse
 import os
@@ -9,6 +9,7 @@ from tempfile import TemporaryDirectory
 import uvicorn
 
 from dev.databases import create_temporary_database
+from dev.demo.seed import prepare_demo_agency
 from dev.settings import DevSettings
 
 
@@ -21,7 +22,13 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument(
         "--temporary", action="store_true", help="use an empty database that is dropped on exit"
     )
-    return parser.parse_args()
+    parser.add_argument(
+        "--demo", action="store_true", help="seed the temporary database with the demo agency"
+    )
+    arguments = parser.parse_args()
+    if arguments.demo and not arguments.temporary:
+        parser.error("--demo requires --temporary; dev.prepare seeds the development database")
+    return arguments
 
 
 def run_server(arguments: argparse.Namespace) -> None:
@@ -44,6 +51,8 @@ def run_temporary_server(arguments: argparse.Namespace) -> None:
         TemporaryDirectory() as photo_directory,
     ):
         os.environ.update(DATABASE_URL=database_url, PHOTO_DIRECTORY=photo_directory)
+        if arguments.demo:
+            prepare_demo_agency(DevSettings())
         run_server(arguments)
 
 
