@@ -2,13 +2,17 @@
 
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.mail import InMemoryMailGateway, create_mail_router
 from dev.settings import DevSettings
 from fanlight.application import create_app
 from fanlight.gateways import Gateways
 from fanlight.gateways.photo_storage import DiskPhotoStorage
 
 settings = DevSettings()
-app = create_app(settings, Gateways(photo_storage=DiskPhotoStorage(settings.photo_directory)))
+mail_gateway = InMemoryMailGateway()
+gateways = Gateways(photo_storage=DiskPhotoStorage(settings.photo_directory), mail=mail_gateway)
+app = create_app(settings, gateways)
+app.include_router(create_mail_router(mail_gateway))
 
 # Metro serves the browser preview from another origin.
 app.add_middleware(

@@ -8,10 +8,12 @@ from fastapi.middleware.gzip import GZipMiddleware
 from fanlight.config import Settings
 from fanlight.database import create_database_engine, create_session_factory
 from fanlight.gateways import Gateways
+from fanlight.request_logging import RequestLoggingMiddleware
 from fanlight.routers.api import api_router
 from fanlight.routers.body_limit import BodyLimitMiddleware
 from fanlight.routers.dependencies import Resources
 from fanlight.routers.error_handlers import register_error_handlers
+from fanlight.scheduler import create_scheduler
 from fanlight.services.realtime.hub import RealtimeHub
 from fanlight.services.realtime.listener import run_listener
 
@@ -31,7 +33,10 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
                 database_url=settings.database_url, session_factory=session_factory, hub=hub
             )
         )
+        scheduler = create_scheduler(session_factory, gateways.mail)
+        scheduler.start()
         yield
+        scheduler.shutdown()
         listener.cancel()
         with suppress(asyncio.CancelledError):
             await listener
@@ -48,6 +53,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.resources = Resources(settings, gateways, session_factory, hub)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=2_000, compresslevel=1)
+    app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)
     app.include_router(api_router)
     return app

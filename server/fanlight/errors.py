@@ -74,6 +74,46 @@ class LastAdminError(DomainError):
     code = "last_admin"
 
 
+class WrongPasswordError(DomainError):
+    status_code = HTTPStatus.FORBIDDEN
+    code = "wrong_password"
+
+
+class InvalidResetCodeError(DomainError):
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "invalid_reset_code"
+
+
+class InvalidSuccessorError(DomainError):
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "invalid_successor"
+
+
+class InvalidRecipientError(DomainError):
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "invalid_recipient"
+
+
+class InviteeIsMemberError(DomainError):
+    status_code = HTTPStatus.CONFLICT
+    code = "invitee_is_member"
+
+
+class SoleMemberError(DomainError):
+    status_code = HTTPStatus.CONFLICT
+    code = "sole_member"
+
+
+class MailNotConfiguredError(DomainError):
+    status_code = HTTPStatus.CONFLICT
+    code = "mail_not_configured"
+
+
+class TooManyAttemptsError(DomainError):
+    status_code = HTTPStatus.TOO_MANY_REQUESTS
+    code = "too_many_attempts"
+
+
 class ConflictError(DomainError):
     status_code = HTTPStatus.CONFLICT
     code = "conflict"

@@ -3,7 +3,13 @@
 from fanlight.application import create_app
 from fanlight.config import Settings
 from fanlight.gateways import Gateways
+from fanlight.gateways.mail import create_mail_gateway
 from fanlight.gateways.photo_storage import DiskPhotoStorage
+from fanlight.request_logging import configure_logging
 
+configure_logging()
 settings = Settings()
-app = create_app(settings, Gateways(photo_storage=DiskPhotoStorage(settings.photo_directory)))
+gateways = Gateways(
+    photo_storage=DiskPhotoStorage(settings.photo_directory), mail=create_mail_gateway(settings)
+)
+app = create_app(settings, gateways)

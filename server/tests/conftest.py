@@ -1,16 +1,20 @@
 """All tests share one database and one server. Each test creates its own agency."""
 
 from contextlib import AsyncExitStack
+from ipaddress import ip_network
 
 import pytest
 
 from dev.databases import create_temporary_database
+from dev.mail import InMemoryMailGateway
 from dev.settings import DevSettings
 from fanlight.application import create_app
 from fanlight.gateways import Gateways
 from fanlight.gateways.photo_storage import DiskPhotoStorage
 from tests.support.api_client import ApiClient
 from tests.support.live_server import serve_app
+
+DOCUMENTATION_ADDRESSES = ip_network("2001:db8::/64").hosts()
 
 
 @pytest.fixture(scope="session")
@@ -22,8 +26,13 @@ def settings(tmp_path_factory):
 
 
 @pytest.fixture(scope="session")
-def gateways(settings):
-    return Gateways(photo_storage=DiskPhotoStorage(settings.photo_directory))
+def mail_gateway():
+    return InMemoryMailGateway()
+
+
+@pytest.fixture(scope="session")
+def gateways(settings, mail_gateway):
+    return Gateways(photo_storage=DiskPhotoStorage(settings.photo_directory), mail=mail_gateway)
 
 
 @pytest.fixture(scope="session")
@@ -43,9 +52,21 @@ def session_factory(app):
 
 
 @pytest.fixture
-async def create_client(base_url):
+def client_ip():
+    """The X-Forwarded-For value of one test, so that tests do not share an attempt limit."""
+    return str(next(DOCUMENTATION_ADDRESSES))
+
+
+@pytest.fixture
+async def create_client(base_url, client_ip):
     async with AsyncExitStack() as exit_stack:
-        yield lambda: exit_stack.enter_async_context(ApiClient(base_url))
+
+        async def open_client(server_url=base_url):
+            client = await exit_stack.enter_async_context(ApiClient(server_url))
+            client.headers["X-Forwarded-For"] = client_ip
+            return client
+
+        yield open_client
 
 
 @pytest.fixture

@@ -54,6 +54,24 @@ class LoginRequest(SQLModel):
     device_name: ShortText | None = None
 
 
+class ChangePasswordRequest(SQLModel):
+    current_password: SubmittedPassword
+    new_password: NewPassword
+
+
+class DeleteAccountRequest(SQLModel):
+    password: SubmittedPassword
+    successor_id: UUID | None = None
+    delete_agency: bool = Field(
+        default=False,
+        description="Confirms that an agency with no other member is deleted with all its records.",
+    )
+
+
+class InvitationRequest(SQLModel):
+    email: AccountEmail
+
+
 class TokenResponse(SQLModel):
     token: str
 

@@ -38,3 +38,7 @@ class CreateAgencyRequest(SQLModel):
 
 class JoinAgencyRequest(SQLModel):
     invite_code: RequiredText
+
+
+class InviteCodeResponse(SQLModel):
+    invite_code: str

@@ -4,7 +4,7 @@ from typing import Self
 from uuid import UUID
 
 from pydantic import model_validator
-from sqlalchemy import BigInteger, Uuid
+from sqlalchemy import BigInteger, Index, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field
 
@@ -73,8 +73,11 @@ class AppointmentRecord(AppointmentFields, SyncedRecord):
 
 class Appointment(AppointmentRecord, SyncedRow, table=True):
     __tablename__ = "appointments"
-    __table_args__ = build_table_args(
-        TableName.APPOINTMENTS, property_id=TableName.PROPERTIES, assignee_id=TableName.MEMBERS
+    __table_args__ = (
+        *build_table_args(
+            TableName.APPOINTMENTS, property_id=TableName.PROPERTIES, assignee_id=TableName.MEMBERS
+        ),
+        Index("ix_appointments_starts_at", "starts_at"),
     )
 
     # The device that set `status`. Only that device may undo `attended` or `no_show`.

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 
 from sqlmodel import Field, SQLModel
@@ -37,6 +38,19 @@ class Member(MemberRecord, SyncedRow, table=True):
     __table_args__ = build_table_args(TableName.MEMBERS)
 
     push_token: str | None = None
+
+
+class TeamMember(MemberRecord):
+    last_synced_at: datetime | None = Field(
+        description="When one of the member's devices was last in contact. Null after 30 days."
+    )
+
+
+class OpenWorkCounts(SQLModel):
+    appointments: int = Field(description="Booked appointments that have not ended.")
+    deals: int
+    tasks: int
+    people: int
 
 
 class ChangeRoleRequest(SQLModel):

@@ -9,15 +9,17 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanlight.config import Settings
 from fanlight.database import SessionFactory
-from fanlight.errors import AdminRequiredError, InvalidTokenError
+from fanlight.errors import InvalidTokenError, MailNotConfiguredError
 from fanlight.gateways import Gateways
-from fanlight.models.member import Member, MemberRole
+from fanlight.gateways.mail import MailGateway
+from fanlight.models.member import Member
 from fanlight.services.auth_sessions import (
     Caller,
     decode_auth_session_id,
     load_caller,
     renew_auth_session,
 )
+from fanlight.services.members import check_admin_role
 from fanlight.services.realtime.hub import RealtimeHub
 
 
@@ -81,9 +83,17 @@ CurrentMember = Annotated[Member, Depends(get_current_member)]
 
 
 async def get_current_admin(member: CurrentMember) -> Member:
-    if member.role is not MemberRole.ADMIN:
-        raise AdminRequiredError(f"member_id={member.id} has role={member.role}")
+    check_admin_role(member)
     return member
 
 
 CurrentAdmin = Annotated[Member, Depends(get_current_admin)]
+
+
+async def get_mail_gateway(resources: AppResources) -> MailGateway:
+    if resources.gateways.mail is None:
+        raise MailNotConfiguredError("SMTP_HOST is not set")
+    return resources.gateways.mail
+
+
+ConfiguredMailGateway = Annotated[MailGateway, Depends(get_mail_gateway)]

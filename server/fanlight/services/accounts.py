@@ -1,11 +1,15 @@
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanlight.errors import EmailTakenError, InvalidCredentialsError
+from fanlight.errors import EmailTakenError, InvalidCredentialsError, WrongPasswordError
 from fanlight.models.account import Account, AccountPublic, Identity
 from fanlight.models.agency import Agency, AgencyPublic
+from fanlight.models.auth_session import AuthSession, RevocationReason
 from fanlight.models.member import MemberRecord, MemberRole
+from fanlight.models.password_reset import PasswordResetCode
+from fanlight.services.attempts import clear_password_attempts
+from fanlight.services.auth_sessions import check_auth_session, revoke_auth_sessions
 from fanlight.services.members import get_member
 from fanlight.services.passwords import build_unmatchable_hash, hash_password, verify_password
 
@@ -27,6 +31,17 @@ async def find_account(session: AsyncSession, *, email: str) -> Account | None:
     return (await session.exec(select(Account).where(Account.email == email))).first()
 
 
+async def lock_account(session: AsyncSession, *, email: str) -> Account | None:
+    """Return the current row, locked until commit against other sign-ins and revocations."""
+    statement = (
+        select(Account)
+        .where(Account.email == email)
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    )
+    return (await session.exec(statement)).first()
+
+
 async def verify_credentials(
     session: AsyncSession, *, email: str, password: str, bcrypt_rounds: int
 ) -> Account:
@@ -35,10 +50,44 @@ async def verify_credentials(
     password_hash = (
         account.password_hash if account else build_unmatchable_hash(rounds=bcrypt_rounds)
     )
-    is_password_valid = await verify_password(password, password_hash=password_hash)
-    if account is None or not is_password_valid:
-        raise InvalidCredentialsError("email or password is incorrect")
-    return account
+    if await verify_password(password, password_hash=password_hash):
+        # A reset that committed during verification could not revoke the token of this sign-in.
+        account = await lock_account(session, email=email)
+        if account and account.password_hash == password_hash:
+            return account
+    raise InvalidCredentialsError("email or password is incorrect")
+
+
+async def confirm_password(*, account: Account, password: str) -> None:
+    if not await verify_password(password, password_hash=account.password_hash):
+        raise WrongPasswordError(f"password is incorrect for account_id={account.id}")
+
+
+async def set_password(
+    session: AsyncSession,
+    *,
+    account: Account,
+    password: str,
+    bcrypt_rounds: int,
+    current_auth_session: AuthSession | None = None,
+) -> None:
+    """Set `password`, and revoke the reset code and all tokens but `current_auth_session`."""
+    account.password_hash = await hash_password(password, rounds=bcrypt_rounds)
+    await session.flush()
+
+    condition = col(AuthSession.account_id) == account.id
+    if current_auth_session:
+        # A concurrent change or reset that locked the account first has revoked the caller.
+        await session.refresh(current_auth_session)
+        check_auth_session(current_auth_session)
+        condition &= col(AuthSession.id) != current_auth_session.id
+    await revoke_auth_sessions(
+        session, condition=condition, reason=RevocationReason.PASSWORD_CHANGED
+    )
+    await session.exec(
+        delete(PasswordResetCode).where(col(PasswordResetCode.account_id) == account.id)
+    )
+    await clear_password_attempts(session, email=account.email)
 
 
 async def build_identity(session: AsyncSession, *, account: Account) -> Identity:
@@ -47,6 +96,7 @@ async def build_identity(session: AsyncSession, *, account: Account) -> Identity
         return identity
 
     member = await get_member(session, agency_id=account.agency_id, member_id=account.id)
+    identity.account.display_name = member.display_name
     identity.member = MemberRecord.model_validate(member)
     identity.agency = AgencyPublic.model_validate(await session.get_one(Agency, account.agency_id))
     if member.role is not MemberRole.ADMIN:

@@ -9,7 +9,7 @@ from fanlight.models.agency import Agency
 from fanlight.models.field_types import get_current_time
 from fanlight.models.member import Member, MemberRole
 from fanlight.services.invite_codes import find_agency_id, generate_invite_code
-from fanlight.services.sync.versions import build_creation_metadata, reserve_timestamps
+from fanlight.services.sync.versions import build_creation_metadata, lock_agency, reserve_timestamps
 
 
 async def create_agency(session: AsyncSession, *, account: Account, name: str) -> Agency:
@@ -22,6 +22,10 @@ async def create_agency(session: AsyncSession, *, account: Account, name: str) -
 
 async def join_agency(session: AsyncSession, *, account: Account, invite_code: str) -> None:
     agency_id = await find_agency_id(session, invite_code=invite_code)
+    if agency_id:
+        await lock_agency(session, agency_id=agency_id)
+        # A removal that held the lock has replaced the code.
+        agency_id = await find_agency_id(session, invite_code=invite_code)
     if agency_id is None:
         raise InvalidInviteCodeError("invite_code matches no agency")
     await add_member(session, agency_id=agency_id, account=account, role=MemberRole.NEGOTIATOR)

@@ -2,12 +2,13 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, select, update
+from sqlalchemy import ColumnElement, ScalarSelect
+from sqlalchemy.orm import Mapped
+from sqlmodel import and_, col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanlight.errors import (
@@ -63,7 +64,8 @@ async def load_caller(session: AsyncSession, *, auth_session_id: UUID) -> Caller
     is_current_member = and_(Member.id == Account.id, Member.agency_id == Account.agency_id)
     statement = (
         select(AuthSession, Account, Member)
-        .join(Account, col(Account.id) == AuthSession.account_id)
+        # The rows of a deleted account are revoked, so `check_auth_session` refuses them.
+        .outerjoin(Account, col(Account.id) == AuthSession.account_id)
         .outerjoin(Member, is_current_member)
         .where(AuthSession.id == auth_session_id)
     )
@@ -77,7 +79,7 @@ async def load_caller(session: AsyncSession, *, auth_session_id: UUID) -> Caller
 
 def check_auth_session(auth_session: AuthSession) -> None:
     if auth_session.revocation_reason is RevocationReason.MEMBER_REMOVED:
-        raise MemberRemovedError(f"account_id={auth_session.account_id} left its agency")
+        raise MemberRemovedError(f"the membership of auth_session_id={auth_session.id} has ended")
     if auth_session.revocation_reason is RevocationReason.DEVICE_REVOKED:
         raise DeviceRevokedError(f"auth_session_id={auth_session.id} was signed out remotely")
     if auth_session.revocation_reason is not None:
@@ -95,10 +97,22 @@ def renew_auth_session(auth_session: AuthSession) -> bool:
     return is_renewal_due
 
 
+def select_last_seen_at(account_id: Mapped[UUID]) -> ScalarSelect[datetime]:
+    """Return a subquery for the latest contact from any device of the column `account_id`."""
+    return (
+        select(func.max(AuthSession.last_seen_at))
+        .where(col(AuthSession.account_id) == account_id)
+        .scalar_subquery()
+    )
+
+
 async def revoke_auth_sessions(
     session: AsyncSession, *, condition: ColumnElement[bool], reason: RevocationReason
 ) -> None:
     """Revoke the rows that match `condition`, and close their sockets on commit."""
+    # Only a removal replaces an earlier reason, so a later password change cannot cancel a wipe.
+    if reason is not RevocationReason.MEMBER_REMOVED:
+        condition &= col(AuthSession.revocation_reason).is_(None)
     statement = (
         update(AuthSession)
         .where(condition)

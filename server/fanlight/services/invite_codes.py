@@ -28,6 +28,7 @@ async def generate_invite_code(session: AsyncSession) -> str:
             return invite_code
 
 
-async def regenerate_invite_code(session: AsyncSession, *, agency_id: UUID) -> None:
+async def regenerate_invite_code(session: AsyncSession, *, agency_id: UUID) -> str:
     agency = await session.get_one(Agency, agency_id)
     agency.invite_code = await generate_invite_code(session)
+    return agency.invite_code

@@ -1,0 +1,49 @@
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from fanlight.gateways.mail import Mail
+from fanlight.models.appointment import Appointment, AppointmentStatus, AppointmentType
+from fanlight.models.property import Property
+from fanlight.services.mails import render_mail
+from fanlight.services.reminders.schedules import Reminder
+
+MAIL_TIME_ZONE = ZoneInfo("Europe/London")
+
+
+def format_time(timestamp: datetime) -> str:
+    return f"{timestamp.astimezone(MAIL_TIME_ZONE):%H:%M}"
+
+
+def format_date_time(timestamp: datetime) -> str:
+    local_time = timestamp.astimezone(MAIL_TIME_ZONE)
+    return f"{local_time:%A} {local_time.day} {local_time:%B}, {format_time(timestamp)}"
+
+
+def format_address(linked_property: Property) -> str:
+    parts = (linked_property.address_line, linked_property.town, linked_property.postcode)
+    return ", ".join(part for part in parts if part)
+
+
+def build_subject(appointment: Appointment, *, is_moved: bool) -> str:
+    is_other_type = appointment.type is AppointmentType.OTHER
+    type_label = "Appointment" if is_other_type else appointment.type.capitalize()
+    start_time = format_time(appointment.starts_at)
+    if appointment.deleted or appointment.status is AppointmentStatus.CANCELLED:
+        return f"{type_label} at {start_time} cancelled"
+    if is_moved:
+        return f"{type_label} moved to {start_time}"
+    return f"{type_label} booked for {start_time}"
+
+
+def build_reminder_mail(reminder: Reminder) -> Mail:
+    appointment = reminder.appointment
+    known_starts_at = reminder.known_starts_at
+    moved_from = known_starts_at if known_starts_at != appointment.starts_at else None
+    return render_mail(
+        "reminder",
+        recipient=reminder.assignee_email,
+        subject=build_subject(appointment, is_moved=moved_from is not None),
+        time_range=f"{format_date_time(appointment.starts_at)}–{format_time(appointment.ends_at)}",
+        previous_start=format_date_time(moved_from) if moved_from else None,
+        address=format_address(reminder.linked_property) if reminder.linked_property else None,
+    )
