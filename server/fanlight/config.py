@@ -1,3 +1,4 @@
+from email.utils import parseaddr
 from enum import StrEnum
 from pathlib import Path
 from typing import Self
@@ -41,6 +42,8 @@ class Settings(PasswordSettings):
     def validate_smtp_settings(self) -> Self:
         if bool(self.smtp_host) != bool(self.smtp_sender):
             raise ValueError("SMTP_HOST and SMTP_SENDER must be set together")
+        if self.smtp_sender and "@" not in parseaddr(self.smtp_sender)[1]:
+            raise ValueError("SMTP_SENDER must contain an e-mail address")
         if bool(self.smtp_username) != bool(self.smtp_password):
             raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be set together")
         return self

@@ -61,8 +61,8 @@ def client_ip():
 async def create_client(base_url, client_ip):
     async with AsyncExitStack() as exit_stack:
 
-        async def open_client(server_url=base_url):
-            client = await exit_stack.enter_async_context(ApiClient(server_url))
+        async def open_client():
+            client = await exit_stack.enter_async_context(ApiClient(base_url))
             client.headers["X-Forwarded-For"] = client_ip
             return client
 
