@@ -33,7 +33,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
                 database_url=settings.database_url, session_factory=session_factory, hub=hub
             )
         )
-        scheduler = create_scheduler(session_factory, gateways.mail)
+        scheduler = create_scheduler(session_factory, gateways)
         scheduler.start()
         yield
         scheduler.shutdown()

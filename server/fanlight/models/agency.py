@@ -23,6 +23,7 @@ class Agency(SQLModel, table=True):
     invite_code: str = Field(unique=True)
     created_at: datetime = Field(default_factory=get_current_time)
     last_change_at: datetime = Field(default_factory=get_current_time)
+    deleted_at: datetime | None = None
 
 
 class AgencyPublic(SQLModel):

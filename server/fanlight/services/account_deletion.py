@@ -1,14 +1,13 @@
 from uuid import UUID
 
-from sqlmodel import col, delete, select, update
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanlight.errors import SoleMemberError
-from fanlight.models import metadata
 from fanlight.models.account import Account
-from fanlight.models.agency import Agency
 from fanlight.models.auth_session import AuthSession, RevocationReason
 from fanlight.models.member import Member
+from fanlight.services.agency_deletion import mark_agency_deleted
 from fanlight.services.auth_sessions import revoke_auth_sessions
 from fanlight.services.members import list_team_members, remove_member
 from fanlight.services.sync.versions import lock_agency, mark_server_write, reserve_timestamps
@@ -16,16 +15,15 @@ from fanlight.services.sync.versions import lock_agency, mark_server_write, rese
 
 async def delete_account(
     session: AsyncSession, *, account: Account, successor_id: UUID | None, may_delete_agency: bool
-) -> UUID | None:
-    """Delete `account`. If it was its agency's only member, return the deleted agency's id."""
+) -> None:
+    """Delete `account`, and its agency if that has no other member."""
     memberships = await lock_memberships(session, account_id=account.id)
     await session.refresh(account, with_for_update=True)
     agency_id = account.agency_id
-    deleted_agency_id = None
     if agency_id and len(await list_team_members(session, agency_id=agency_id)) == 1:
         if not may_delete_agency:
             raise SoleMemberError(f"agency_id={agency_id} has no other member; set delete_agency")
-        deleted_agency_id = agency_id
+        await mark_agency_deleted(session, agency_id=agency_id)
     elif agency_id:
         await remove_member(
             session,
@@ -39,10 +37,6 @@ async def delete_account(
         await erase_contact_details(session, member=member)
     await detach_auth_sessions(session, account_id=account.id)
     await session.delete(account)
-    await session.flush()
-    if deleted_agency_id:
-        await delete_agency(session, agency_id=deleted_agency_id)
-    return deleted_agency_id
 
 
 async def lock_memberships(session: AsyncSession, *, account_id: UUID) -> list[Member]:
@@ -70,10 +64,3 @@ async def detach_auth_sessions(session: AsyncSession, *, account_id: UUID) -> No
     await session.exec(
         update(AuthSession).where(condition).values(account_id=None, device_name=None)
     )
-
-
-async def delete_agency(session: AsyncSession, *, agency_id: UUID) -> None:
-    for table in reversed(metadata.sorted_tables):
-        if "agency_id" in table.c:
-            await session.exec(delete(table).where(table.c.agency_id == agency_id))
-    await session.exec(delete(Agency).where(col(Agency.id) == agency_id))

@@ -1,3 +1,4 @@
+from fanlight.services.agency_deletion import purge_deleted_agencies
 from tests.accounts.helpers import (
     get_error,
     get_record,
@@ -5,6 +6,7 @@ from tests.accounts.helpers import (
     insert_appointment,
     post_login,
 )
+from tests.photos.uploads import Gallery
 from tests.support.api_client import PASSWORD, build_update
 
 
@@ -87,27 +89,41 @@ async def test_sole_member_must_confirm_the_deletion_of_the_agency(admin_client)
     assert (await admin_client.get("/sync")).status_code == 200
 
 
-async def test_sole_member_deletes_the_agency_with_its_records(admin_client, execute_sql):
+async def test_deleted_agency_cannot_be_joined(admin_client, account_client):
+    await post_deletion(admin_client, delete_agency=True)
+
+    body = {"invite_code": admin_client.invite_code}
+    response = await account_client.post("/agencies/join", json=body)
+
+    assert get_error(response) == (404, "invalid_invite_code")
+
+
+async def test_purge_deletes_the_records_and_photo_files_of_a_deleted_agency(
+    admin_client, settings, session_factory, gateways, execute_sql
+):
     house = await admin_client.insert_record(
         "properties", {"address_line": "9 Prior Lane", "postcode": "BA2 8QG"}
     )
     await insert_appointment(admin_client, get_relative_time(days=1), property_id=house["id"])
-
+    await Gallery(admin_client, house["id"]).add_photo()
     await post_deletion(admin_client, delete_agency=True)
+
+    await purge_deleted_agencies(session_factory, gateways.photo_storage)
 
     agency_count = await execute_sql(
         "SELECT count(*) FROM agencies WHERE id::text = :id", id=admin_client.agency_id
     )
     assert agency_count.scalar_one() == 0
+    assert list((settings.photo_directory / admin_client.agency_id).iterdir()) == []
     assert get_error(await admin_client.get("/sync")) == (403, "member_removed")
 
 
-async def test_agency_deletion_keeps_the_records_of_other_agencies(
-    admin_client, other_agency_client
+async def test_purge_keeps_the_records_of_other_agencies(
+    admin_client, other_agency_client, session_factory, gateways
 ):
     task = await other_agency_client.insert_record("tasks", {"title": "Collect keys"})
+    (await post_deletion(admin_client, delete_agency=True)).raise_for_status()
 
-    response = await post_deletion(admin_client, delete_agency=True)
+    await purge_deleted_agencies(session_factory, gateways.photo_storage)
 
-    assert response.status_code == 204
     assert (await get_record(other_agency_client, "tasks", task["id"]))["title"] == "Collect keys"

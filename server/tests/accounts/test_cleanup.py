@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 from fanlight.scheduler import create_scheduler
@@ -89,13 +91,13 @@ async def test_device_revoked_is_kept_for_two_years(
     assert get_error(await lost_phone.get("/me")) == (401, "device_revoked")
 
 
-def test_scheduler_has_the_cleanup_and_reminder_jobs(session_factory, mail_gateway):
-    jobs = create_scheduler(session_factory, mail_gateway).get_jobs()
+def test_scheduler_has_the_cleanup_and_reminder_jobs(session_factory, gateways):
+    job_names = [job.name for job in create_scheduler(session_factory, gateways).get_jobs()]
 
-    assert [job.name for job in jobs] == ["delete_expired_rows", "dispatch_reminders"]
+    assert job_names == ["delete_expired_rows", "purge_deleted_agencies", "dispatch_reminders"]
 
 
-def test_scheduler_without_mail_has_only_the_cleanup_job(session_factory):
-    jobs = create_scheduler(session_factory, None).get_jobs()
+def test_scheduler_without_mail_has_only_the_cleanup_jobs(session_factory, gateways):
+    jobs = create_scheduler(session_factory, replace(gateways, mail=None)).get_jobs()
 
-    assert [job.name for job in jobs] == ["delete_expired_rows"]
+    assert [job.name for job in jobs] == ["delete_expired_rows", "purge_deleted_agencies"]

@@ -15,9 +15,9 @@ class FailingMailGateway:
         raise MailDeliveryError("the relay is unavailable")
 
 
-def build_time(time_of_day):
-    """Return `time_of_day` in British Summer Time on a Monday far in the future."""
-    return datetime.fromisoformat(f"2099-06-15T{time_of_day}+01:00")
+def build_time(time_of_day, day=15):
+    """Return `time_of_day` in British Summer Time, far in the future."""
+    return datetime.fromisoformat(f"2099-06-{day}T{time_of_day}+01:00")
 
 
 @pytest.fixture
@@ -147,6 +147,7 @@ async def test_assignee_with_no_auth_session_is_reminded(
     [
         (build_times(build_time("13:45")), ["Viewing moved to 13:45"]),
         (build_times(build_time("16:00")), ["Viewing moved to 16:00"]),
+        (build_times(build_time("14:00", day=16)), ["Viewing moved to Tuesday 16 June, 14:00"]),
         ({"status": "cancelled"}, ["Viewing at 14:00 cancelled"]),
         ({"deleted": True}, ["Viewing at 14:00 cancelled"]),
         ({"status": "attended"}, []),

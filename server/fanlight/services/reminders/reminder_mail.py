@@ -14,9 +14,13 @@ def format_time(timestamp: datetime) -> str:
     return f"{timestamp.astimezone(MAIL_TIME_ZONE):%H:%M}"
 
 
-def format_date_time(timestamp: datetime) -> str:
+def format_date(timestamp: datetime) -> str:
     local_time = timestamp.astimezone(MAIL_TIME_ZONE)
-    return f"{local_time:%A} {local_time.day} {local_time:%B}, {format_time(timestamp)}"
+    return f"{local_time:%A} {local_time.day} {local_time:%B}"
+
+
+def format_date_time(timestamp: datetime) -> str:
+    return f"{format_date(timestamp)}, {format_time(timestamp)}"
 
 
 def format_address(linked_property: Property) -> str:
@@ -24,13 +28,15 @@ def format_address(linked_property: Property) -> str:
     return ", ".join(part for part in parts if part)
 
 
-def build_subject(appointment: Appointment, *, is_moved: bool) -> str:
+def build_subject(appointment: Appointment, *, moved_from: datetime | None) -> str:
     is_other_type = appointment.type is AppointmentType.OTHER
     type_label = "Appointment" if is_other_type else appointment.type.capitalize()
     start_time = format_time(appointment.starts_at)
     if appointment.deleted or appointment.status is AppointmentStatus.CANCELLED:
         return f"{type_label} at {start_time} cancelled"
-    if is_moved:
+    if moved_from and format_date(moved_from) != format_date(appointment.starts_at):
+        return f"{type_label} moved to {format_date_time(appointment.starts_at)}"
+    if moved_from:
         return f"{type_label} moved to {start_time}"
     return f"{type_label} booked for {start_time}"
 
@@ -42,7 +48,7 @@ def build_reminder_mail(reminder: Reminder) -> Mail:
     return render_mail(
         "reminder",
         recipient=reminder.assignee_email,
-        subject=build_subject(appointment, is_moved=moved_from is not None),
+        subject=build_subject(appointment, moved_from=moved_from),
         time_range=f"{format_date_time(appointment.starts_at)}–{format_time(appointment.ends_at)}",
         previous_start=format_date_time(moved_from) if moved_from else None,
         address=format_address(reminder.linked_property) if reminder.linked_property else None,
