@@ -21,6 +21,7 @@ from fanlight.models.field_types import (
     Timestamp,
     create_enum_type,
 )
+from fanlight.models.import_run import ImportedRow
 from fanlight.models.property import PropertyKind
 from fanlight.models.synced import (
     SyncedFields,
@@ -92,9 +93,12 @@ class PersonFields(SyncedFields):
     )
     marketing_consent_at: Timestamp | None = None
 
+    def requires_name(self) -> bool:
+        return True
+
     @model_validator(mode="after")
     def validate_name(self) -> Self:
-        if not self.first_name and not self.last_name:
+        if self.requires_name() and not self.first_name and not self.last_name:
             raise ValueError("first_name or last_name is required")
         return self
 
@@ -112,7 +116,10 @@ class PersonFields(SyncedFields):
 class PersonRecord(PersonFields, SyncedRecord):
     erased_at: datetime | None = None
 
+    def requires_name(self) -> bool:
+        return self.erased_at is None
 
-class Person(PersonRecord, SyncedRow, table=True):
+
+class Person(PersonRecord, SyncedRow, ImportedRow, table=True):
     __tablename__ = "people"
     __table_args__ = build_table_args(TableName.PEOPLE, owner_id=TableName.MEMBERS)

@@ -14,6 +14,7 @@ from fanlight.models.field_types import (
     ShortText,
     create_enum_type,
 )
+from fanlight.models.import_run import ImportedRow
 from fanlight.models.synced import (
     SyncedFields,
     SyncedRecord,
@@ -56,6 +57,6 @@ class PropertyRecord(PropertyFields, SyncedRecord):
     listed_at: datetime | None = None
 
 
-class Property(PropertyRecord, SyncedRow, table=True):
+class Property(PropertyRecord, SyncedRow, ImportedRow, table=True):
     __tablename__ = "properties"
     __table_args__ = build_table_args(TableName.PROPERTIES, owner_person_id=TableName.PEOPLE)

@@ -1,27 +1,36 @@
 """Stops a device from writing personal data back to an erased person."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from fanlight.errors import PersonErasedError
 from fanlight.models.sync import Change
 from fanlight.models.synced import TableName
+from fanlight.services.privacy.erased_values import ERASED_VALUES
 from fanlight.services.sync.batch import ChangeBatch
 from fanlight.services.sync.loading import parse_ids
 
 
-def list_subject_ids(batch: ChangeBatch, change: Change) -> list[UUID]:
-    """Return the ids of the people that `change` edits or writes a note about."""
+def check_subjects_not_erased(batch: ChangeBatch, change: Change) -> None:
+    """Reject an edit of an erased person, and new text about one. Other edits remain possible."""
     if change.table is TableName.PEOPLE:
-        return [change.record_id]
-    subject_ids = list(parse_ids((change.payload or {}).get("person_id")))
+        check_not_all_erased(batch, [change.record_id])
+        return
+
+    payload = change.payload or {}
+    check_not_all_erased(batch, parse_ids(payload.get("person_id")))
+    if not any(payload.get(column) for column in ERASED_VALUES.get(change.table, ())):
+        return
+
+    check_not_all_erased(batch, parse_ids(payload.get("link_id")))
+    check_not_all_erased(batch, parse_ids(payload.get("person_ids")))
     stored_row = batch.find_row(change.table, change.record_id)
     if stored_row and stored_row.get("person_id"):
-        subject_ids.append(stored_row["person_id"])
-    return subject_ids
+        check_not_all_erased(batch, [stored_row["person_id"]])
 
 
-def check_subjects_not_erased(batch: ChangeBatch, change: Change) -> None:
-    for person_id in list_subject_ids(batch, change):
-        person = batch.find_row(TableName.PEOPLE, person_id)
-        if person and person.get("erased_at"):
-            raise PersonErasedError(f"person_id={person_id} is erased")
+def check_not_all_erased(batch: ChangeBatch, person_ids: Iterable[UUID]) -> None:
+    # The notes of an appointment with several people can be about those who are not erased.
+    people = {person_id: batch.find_row(TableName.PEOPLE, person_id) for person_id in person_ids}
+    if people and all(person and person.get("erased_at") for person in people.values()):
+        raise PersonErasedError(f"person_id={next(iter(people))} is erased")
