@@ -119,11 +119,12 @@ async def test_unclosed_quote_skips_only_its_own_row(preview_file):
     ]
 
 
-async def test_repeated_header_and_total_are_not_people(preview_file):
-    report = await preview_file("people", "Name,Mobile\nAnn,\nName,Mobile\nTom,\nTotal: 2,\n")
+async def test_repeated_header_separator_line_and_total_are_not_people(preview_file):
+    report = await preview_file("people", "Name,Mobile\nAnn,\nName,Mobile\n-----\nTotal: 2,\n")
 
     assert select_values(report["skipped_rows"], "row_number", "code") == [
         (3, "repeated_header"),
+        (4, "malformed_row"),
         (5, "total_row"),
     ]
 

@@ -44,6 +44,8 @@ async def test_colleague_can_edit_an_imported_person(admin_client, negotiator_cl
     [
         ({"Type": "Buyer / Seller"}, {"roles": ["applicant", "vendor"]}),
         ({"Type": "VIP"}, {"roles": [], "notes": "Type: VIP"}),
+        ({"Priority": "Hot"}, {"notes": "Priority: Hot"}),
+        ({"Flat": "2", "House No": "9", "Street": "Mill Road"}, {"address": "2, 9 Mill Road"}),
         ({"Position": "FTB"}, {"buyer_position": "first_time_buyer"}),
         ({"Full name": "Dr Ann Reed"}, {"first_name": "Ann", "notes": "Full name: Dr Ann Reed"}),
         ({"Full name": "Reed, Ann"}, {"first_name": "Ann", "notes": None}),
@@ -75,6 +77,7 @@ async def test_usable_values_are_read_without_a_warning(preview_person, cells, e
     [
         ("Mobile", "4.47701E+11", "rounded_phone"),
         ("Email", "ann@mail", "invalid_email"),
+        ("Role", "n/a", "unknown_choice"),
         ("Role", "Plumber", "unknown_choice"),
         ("Consent", "maybe", "unknown_choice"),
         ("Consent date", "06/25/2026", "ambiguous_date"),

@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from io import BytesIO, UnsupportedOperation
 from uuid import UUID
-from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
+from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
 from fanlight.database import SessionFactory
 from fanlight.gateways.photo_storage import PhotoStorage
@@ -30,9 +30,10 @@ class StreamBuffer(BytesIO):
         return content
 
 
-def build_entry(path: str, *, compress_type: int = ZIP_DEFLATED) -> ZipInfo:
+def build_entry(path: str) -> ZipInfo:
     entry = ZipInfo(path, get_current_time().astimezone(UK_TIME_ZONE).timetuple()[:6])
-    entry.compress_type = compress_type
+    # JPEG does not shrink, but sequential readers cannot find the end of a streamed stored entry.
+    entry.compress_type = ZIP_DEFLATED
     return entry
 
 
@@ -53,7 +54,7 @@ async def stream_archive(
             if content is None:
                 missing_paths.append(path)
             else:
-                archive.writestr(build_entry(path, compress_type=ZIP_STORED), content)
+                await asyncio.to_thread(archive.writestr, build_entry(path), content)
                 yield buffer.drain_bytes()
         if missing_paths:
             archive.writestr(build_entry(MISSING_PHOTOS_FILE_NAME), "\n".join(missing_paths))

@@ -24,9 +24,10 @@ MAX_REREAD_LINES = 1_000_000
 
 
 def read_csv(content: bytes, *, table: ImportTable) -> Sheet:
-    text = decode_text(content)
-    delimiter = detect_delimiter(text[:DELIMITER_SAMPLE_LENGTH], table=table)
-    return Sheet(name=None, rows=collect_rows(parse_rows(text, delimiter=delimiter)))
+    stream = StringIO(decode_text(content), newline="")
+    sample = StringIO(stream.read(DELIMITER_SAMPLE_LENGTH), newline="")
+    delimiter = detect_delimiter(sample, table=table)
+    return Sheet(name=None, rows=collect_rows(parse_rows(stream, delimiter=delimiter)))
 
 
 def decode_text(content: bytes) -> str:
@@ -39,20 +40,20 @@ def decode_text(content: bytes) -> str:
     return UNSTORABLE_CHARACTERS.sub("", str(match)).removeprefix("\ufeff")
 
 
-def detect_delimiter(sample: str, *, table: ImportTable) -> str:
+def detect_delimiter(sample: StringIO, *, table: ImportTable) -> str:
     """Return the delimiter that gives the best header. A title line misleads `csv.Sniffer`."""
 
     def score_delimiter(delimiter: str) -> HeaderScore:
         rows = (row for row in parse_rows(sample, delimiter=delimiter) if row.cells)
         return score_rows(list(islice(rows, HEADER_SEARCH_ROW_COUNT)), table=table)
 
-    present_delimiters = [delimiter for delimiter in DELIMITERS if delimiter in sample]
+    present_delimiters = [delimiter for delimiter in DELIMITERS if delimiter in sample.getvalue()]
     return max(present_delimiters, key=score_delimiter, default=",")
 
 
-def parse_rows(text: str, *, delimiter: str) -> Iterator[SheetRow]:
+def parse_rows(stream: StringIO, *, delimiter: str) -> Iterator[SheetRow]:
     """Yield every row. A quoting error affects only the line on which its row starts."""
-    stream = StringIO(text, newline="")
+    stream.seek(0)
     reader = csv.reader(stream, delimiter=delimiter, skipinitialspace=True, strict=True)
     reread_line_count = 0
     for number in count(1):

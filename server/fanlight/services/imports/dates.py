@@ -2,6 +2,8 @@ import re
 from contextlib import suppress
 from datetime import UTC, date, datetime, time
 
+from openpyxl.utils.datetime import from_excel
+
 from fanlight.models.field_types import normalize_timestamp
 from fanlight.models.import_report import WarningCode
 from fanlight.services.imports.errors import UnusableValueError
@@ -9,6 +11,7 @@ from fanlight.services.spreadsheet_values import UK_TIME_ZONE
 
 MONTH_COUNT = 12
 NUMERIC_DATE = re.compile(r"([0-9]{1,2})[/.-]([0-9]{1,2})[/.-][0-9]{2}")
+SERIAL_DATE = re.compile(r"[34][0-9]{4}")
 DATE_SEPARATOR = re.compile(r"(?:(?<=[0-9])(?:st|nd|rd|th))?[\s/.,-]+")
 DATE_FORMATS = (
     "%d %m %Y",
@@ -33,7 +36,7 @@ def parse_timestamp(text: str, *, has_month_first_dates: bool) -> datetime:
     """Read an ISO or day-first date. One date such as 06/25/2026 makes the order uncertain."""
     if has_month_first_dates and NUMERIC_DATE.match(text):
         raise UnusableValueError(WarningCode.AMBIGUOUS_DATE)
-    for parse in (parse_iso_date, parse_iso_timestamp, parse_written_date):
+    for parse in (parse_iso_date, parse_iso_timestamp, parse_written_date, parse_serial_date):
         with suppress(ValueError):
             return normalize_timestamp(parse(text))
     raise UnusableValueError(WarningCode.INVALID_DATE)
@@ -46,6 +49,13 @@ def parse_iso_date(text: str) -> datetime:
 def parse_iso_timestamp(text: str) -> datetime:
     timestamp = datetime.fromisoformat(text)
     return timestamp.replace(tzinfo=timestamp.tzinfo or UK_TIME_ZONE)
+
+
+def parse_serial_date(text: str) -> datetime:
+    """Read the day number that a spreadsheet saves for a date whose cell lost its format."""
+    if not SERIAL_DATE.fullmatch(text):
+        raise ValueError("text is not a serial date")
+    return datetime.combine(from_excel(int(text)), time.min, UTC)
 
 
 def parse_written_date(text: str) -> datetime:

@@ -17,7 +17,8 @@ PHONE = (
     rf"{LABEL}(phone|telephone|tel|mobile|mob|cell|landline)(number|no|num)?s?\d*(value|{LABEL})"
 )
 EMAIL = rf"{LABEL}e?mails?\d*(address|addresses|value)?\d*{LABEL}"
-STREET = r"(full|postal)?addr(ess)?(line)?\d?|street(name|address)?\d?|road|house(name|number|no)+"
+BUILDING = "(flat|apartment|unit|building|house|door)(name|number|no)*"
+STREET = rf"(full|postal)?addr(ess)?(line)?\d?|street(name|number|address)?\d?|road|{BUILDING}"
 TOWN = "(post)?town|city|towncity|citytown"
 POSTCODE = "post(al)?code|pcode|zip(code)?|zippostalcode"
 NOTES = r"(internal|private|general)?(notes?|comments?|remarks?)\d*"
@@ -25,10 +26,7 @@ BEDROOMS = "bed(room)?s?"
 # The columns of an export that describe the record and not its subject.
 EXPORT_METADATA = "recordid|recordowner|ownerid|createdat|createdby"
 # Google's and Outlook's columns that label or repeat another column.
-CONTACT_METADATA = (
-    r"[a-z]+\d+(label|type)|email\d*(type|displayname)|photo|fileas"
-    "|priority|sensitivity|private"
-)
+CONTACT_METADATA = r"[a-z]+\d+(label|type)|email\d*(type|displayname)|photo|fileas"
 
 HEADING_PATTERNS: dict[ImportTable, dict[ImportField, str]] = {
     ImportTable.PEOPLE: {

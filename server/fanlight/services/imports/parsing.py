@@ -13,6 +13,7 @@ from fanlight.services.imports.errors import UnusableRowError
 from fanlight.services.imports.row_reader import RowReader
 from fanlight.services.imports.sheets import SheetRow
 from fanlight.services.imports.source import ImportSource
+from fanlight.services.imports.values import normalize_text
 from fanlight.services.rows import Row
 from fanlight.services.sync.tables import SYNCED_TABLES
 
@@ -44,7 +45,8 @@ def parse_rows(
 
 
 def parse_row(source: ImportSource, row: SheetRow, read_fields: ReadFields) -> ParsedRow:
-    if row.is_malformed:
+    is_separator_line = not any(map(normalize_text, row.cells))
+    if row.is_malformed or is_separator_line:
         raise UnusableRowError(SkipCode.MALFORMED_ROW)
     if source.header and row.cells == source.header.cells:
         raise UnusableRowError(SkipCode.REPEATED_HEADER)

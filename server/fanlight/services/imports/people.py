@@ -61,8 +61,14 @@ def read_name(reader: RowReader) -> Name:
     return name
 
 
+def split_roles(text: str) -> list[str]:
+    return values.split_terms(
+        text, is_term=lambda word: values.normalize_text(word) in choices.ROLES
+    )
+
+
 def read_roles(reader: RowReader) -> list[PersonRole]:
-    cells = reader.split_cells(ImportField.ROLES, values.split_words)
+    cells = reader.split_cells(ImportField.ROLES, split_roles)
     roles = reader.parse_cells(
         [cell for cell in cells if not cell.text.startswith(SYSTEM_LABEL_PREFIX)],
         lambda text: choices.parse_choice(text, choices.ROLES),

@@ -28,6 +28,8 @@ PRICE = re.compile(
     """,
     re.VERBOSE,
 )
+# "250,00" is excluded, because it can be a mistyped "250,000".
+DECIMAL_COMMA_AMOUNT = re.compile(r"£?[0-9]{1,3}(?:[.\s]?[0-9]{3})+,[0-9]{2}")
 MULTIPLIERS = {None: 1, "k": 1_000, "m": 1_000_000, "million": 1_000_000}
 QUALIFIER = re.compile(
     "oieo|oiro|oo|ono|ovno|from|price|(guide|asking|fixed)(price)?(of)?"
@@ -50,6 +52,8 @@ class Price:
 
 
 def parse_price(text: str, *, default_period: RentPeriod | None = None) -> Price:
+    if DECIMAL_COMMA_AMOUNT.fullmatch(text):
+        text = text.replace(".", "").replace(",", ".")
     match = PRICE.fullmatch(text.casefold())
     if match is None:
         raise UnusableValueError(WarningCode.INVALID_PRICE)

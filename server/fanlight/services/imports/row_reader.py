@@ -1,5 +1,6 @@
 """Reads one row's cells by field. A value that is not used goes to the notes, with a warning."""
 
+import re
 from collections.abc import Callable, Mapping
 from datetime import datetime
 from functools import partial
@@ -15,8 +16,16 @@ from fanlight.services.imports.source import ImportSource
 
 Value = TypeVar("Value")
 
-# Outlook writes these in every row for a date or a gender that was never entered.
-OUTLOOK_PLACEHOLDERS = ("0/0/00", "Unspecified")
+TRAILING_HOUSE_NUMBER = re.compile(r"(?:^|, )[0-9]\S*$")
+# Outlook writes these values, under these headings, wherever nothing was entered.
+OUTLOOK_PLACEHOLDERS = {
+    "Anniversary": "0/0/00",
+    "Birthday": "0/0/00",
+    "Gender": "Unspecified",
+    "Priority": "Normal",
+    "Private": "False",
+    "Sensitivity": "Normal",
+}
 
 
 class Cell(NamedTuple):
@@ -96,8 +105,8 @@ class RowReader:
     def read_address(self, field: ImportField) -> str:
         address = ""
         for cell in self.list_cells(field):
-            is_house_number = address[:1].isdigit() and " " not in address
-            separator = " " if is_house_number else ", "
+            is_street_name = TRAILING_HOUSE_NUMBER.search(address) and cell.text[0].isalpha()
+            separator = " " if is_street_name else ", "
             extended_address = address + separator + cell.text if address else cell.text
             if len(extended_address) <= MAX_SHORT_TEXT_LENGTH:
                 address = extended_address
@@ -119,7 +128,7 @@ class RowReader:
         for cell in self.list_cells(ImportField.OTHER):
             if header and cell.column.index >= len(header.cells):
                 self.reject_cell(cell, WarningCode.EXTRA_VALUE)
-            elif cell.text not in OUTLOOK_PLACEHOLDERS:
+            elif cell.text != OUTLOOK_PLACEHOLDERS.get(cell.column.heading):
                 self.keep_in_notes(cell)
 
         notes = "\n".join(dict.fromkeys(cell.text for cell in self._note_cells))

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections.abc import Callable
 
 from fanlight.limits import MAX_BEDROOMS
 from fanlight.models.import_report import WarningCode
@@ -36,6 +37,15 @@ def split_words(text: str) -> list[str]:
     return split_list(text, WORD_SEPARATOR)
 
 
+def split_terms(text: str, *, is_term: Callable[[str], object]) -> list[str]:
+    """Split like `split_words`, but keep an item whole, such as "n/a", if it contains no term."""
+    terms = []
+    for item in split_list(text):
+        words = split_words(item)
+        terms += words if any(map(is_term, words)) else [item]
+    return terms
+
+
 def split_emails(text: str) -> list[str]:
     """Split only after a whole address, so that "ann reed@example.com" stays one invalid value."""
     return split_list(EMAIL_END.sub(r"\1;", text))
@@ -49,7 +59,9 @@ def parse_email(text: str) -> str:
 
 
 def split_districts(text: str) -> list[str]:
-    return text.split() if DISTRICT_LIST.fullmatch(text) else split_words(text)
+    if DISTRICT_LIST.fullmatch(text):
+        return text.split()
+    return split_terms(text, is_term=DISTRICT_LIST.fullmatch)
 
 
 def parse_district(text: str) -> str:
