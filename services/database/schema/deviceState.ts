@@ -1,0 +1,24 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Preferences } from '@/constants/preferences';
+import type { Identity } from '@/types/records';
+
+import { timestamp } from './columns';
+
+/** A single row. */
+export const deviceState = sqliteTable('device_state', {
+  device_id: text().primaryKey(),
+  /** The account and agency that the queue belongs to. They outlast an expired token. */
+  queue_account_id: text(),
+  queue_agency_id: text(),
+  identity: text({ mode: 'json' }).$type<Identity>(),
+  preferences: text({ mode: 'json' }).$type<Partial<Preferences>>(),
+  cursor: text(),
+  database_epoch: text(),
+  /** Null until the first sync completes. */
+  last_synced_at: timestamp(),
+  first_sync_stored_count: integer().notNull().default(0),
+  first_sync_total_count: integer(),
+});
+
+export type DeviceState = typeof deviceState.$inferSelect;

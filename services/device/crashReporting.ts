@@ -1,0 +1,3 @@
+export function startCrashReporting(_dsn: string | undefined): void {}
+
+export function reportError(_error: unknown): void {}

@@ -1,0 +1,5 @@
+import type { PushGateway } from '@/types/device/notifications';
+
+export function createPushGateway(): PushGateway {
+  return { cancelAll: async () => {} };
+}

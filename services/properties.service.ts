@@ -1,0 +1,61 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { Property } from '@/types/records';
+
+import { isActive, matchesSearch } from './database/conditions';
+import type { LocalTableName, Reader } from './database/database';
+import type { PageRange } from './database/queries';
+import { properties } from './database/schema';
+import { COVER_PHOTO_ID, PHOTO_TABLES } from './photos.service';
+
+/** The columns that a `PropertyRow` shows. */
+export const PROPERTY_SUMMARY_COLUMNS = {
+  id: properties.id,
+  address_line: properties.address_line,
+  town: properties.town,
+  postcode: properties.postcode,
+  kind: properties.kind,
+  price: properties.price,
+  bedrooms: properties.bedrooms,
+  status: properties.status,
+  deleted: properties.deleted,
+  cover_photo_id: COVER_PHOTO_ID,
+};
+
+export const PROPERTY_SUMMARY_TABLES: LocalTableName[] = ['properties', ...PHOTO_TABLES];
+
+export type PropertySummary = Pick<
+  Property & { cover_photo_id: string | null },
+  keyof typeof PROPERTY_SUMMARY_COLUMNS
+>;
+
+export interface PropertyFilter {
+  searchText: string;
+}
+
+export function listProperties(
+  reader: Reader,
+  filter: PropertyFilter,
+  range: PageRange,
+): Promise<PropertySummary[]> {
+  return reader
+    .select(PROPERTY_SUMMARY_COLUMNS)
+    .from(properties)
+    .where(and(isActive(properties), matchesSearch(properties.search_text, filter.searchText)))
+    .orderBy(properties.sort_key)
+    .limit(range.limit)
+    .offset(range.offset);
+}
+
+export async function findPropertySummary(
+  reader: Reader,
+  id: string,
+): Promise<PropertySummary | null> {
+  return (
+    (await reader
+      .select(PROPERTY_SUMMARY_COLUMNS)
+      .from(properties)
+      .where(eq(properties.id, id))
+      .get()) ?? null
+  );
+}

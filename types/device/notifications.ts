@@ -1,0 +1,4 @@
+export interface PushGateway {
+  /** Removes every scheduled and displayed notification. */
+  cancelAll: () => Promise<void>;
+}
