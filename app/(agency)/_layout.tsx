@@ -1,0 +1,4 @@
+// A screen opened by a link or a notification has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export { AgencyLayout as default } from '@/components/shell/AgencyLayout';

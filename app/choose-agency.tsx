@@ -1,0 +1,1 @@
+export { ChooseAgencyScreen as default } from '@/components/auth/ChooseAgencyScreen';

@@ -1,0 +1,7 @@
+interface PersonAppointmentsSectionProps {
+  personId: string;
+}
+
+export function PersonAppointmentsSection(_props: PersonAppointmentsSectionProps) {
+  return null;
+}

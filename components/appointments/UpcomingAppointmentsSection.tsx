@@ -1,0 +1,7 @@
+interface UpcomingAppointmentsSectionProps {
+  propertyId: string;
+}
+
+export function UpcomingAppointmentsSection(_props: UpcomingAppointmentsSectionProps) {
+  return null;
+}

@@ -1,0 +1,70 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { Text } from '@/components/common/Text';
+import { HeaderSurface } from '@/components/header/HeaderSurface';
+import { RADII } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import { useBottomLayout } from '@/hooks/useBottomLayout';
+
+import { BrandMark } from './BrandMark';
+
+/** Keeps the submit button below the focused field clear of the keyboard. */
+const KEYBOARD_CLEARANCE = 150;
+
+interface AuthScreenProps extends PropsWithChildren {
+  title: string;
+  subtitle: string;
+}
+
+/** The frame of the screens that come before the tabs. */
+export function AuthScreen({ title, subtitle, children }: AuthScreenProps) {
+  const { colors } = useTheme();
+  const { aboveBarOffset } = useBottomLayout();
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ backgroundColor: colors.card }}
+      contentContainerStyle={styles.content}
+    >
+      <HeaderSurface style={styles.hero}>
+        <BrandMark size={124} />
+        <Text role="heading" variant="display" color="headerText" isCompact style={styles.centered}>
+          {title}
+        </Text>
+        <Text color="headerSecondaryText" style={styles.centered}>
+          {subtitle}
+        </Text>
+      </HeaderSurface>
+      <View style={[styles.panel, { backgroundColor: colors.card, paddingBottom: aboveBarOffset }]}>
+        {children}
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  hero: {
+    flexGrow: 1,
+    paddingHorizontal: 24,
+    paddingBottom: RADII.sheet + 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+  },
+  centered: { textAlign: 'center' },
+  panel: {
+    minHeight: 420,
+    marginTop: -RADII.sheet,
+    paddingHorizontal: 20,
+    paddingTop: 28,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    gap: 14,
+  },
+});

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SIZES } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import { playSelectionHaptic } from '@/services/device/haptics';
+
+import type { Action } from './Button';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipProps extends Action {
+  isSelected: boolean;
+  role?: 'radio' | 'checkbox';
+}
+
+export function Chip({ label, onPress, isSelected, role = 'radio' }: ChipProps) {
+  const { colors } = useTheme();
+
+  function handlePress(): void {
+    playSelectionHaptic();
+    onPress();
+  }
+
+  return (
+    <Touchable role={role} aria-checked={isSelected} onPress={handlePress} style={styles.target}>
+      <View
+        style={[
+          styles.chip,
+          {
+            backgroundColor: isSelected ? colors.accent : colors.card,
+            borderColor: isSelected ? colors.accent : colors.border,
+          },
+        ]}
+      >
+        <Text variant="label" color={isSelected ? 'onAccent' : 'labelText'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+    paddingVertical: 3,
+    justifyContent: 'center',
+  },
+  chip: {
+    paddingHorizontal: 12,
+    paddingVertical: 8.5,
+    borderRadius: RADII.chip,
+    borderWidth: 1,
+    alignItems: 'center',
+  },
+});

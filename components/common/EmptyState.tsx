@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Hue } from '@/constants/theme';
+import type { IconName } from '@/types/icons';
+import { getErrorMessage } from '@/utils/errorMessages';
+
+import { type Action, Button } from './Button';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  hue?: Hue;
+  title: string;
+  message: string;
+  action?: Action;
+}
+
+export function EmptyState({ icon, hue = 'blue', title, message, action }: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      <IconTile icon={icon} hue={hue} size={84} />
+      <Text role="heading" variant="price" style={styles.title}>
+        {title}
+      </Text>
+      <Text color="secondaryText" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button {...action} variant="secondary" style={styles.action} />}
+    </View>
+  );
+}
+
+export function NoResultsState({ onClear }: { onClear: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search-outline"
+      hue="slate"
+      title={t('common.noResultsTitle')}
+      message={t('common.noResultsMessage')}
+      action={{ label: t('common.clearSearch'), onPress: onClear }}
+    />
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      hue="red"
+      title={t('errors.loadTitle')}
+      message={getErrorMessage(error)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, padding: 28, alignItems: 'center', justifyContent: 'center' },
+  title: { marginTop: 16, textAlign: 'center' },
+  message: { marginTop: 5, maxWidth: 290, textAlign: 'center' },
+  action: { marginTop: 18, paddingHorizontal: 22 },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { type Hue, RADII, SIZES } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import type { IconName } from '@/types/icons';
+
+import type { Action } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  message: string;
+  hue?: Hue;
+  icon?: IconName;
+  action?: Action;
+}
+
+export function Notice({ message, hue = 'amber', icon = 'warning-outline', action }: NoticeProps) {
+  const { hues } = useTheme();
+  return (
+    <View aria-live="polite" style={[styles.notice, { backgroundColor: hues[hue].tint }]}>
+      <Icon name={icon} hue={hue} size={19} />
+      <Text variant="label" hue={hue} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable feedback="fade" onPress={action.onPress} style={styles.action}>
+          <Text variant="label" hue={hue} style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    paddingHorizontal: 12,
+    borderRadius: RADII.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  message: { flex: 1, paddingVertical: 11, fontWeight: '600' },
+  action: {
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+    maxWidth: '35%',
+    justifyContent: 'center',
+  },
+  actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
+});

@@ -1,0 +1,46 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SIZES } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import { useBottomLayout } from '@/hooks/useBottomLayout';
+
+export function Screen({ children }: PropsWithChildren) {
+  const { colors } = useTheme();
+  return <View style={[styles.screen, { backgroundColor: colors.page }]}>{children}</View>;
+}
+
+/** The scrolling column of cards below a header. Its last card scrolls clear of "+" and toasts. */
+export function ScreenContent({ children }: PropsWithChildren) {
+  const { aboveBarOffset } = useBottomLayout();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: aboveBarOffset }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A bar of buttons fixed to the bottom of a screen. */
+export function ScreenFooter({ children }: PropsWithChildren) {
+  const { colors } = useTheme();
+  const { bottomInset } = useBottomLayout();
+  return (
+    <View
+      style={[
+        styles.footer,
+        { backgroundColor: colors.card, borderColor: colors.border, paddingBottom: bottomInset },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: SIZES.gutter, paddingTop: 12, gap: SIZES.cardGap },
+  footer: { paddingHorizontal: SIZES.gutter, paddingTop: 12, borderTopWidth: 1, gap: 8 },
+});

@@ -1,0 +1,47 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES } from '@/constants/theme';
+
+import type { Action } from './Button';
+import { Text } from './Text';
+import { TextLink } from './TextLink';
+
+interface SectionProps extends PropsWithChildren {
+  title: string;
+  action?: Action & { 'aria-label'?: string };
+  /** Plain text at the end of the heading. */
+  note?: string;
+}
+
+export function Section({ title, action, note, children }: SectionProps) {
+  return (
+    <View>
+      <View style={styles.heading}>
+        <Text role="heading" variant="section" style={styles.title}>
+          {title}
+        </Text>
+        {note ? (
+          <Text variant="label" color="secondaryText">
+            {note}
+          </Text>
+        ) : null}
+        {action && <TextLink {...action} style={styles.action} />}
+      </View>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    minHeight: 38,
+    paddingHorizontal: 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
+  title: { flex: 1 },
+  action: { alignItems: 'flex-end', marginVertical: -3 },
+  content: { gap: SIZES.cardGap },
+});

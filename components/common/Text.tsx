@@ -1,0 +1,32 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type ColorName, COMPACT_FONT_SCALE, type Hue, TYPOGRAPHY } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+
+const MAX_FONT_SCALE = 2;
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  color?: ColorName;
+  /** Takes precedence over `color`. */
+  hue?: Hue;
+  /** Limits scaling, for text in a bar or header. */
+  isCompact?: boolean;
+}
+
+export function Text({ variant = 'body', color, hue, isCompact, style, ...textProps }: TextProps) {
+  const { colors, hues } = useTheme();
+  const defaultColor = variant === 'secondary' || variant === 'caption' ? 'secondaryText' : 'text';
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: hue ? hues[hue].text : colors[color ?? defaultColor] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { SIZES } from '@/constants/theme';
+
+import type { Action } from './Button';
+import { Text, type TextProps } from './Text';
+import { Touchable } from './Touchable';
+
+interface TextLinkProps
+  extends Action, Pick<TextProps, 'variant' | 'color' | 'hue' | 'aria-label'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextLink({
+  label,
+  onPress,
+  variant = 'label',
+  color = 'accentText',
+  hue,
+  style,
+  'aria-label': accessibleLabel,
+}: TextLinkProps) {
+  return (
+    <Touchable
+      aria-label={accessibleLabel}
+      feedback="fade"
+      onPress={onPress}
+      style={[styles.link, style]}
+    >
+      <Text variant={variant} color={color} hue={hue}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,9 @@
+import type { RecordLink } from '@/types/records';
+
+interface LinkedDealsSectionProps {
+  link: RecordLink;
+}
+
+export function LinkedDealsSection(_props: LinkedDealsSectionProps) {
+  return null;
+}

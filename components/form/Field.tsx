@@ -1,0 +1,82 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/common/Text';
+import { RADII, SIZES } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+
+export interface FieldProps {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+  /** The field's share of a `FieldRow`. */
+  flex?: number;
+}
+
+/** Puts a label above a control, and its error or hint below. */
+export function Field({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  flex,
+  children,
+}: PropsWithChildren<FieldProps>) {
+  return (
+    <View style={[styles.field, { flex }]}>
+      {!isLabelHidden && (
+        <Text variant="label" color="labelText">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="secondary" color="errorText">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? <Text variant="secondary">{hint}</Text> : null}
+    </View>
+  );
+}
+
+export function FieldRow({ children }: PropsWithChildren) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+/** The bordered box around an input or a picker's value. */
+export function FieldBox({
+  hasError,
+  isFocused,
+  children,
+}: PropsWithChildren<{ hasError?: boolean; isFocused?: boolean }>) {
+  const { colors } = useTheme();
+  const validBorderColor = isFocused ? colors.accentText : colors.border;
+  return (
+    <View
+      style={[
+        styles.box,
+        {
+          backgroundColor: colors.input,
+          borderColor: hasError ? colors.errorText : validBorderColor,
+        },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  row: { flexDirection: 'row', gap: 8 },
+  box: {
+    minHeight: SIZES.control,
+    borderRadius: RADII.input,
+    borderWidth: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+});

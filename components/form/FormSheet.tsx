@@ -1,0 +1,78 @@
+import { FormikProvider, type FormikValues } from 'formik';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Action } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { Text } from '@/components/common/Text';
+import { Sheet } from '@/components/sheet/Sheet';
+import { useSheetEntry } from '@/hooks/sheetStore';
+import { useValidatedForm, type ValidatedFormOptions } from '@/hooks/useValidatedForm';
+
+export interface FormSheetProps<Values, ValidValues> extends ValidatedFormOptions<
+  Values,
+  ValidValues
+> {
+  title: string;
+  subtitle?: string;
+  submitLabel: string;
+  isDestructive?: boolean;
+  secondaryActions?: Action[];
+  header?: ReactNode;
+  children: ReactNode;
+}
+
+/** A form in a sheet, with a fixed submit button. `onSubmit` closes the sheet when it succeeds. */
+export function FormSheet<Values extends FormikValues, ValidValues>({
+  title,
+  subtitle,
+  submitLabel,
+  isDestructive,
+  secondaryActions,
+  header,
+  children,
+  ...formOptions
+}: FormSheetProps<Values, ValidValues>) {
+  const { t } = useTranslation();
+  const { isClosing } = useSheetEntry();
+  const form = useValidatedForm(formOptions);
+
+  const footer = (
+    <>
+      {form.submitCount > 0 && !form.isValid && (
+        <Text variant="label" color="errorText" isCompact style={styles.errorSummary}>
+          {t('form.checkFields')}
+        </Text>
+      )}
+      <ButtonRow
+        secondaryActions={secondaryActions}
+        primaryAction={{
+          label: submitLabel,
+          variant: isDestructive ? 'destructive' : 'primary',
+          isBusy: form.isSubmitting,
+          isDisabled: isClosing,
+          onPress: form.submitForm,
+        }}
+      />
+    </>
+  );
+
+  return (
+    <FormikProvider value={form}>
+      <Sheet
+        title={title}
+        subtitle={subtitle}
+        header={header}
+        footer={footer}
+        hasUnsavedChanges={form.dirty}
+      >
+        {children}
+      </Sheet>
+    </FormikProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  errorSummary: { textAlign: 'center' },
+});

@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/common/Avatar';
+import { Badge } from '@/components/common/Badge';
+import type { Action } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { useCurrentMember } from '@/hooks/useMembers';
+import { formatCount } from '@/utils/money';
+
+import { HeaderButton } from './HeaderButton';
+import { HeaderSurface } from './HeaderSurface';
+
+interface TabHeaderProps extends PropsWithChildren {
+  title: string;
+  subtitle: string;
+  count?: number;
+  /** Makes the title a button with a chevron. */
+  titleAction?: Action;
+  /** A control before the search button. */
+  accessory?: ReactNode;
+}
+
+export function TabHeader({
+  title,
+  subtitle,
+  count,
+  titleAction,
+  accessory,
+  children,
+}: TabHeaderProps) {
+  const { t } = useTranslation();
+  const member = useCurrentMember();
+
+  const heading = (
+    <>
+      <View style={styles.titleRow}>
+        <Text
+          role="heading"
+          variant="title"
+          color="headerText"
+          isCompact
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {count ? <Badge label={formatCount(count)} /> : null}
+        {titleAction && <Icon name="chevron-down" size={18} color="headerText" />}
+      </View>
+      <Text variant="secondary" color="headerSecondaryText" isCompact numberOfLines={1}>
+        {subtitle}
+      </Text>
+    </>
+  );
+
+  return (
+    <>
+      <HeaderSurface>
+        <View style={styles.row}>
+          {titleAction ? (
+            <Touchable
+              aria-label={titleAction.label}
+              feedback="fade"
+              onPress={titleAction.onPress}
+              style={styles.heading}
+            >
+              {heading}
+            </Touchable>
+          ) : (
+            <View style={styles.heading}>{heading}</View>
+          )}
+          {accessory}
+          <HeaderButton
+            label={t('common.search')}
+            icon="search-outline"
+            onPress={() => router.navigate('/search')}
+          />
+          <Touchable
+            aria-label={t('common.settings')}
+            onPress={() => router.navigate('/settings')}
+            style={styles.avatar}
+          >
+            <Avatar id={member.id} name={member.display_name} size={40} isSolid />
+          </Touchable>
+        </View>
+        {children}
+      </HeaderSurface>
+      <SyncBanner />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginRight: -2, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  heading: { flex: 1, minHeight: 47 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 9 },
+  title: { flexShrink: 1 },
+  avatar: { padding: 2 },
+});

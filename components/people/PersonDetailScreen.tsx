@@ -1,0 +1,3 @@
+export function PersonDetailScreen() {
+  return null;
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { PickerSheet } from '@/components/sheet/PickerSheet';
+import { openSheet, useCloseSheet } from '@/hooks/sheetStore';
+import { usePropertiesQuery } from '@/hooks/useProperties';
+import { useSearch } from '@/hooks/useSearch';
+
+import { PropertyFormSheet } from './PropertyFormSheet';
+import { PropertyRow } from './PropertyRow';
+
+interface PropertyPickerSheetProps {
+  title: string;
+  onSelect: (propertyId: string) => void;
+}
+
+export function PropertyPickerSheet({ title, onSelect }: PropertyPickerSheetProps) {
+  const { t } = useTranslation();
+  const closeSheet = useCloseSheet();
+  const search = useSearch();
+  const query = usePropertiesQuery({ searchText: search.text });
+
+  function selectProperty(propertyId: string): void {
+    closeSheet();
+    onSelect(propertyId);
+  }
+
+  return (
+    <PickerSheet
+      title={title}
+      searchLabel={t('properties.search')}
+      search={search}
+      query={query}
+      renderRow={(property) => (
+        <PropertyRow property={property} onPress={() => selectProperty(property.id)} />
+      )}
+      emptyState={
+        <EmptyState
+          icon="home-outline"
+          title={t('properties.emptyTitle')}
+          message={t('properties.emptyMessage')}
+        />
+      }
+      createAction={{
+        label: t('properties.form.newTitle'),
+        onPress: () => openSheet(<PropertyFormSheet onSaved={selectProperty} />),
+      }}
+    />
+  );
+}

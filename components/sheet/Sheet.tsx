@@ -1,0 +1,155 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FIXED_COLORS, MOTION, RADII, SIZES } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import { confirmDiscard } from '@/hooks/dialogStore';
+import { removeSheet, useCloseSheet, useSheetEntry, useTopSheetId } from '@/hooks/sheetStore';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useBottomLayout } from '@/hooks/useBottomLayout';
+
+import { SheetHeader } from './SheetHeader';
+
+const TOP_GAP = 8;
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** Fixed below the title, such as a search field or a notice. */
+  header?: ReactNode;
+  /** Fixed below the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
+  /** By default the sheet is as tall as its content. */
+  isFullHeight?: boolean;
+  /** False if the content has its own vertical gestures. */
+  isDraggable?: boolean;
+  /** Asks before closing. */
+  hasUnsavedChanges?: boolean;
+}
+
+/** The frame of every sheet. Show one with `openSheet`. */
+export function Sheet({
+  title,
+  subtitle,
+  header,
+  footer,
+  isFullHeight,
+  isDraggable = true,
+  hasUnsavedChanges,
+  children,
+}: SheetProps) {
+  const { colors } = useTheme();
+  const { id, isClosing } = useSheetEntry();
+  const isTopSheet = useTopSheetId() === id;
+  const closeSheet = useCloseSheet();
+  const sheetRef = useRef<BottomSheet>(null);
+
+  // The library's dynamic sizing measures only the scrolling content, not a header or footer.
+  const [headerHeight, setHeaderHeight] = useState(SIZES.control);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const { bottomInset } = useBottomLayout();
+  const topInset = useSafeAreaInsets().top + TOP_GAP;
+  const maxHeight = useSafeAreaFrame().height - topInset;
+  const height = isFullHeight
+    ? maxHeight
+    : Math.min(Math.ceil(headerHeight + contentHeight + footerHeight), maxHeight);
+  const snapPoints = useMemo(() => [height], [height]);
+
+  const animatedIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: Math.min(animatedIndex.get() + 1, 1) }));
+
+  async function requestClose(): Promise<void> {
+    if (!hasUnsavedChanges || (await confirmDiscard())) {
+      closeSheet();
+    }
+  }
+
+  useBackButton(requestClose, isTopSheet);
+
+  useEffect(() => {
+    if (isClosing) {
+      sheetRef.current?.forceClose();
+    }
+  }, [isClosing]);
+
+  return (
+    <View aria-hidden={!isTopSheet} style={[StyleSheet.absoluteFill, isClosing && styles.closing]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
+        {!isClosing && (
+          <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.fill} />
+        )}
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={MOTION.spring}
+        backgroundComponent={null}
+        enableBlurKeyboardOnGesture
+        enableContentPanningGesture={isDraggable}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        enablePanDownToClose={!hasUnsavedChanges}
+        handleComponent={null}
+        keyboardBlurBehavior="restore"
+        onClose={() => removeSheet(id)}
+        snapPoints={snapPoints}
+        style={[styles.sheet, { backgroundColor: colors.card }]}
+        topInset={topInset}
+      >
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={requestClose}
+          style={[styles.fill, isClosing && styles.closing]}
+        >
+          <View
+            style={styles.header}
+            onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+          >
+            <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />
+            {header}
+          </View>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.fill}>
+            <View
+              style={styles.content}
+              onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+          <View
+            style={[styles.footer, { paddingBottom: bottomInset }]}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </View>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  closing: { pointerEvents: 'none' },
+  backdrop: { backgroundColor: FIXED_COLORS.backdrop },
+  sheet: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  header: { paddingHorizontal: SIZES.headerGutter, paddingBottom: 8, gap: 8 },
+  content: { paddingHorizontal: SIZES.headerGutter, paddingTop: 2, paddingBottom: 6, gap: 12 },
+  footer: { paddingHorizontal: SIZES.headerGutter, paddingTop: 8, gap: 8 },
+});

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import { useTheme } from '@/context/ThemeContext';
+
+interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+}
+
+export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View>
+      <View style={[styles.handle, { backgroundColor: colors.strongBorder }]} />
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="sheetTitle" isCompact numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" isCompact numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <IconButton label={t('common.close')} icon="close" hue="slate" onPress={onClose} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    alignSelf: 'center',
+    width: 38,
+    height: 4,
+    marginVertical: 8,
+    borderRadius: 2,
+    opacity: 0.45,
+  },
+  row: { marginTop: 2, marginRight: -2, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  titles: { flex: 1 },
+});

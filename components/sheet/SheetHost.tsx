@@ -1,0 +1,34 @@
+import { type PropsWithChildren, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  removeAllSheets,
+  SheetEntryContext,
+  useSheetStore,
+  useTopSheetId,
+} from '@/hooks/sheetStore';
+
+/** Renders the open sheets above `children`, which screen readers then skip. */
+export function SheetHost({ children }: PropsWithChildren) {
+  const sheets = useSheetStore((state) => state.sheets);
+  const hasOpenSheet = useTopSheetId() !== undefined;
+
+  useEffect(() => removeAllSheets, []);
+
+  return (
+    <View style={styles.fill}>
+      <View aria-hidden={hasOpenSheet} style={styles.fill}>
+        {children}
+      </View>
+      {sheets.map((sheet) => (
+        <SheetEntryContext key={sheet.id} value={sheet}>
+          {sheet.element}
+        </SheetEntryContext>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

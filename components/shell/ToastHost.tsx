@@ -1,0 +1,97 @@
+import { StyleSheet, View } from 'react-native';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { TextLink } from '@/components/common/TextLink';
+import type { Emblem } from '@/constants/records';
+import { RADII, SHADOWS, SIZES } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import { hideToast, type ToastContent } from '@/hooks/toast';
+import { useBottomLayout } from '@/hooks/useBottomLayout';
+
+const TONE_EMBLEMS: Record<NonNullable<ToastContent['tone']>, Emblem> = {
+  success: { icon: 'checkmark-circle', hue: 'green' },
+  warning: { icon: 'warning', hue: 'amber' },
+  error: { icon: 'alert-circle', hue: 'red' },
+};
+
+function ToastCard({ tone = 'success', message, detail, action }: ToastContent) {
+  const { colors } = useTheme();
+  const { icon, hue } = TONE_EMBLEMS[tone];
+
+  function runAction(): void {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <View
+      role="status"
+      style={[
+        styles.card,
+        { backgroundColor: colors.toast },
+        tone === 'success' && styles.besideAddButton,
+      ]}
+    >
+      <View style={styles.content}>
+        <Icon name={icon} hue={hue} isOnDark />
+        <View style={styles.text}>
+          <Text color="headerText" isCompact style={styles.message}>
+            {message}
+          </Text>
+          {detail ? (
+            <Text variant="secondary" color="headerSecondaryText" isCompact numberOfLines={4}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {action && (
+        <TextLink
+          label={action.label}
+          variant="bodyStrong"
+          color="toastAction"
+          onPress={runAction}
+        />
+      )}
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted, where its button would stay focusable.
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost() {
+  const { aboveBarOffset } = useBottomLayout();
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={aboveBarOffset} />;
+}
+
+const styles = StyleSheet.create({
+  // Taps pass through to the screen or sheet below, except on the action.
+  card: {
+    alignSelf: 'stretch',
+    minHeight: SIZES.addButton - 2,
+    marginHorizontal: SIZES.gutter,
+    paddingHorizontal: SIZES.gutter,
+    borderRadius: RADII.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    boxShadow: SHADOWS.floating,
+    pointerEvents: 'box-none',
+  },
+  besideAddButton: { marginRight: SIZES.addButton + 2 * SIZES.gutter },
+  content: {
+    flex: 1,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    pointerEvents: 'none',
+  },
+  text: { flex: 1 },
+  message: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
+});

@@ -1,0 +1,3 @@
+export function FailedChangeToasts() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ContactPicker } from '@/types/device/contacts';
+
+export function createBrowserContactPicker(): ContactPicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FileTransfer } from '@/types/device/fileTransfer';
+
+export function createBrowserFileTransfer(): FileTransfer {
+  return { clearCache: async () => {} };
+}

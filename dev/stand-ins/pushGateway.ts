@@ -1,0 +1,5 @@
+import type { PushGateway } from '@/types/device/notifications';
+
+export function createBrowserPushGateway(): PushGateway {
+  return { cancelAll: async () => {} };
+}

@@ -1,0 +1,36 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import { t } from '@/locales';
+import { getErrorMessage } from '@/utils/errorMessages';
+
+const TOAST_DURATION_MS = 3_000;
+const ACTION_TOAST_DURATION_MS = 5_000;
+const ERROR_TOAST_DURATION_MS = 8_000;
+
+export interface ToastContent {
+  tone?: 'success' | 'warning' | 'error';
+  message: string;
+  detail?: string;
+  action?: { label: string; onPress: () => void };
+  durationMs?: number;
+}
+
+export function showToast(content: ToastContent): void {
+  const defaultDurationMs = content.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
+  Toast.show({ props: content, visibilityTime: content.durationMs ?? defaultDurationMs });
+  AccessibilityInfo.announceForAccessibility(`${content.message} ${content.detail ?? ''}`);
+}
+
+export function showErrorToast(error: unknown, onRetry?: () => void): void {
+  showToast({
+    tone: 'error',
+    message: getErrorMessage(error),
+    action: onRetry && { label: t('common.retry'), onPress: onRetry },
+    durationMs: ERROR_TOAST_DURATION_MS,
+  });
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}

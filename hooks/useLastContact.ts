@@ -1,0 +1,4 @@
+/** Returns text such as "Last contact today", or null if there has been none. */
+export function useLastContactText(_personId: string | null): string | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { AppLockDevice } from '@/types/device/appLock';
+
+export function createFakeAppLockDevice(): AppLockDevice {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoDevice } from '@/types/device/photos';
+
+export function createFakePhotoDevice(): PhotoDevice {
+  return { clearCache: async () => {}, deleteUploadFiles: async () => {} };
+}
