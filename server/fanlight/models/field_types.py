@@ -15,10 +15,16 @@ UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 PHONE_SYMBOLS = re.compile(r"[\W_]")
 PHONE_DIGITS = re.compile(rf"[0-9]{{{limits.MIN_PHONE_DIGITS},{limits.MAX_PHONE_DIGITS}}}")
 EMAIL_PATTERN = re.compile(r"[^@]+@[^@]+\.[^@]+")
+MIN_TIMESTAMP = datetime.min.replace(year=limits.MIN_YEAR, tzinfo=UTC)
+MAX_TIMESTAMP = datetime.max.replace(year=limits.MAX_YEAR, tzinfo=UTC)
 
 
 def clean_text(value: object) -> object:
     return UNSTORABLE_CHARACTERS.sub("", value).strip() if isinstance(value, str) else value
+
+
+def convert_to_uppercase(value: object) -> object:
+    return value.upper() if isinstance(value, str) else value
 
 
 def validate_phone(phone: str) -> str:
@@ -37,7 +43,7 @@ def validate_email(email: str) -> str:
 
 def normalize_timestamp(timestamp: datetime) -> datetime:
     """Convert to UTC and whole milliseconds, the precision of JavaScript's `Date`."""
-    if not limits.MIN_YEAR <= timestamp.year <= limits.MAX_YEAR:
+    if not MIN_TIMESTAMP <= timestamp <= MAX_TIMESTAMP:
         raise ValueError(f"year must be between {limits.MIN_YEAR} and {limits.MAX_YEAR}")
     return timestamp.astimezone(UTC).replace(microsecond=timestamp.microsecond // 1000 * 1000)
 
@@ -57,11 +63,13 @@ def create_enum_type(enum_class: type[StrEnum]) -> sqlalchemy.Enum:
 
 
 Cleaned = BeforeValidator(clean_text)
+# This precedes the length check, because uppercase can be longer: "ß" becomes "SS".
+Uppercase = BeforeValidator(convert_to_uppercase)
 ShortText = Annotated[str, Field(max_length=limits.MAX_SHORT_TEXT_LENGTH), Cleaned]
 RequiredText = Annotated[str, Field(min_length=1, max_length=limits.MAX_SHORT_TEXT_LENGTH), Cleaned]
 LongText = Annotated[str, Field(max_length=limits.MAX_LONG_TEXT_LENGTH), Cleaned]
-Postcode = Annotated[ShortText, AfterValidator(str.upper)]
-RequiredPostcode = Annotated[RequiredText, AfterValidator(str.upper)]
+Postcode = Annotated[ShortText, Uppercase]
+RequiredPostcode = Annotated[RequiredText, Uppercase]
 Phone = Annotated[ShortText, AfterValidator(validate_phone)]
 Email = Annotated[ShortText, AfterValidator(validate_email)]
 Pence = Annotated[int, Field(strict=True, ge=0, le=limits.MAX_PRICE_PENCE)]

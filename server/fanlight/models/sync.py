@@ -5,7 +5,13 @@ from enum import StrEnum
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import BaseModel, Field
+from pydantic import (
+    BaseModel,
+    Field,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    field_validator,
+)
 
 from fanlight.limits import MAX_CHANGES_PER_REQUEST
 from fanlight.models.activity import ActivityRecord
@@ -86,6 +92,17 @@ class MalformedChange(BaseModel):
 
     id: UUID
     group_id: UUID | None = None
+    # With these, the result has the server copy that replaces the device's refused edit.
+    table: TableName | None = None
+    record_id: UUID | None = None
+
+    @field_validator("group_id", "table", "record_id", mode="wrap")
+    @classmethod
+    def discard_invalid_value(cls, value: object, handler: ValidatorFunctionWrapHandler) -> object:
+        try:
+            return handler(value)
+        except ValidationError:
+            return None
 
 
 SubmittedChange = Annotated[Change | MalformedChange, Field(union_mode="left_to_right")]

@@ -2,18 +2,22 @@ import asyncio
 from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from fastapi.websockets import WebSocketState
 from pydantic import BaseModel, ValidationError
 
-from fanlight.errors import DomainError
+from fanlight.database import OUTAGE_ERRORS
+from fanlight.errors import DomainError, InvalidInputError
 from fanlight.routers.dependencies import AppResources, Resources, authenticate_token
 from fanlight.services.auth_sessions import Caller
+from fanlight.services.realtime.events import PONG_MESSAGE, READY_MESSAGE
 from fanlight.services.realtime.hub import Subscriber
 
 router = APIRouter()
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
-READY_MESSAGE = '{"event":"ready"}'
-PONG_MESSAGE = '{"event":"pong"}'
+# Each heartbeat checks the token, so a socket without any must not outlive that token.
+HEARTBEAT_TIMEOUT_SECONDS = 3_600
+CLOSE_TIMEOUT_SECONDS = 5
 
 
 class AuthenticationMessage(BaseModel):
@@ -23,16 +27,20 @@ class AuthenticationMessage(BaseModel):
 @router.websocket("/realtime")
 async def handle_socket(websocket: WebSocket, resources: AppResources) -> None:
     await websocket.accept()
-    with suppress(WebSocketDisconnect):
-        # The device syncs after a close, and that request tells it why it was refused.
-        with suppress(DomainError, ValidationError, TimeoutError):
-            await serve_socket(websocket, resources)
-        await websocket.close(status.WS_1008_POLICY_VIOLATION)
+    # The device syncs after a close, and that request tells it why it was refused.
+    close_code = status.WS_1008_POLICY_VIOLATION
+    try:
+        await serve_socket(websocket, resources)
+    except* (WebSocketDisconnect, DomainError, ValidationError, TimeoutError):
+        pass
+    except* OUTAGE_ERRORS:
+        close_code = status.WS_1013_TRY_AGAIN_LATER
+    await close_socket(websocket, close_code)
 
 
 async def serve_socket(websocket: WebSocket, resources: Resources) -> None:
-    async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
-        token = AuthenticationMessage.model_validate_json(await websocket.receive_text()).token
+    message = await receive_text(websocket, timeout_seconds=AUTHENTICATION_TIMEOUT_SECONDS)
+    token = AuthenticationMessage.model_validate_json(message).token
     caller = await authenticate_socket(token, resources)
 
     with resources.hub.join_room(
@@ -41,17 +49,31 @@ async def serve_socket(websocket: WebSocket, resources: Resources) -> None:
         # A revocation that was published before the socket joined its room did not reach it.
         await authenticate_socket(token, resources)
         await websocket.send_text(READY_MESSAGE)
-        tasks = [
-            asyncio.create_task(send_messages(websocket, subscriber)),
-            asyncio.create_task(answer_heartbeats(websocket, subscriber, token, resources)),
-            asyncio.create_task(subscriber.disconnect_requested.wait()),
-        ]
-        try:
-            finished_tasks, _ = await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
-            await asyncio.gather(*finished_tasks)
-        finally:
-            for task in tasks:
-                task.cancel()
+        async with asyncio.TaskGroup() as tasks:
+            sender = tasks.create_task(send_messages(websocket, subscriber))
+            receiver = tasks.create_task(answer_heartbeats(websocket, subscriber, token, resources))
+            await subscriber.disconnect_requested.wait()
+            sender.cancel()
+            receiver.cancel()
+
+
+async def receive_text(websocket: WebSocket, *, timeout_seconds: float) -> str:
+    """Unlike `WebSocket.receive_text`, refuse a binary frame instead of raising `KeyError`."""
+    async with asyncio.timeout(timeout_seconds):
+        message = await websocket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect(message["code"])
+    text: str | None = message.get("text")
+    if text is None:
+        raise InvalidInputError("the socket accepts only text frames")
+    return text
+
+
+async def close_socket(websocket: WebSocket, close_code: int) -> None:
+    if WebSocketState.DISCONNECTED not in (websocket.client_state, websocket.application_state):
+        # The close frame waits behind everything that a slow consumer has not read.
+        with suppress(WebSocketDisconnect, TimeoutError):
+            await asyncio.wait_for(websocket.close(close_code), CLOSE_TIMEOUT_SECONDS)
 
 
 async def authenticate_socket(token: str, resources: Resources) -> Caller:
@@ -69,6 +91,6 @@ async def answer_heartbeats(
 ) -> None:
     """Treat each further message as a heartbeat, which also advances `last_seen_at`."""
     while True:
-        await websocket.receive_text()
+        await receive_text(websocket, timeout_seconds=HEARTBEAT_TIMEOUT_SECONDS)
         await authenticate_socket(token, resources)
         subscriber.enqueue_message(PONG_MESSAGE)

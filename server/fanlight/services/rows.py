@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Table, TextClause, any_, bindparam, select, text
+from sqlalchemy import Table, TextClause, TextualSelect, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanlight.models import metadata
@@ -16,6 +16,20 @@ Row = dict[str, Any]
 
 def get_table(table_name: str) -> Table:
     return metadata.tables[table_name]
+
+
+@cache
+def build_select_statement(table_name: str, id_column: str) -> TextualSelect:
+    columns = get_table(table_name).columns
+    column_list = ", ".join(f'"{column.name}"' for column in columns)
+    # `OFFSET 0` forces one index lookup per id. With `= ANY(:ids)`, PostgreSQL scans all of the
+    # agency's rows whenever its statistics predate the agency's growth.
+    return text(f"""
+        SELECT found.* FROM unnest(CAST(:ids AS uuid[])) AS requested_id, LATERAL (
+            SELECT {column_list} FROM {table_name}
+            WHERE agency_id = :agency_id AND {id_column} = requested_id OFFSET 0
+        ) AS found
+    """).columns(*columns)
 
 
 async def select_rows(
@@ -29,21 +43,22 @@ async def select_rows(
     """Return the agency's rows whose `id_column` is one of `ids`."""
     if not ids:
         return []
-    table = get_table(table_name)
-    statement = select(table).where(
-        table.c.agency_id == agency_id, table.c[id_column] == any_(bindparam("ids", list(ids)))
-    )
     connection = await session.connection()
-    result = await connection.execute(statement)
-    return [dict(row) for row in result.mappings()]
+    result = await connection.execute(
+        build_select_statement(table_name, id_column),
+        {"agency_id": agency_id, "ids": list(set(ids))},
+    )
+    # SQLAlchemy's names are a subclass of `str`, which makes dictionaries and `to_json` slower.
+    columns = tuple(map(str, result.keys()))
+    return [dict(zip(columns, values, strict=True)) for values in result.all()]
 
 
 @cache
-def build_upsert_statement(table_name: str) -> TextClause:
+def build_upsert_statement(table_name: str, preserved_columns: tuple[str, ...]) -> TextClause:
     assignments = ", ".join(
         f'"{column.name}" = excluded."{column.name}"'
         for column in get_table(table_name).columns
-        if not column.primary_key
+        if not column.primary_key and column.name not in preserved_columns
     )
     return text(f"""
         INSERT INTO {table_name}
@@ -52,10 +67,19 @@ def build_upsert_statement(table_name: str) -> TextClause:
     """)
 
 
-async def upsert_rows(session: AsyncSession, *, table_name: str, rows: Sequence[Row]) -> None:
-    """Insert or replace whole `rows` in one statement. A missing key is stored as NULL."""
+async def upsert_rows(
+    session: AsyncSession,
+    *,
+    table_name: str,
+    rows: Sequence[Row],
+    preserved_columns: tuple[str, ...] = (),
+) -> None:
+    """Insert or replace whole `rows` in one statement. A missing key is stored as NULL.
+
+    A row that already exists keeps its values of `preserved_columns`.
+    """
     if rows:
         connection = await session.connection()
         await connection.execute(
-            build_upsert_statement(table_name), {"rows": to_json(rows).decode()}
+            build_upsert_statement(table_name, preserved_columns), {"rows": to_json(rows).decode()}
         )

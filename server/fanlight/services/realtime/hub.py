@@ -16,6 +16,8 @@ class Subscriber:
 
     def enqueue_message(self, message: str) -> None:
         """Queue `message`, or disconnect a slow consumer, which then catches up with `/sync`."""
+        if self.disconnect_requested.is_set():
+            return
         try:
             self.messages.put_nowait(message)
         except asyncio.QueueFull:

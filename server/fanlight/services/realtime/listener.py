@@ -4,21 +4,18 @@ import asyncio
 import logging
 from uuid import UUID
 
-import psycopg
-from psycopg import sql
+from psycopg import AsyncConnection, Notify, sql
 
-from fanlight.database import SessionFactory
+from fanlight.database import CONNECTION_PARAMETERS, SessionFactory
 from fanlight.services.auth_sessions import filter_revoked_ids
+from fanlight.services.realtime.events import SYNC_REQUIRED_MESSAGE, read_range_messages
 from fanlight.services.realtime.hub import RealtimeHub
 from fanlight.services.realtime.notifications import ChangedRange, Channel
-from fanlight.services.sync.pull import read_change_events
 
 logger = logging.getLogger(__name__)
 
-MAX_EVENTS_PER_RANGE = 100
+APPLICATION_NAME = "fanlight_listener"
 RECONNECT_DELAY_SECONDS = 1
-KEEPALIVE_IDLE_SECONDS = 30
-SYNC_REQUIRED_MESSAGE = '{"event":"sync:required"}'
 
 
 async def run_listener(
@@ -36,22 +33,19 @@ async def run_listener(
 async def relay_notifications(
     database_url: str, session_factory: SessionFactory, hub: RealtimeHub
 ) -> None:
-    async with await psycopg.AsyncConnection.connect(
-        database_url, autocommit=True, keepalives_idle=KEEPALIVE_IDLE_SECONDS
+    async with await AsyncConnection.connect(
+        database_url, autocommit=True, application_name=APPLICATION_NAME, **CONNECTION_PARAMETERS
     ) as connection:
         for channel in Channel:
             await connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(channel)))
         await recover_missed_notifications(session_factory, hub)
 
-        async for notification in connection.notifies():
-            match Channel(notification.channel):
-                case Channel.RECORDS_CHANGED:
-                    changed_range = ChangedRange.model_validate_json(notification.payload)
-                    await relay_changed_range(changed_range, session_factory, hub)
-                case Channel.SYNC_REQUIRED:
-                    hub.send_to_room(UUID(notification.payload), SYNC_REQUIRED_MESSAGE)
-                case Channel.AUTH_SESSION_REVOKED:
-                    hub.disconnect_auth_session(UUID(notification.payload))
+        while True:
+            # Records are read on this connection, so that a busy pool cannot delay them.
+            # `notifies` locks it until the generator ends; psycopg keeps what arrives meanwhile.
+            notifications = [item async for item in connection.notifies(stop_after=1)]
+            for notification in notifications:
+                await relay_notification(connection, notification, hub)
 
 
 async def recover_missed_notifications(session_factory: SessionFactory, hub: RealtimeHub) -> None:
@@ -65,13 +59,16 @@ async def recover_missed_notifications(session_factory: SessionFactory, hub: Rea
         hub.disconnect_auth_session(auth_session_id)
 
 
-async def relay_changed_range(
-    changed_range: ChangedRange, session_factory: SessionFactory, hub: RealtimeHub
+async def relay_notification(
+    connection: AsyncConnection, notification: Notify, hub: RealtimeHub
 ) -> None:
-    if not hub.has_room(changed_range.agency_id):
-        return
-    async with session_factory() as session:
-        events = await read_change_events(session, changed_range, limit=MAX_EVENTS_PER_RANGE + 1)
-        messages = events if len(events) <= MAX_EVENTS_PER_RANGE else [SYNC_REQUIRED_MESSAGE]
-        for message in messages:
-            hub.send_to_room(changed_range.agency_id, message)
+    match Channel(notification.channel):
+        case Channel.RECORDS_CHANGED:
+            changed_range = ChangedRange.model_validate_json(notification.payload)
+            if hub.has_room(changed_range.agency_id):
+                for message in await read_range_messages(connection, changed_range):
+                    hub.send_to_room(changed_range.agency_id, message)
+        case Channel.SYNC_REQUIRED:
+            hub.send_to_room(UUID(notification.payload), SYNC_REQUIRED_MESSAGE)
+        case Channel.AUTH_SESSION_REVOKED:
+            hub.disconnect_auth_session(UUID(notification.payload))

@@ -27,11 +27,6 @@ async def publish_notification(session: AsyncSession, *, channel: Channel, paylo
     await session.exec(select(func.pg_notify(channel.value, payload)))
 
 
-async def publish_changed_range(session: AsyncSession, changed_range: ChangedRange) -> None:
-    payload = changed_range.model_dump_json()
-    await publish_notification(session, channel=Channel.RECORDS_CHANGED, payload=payload)
-
-
 async def publish_sync_required(session: AsyncSession, *, agency_id: UUID) -> None:
     await publish_notification(session, channel=Channel.SYNC_REQUIRED, payload=str(agency_id))
 

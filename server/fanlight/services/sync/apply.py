@@ -15,14 +15,16 @@ from fanlight.models.synced import TableName
 from fanlight.services.rows import Row
 from fanlight.services.sync.batch import ChangeBatch, RecordWrite
 from fanlight.services.sync.erasure_rules import check_subjects_not_erased
-from fanlight.services.sync.references import resolve_references
+from fanlight.services.sync.references import check_references, replace_removed_assignee
 from fanlight.services.sync.rules import TABLE_RULES
 from fanlight.services.sync.tables import SYNCED_TABLES
 
 
 def apply_change(batch: ChangeBatch, change: Change | MalformedChange) -> None:
     if isinstance(change, MalformedChange):
-        raise InvalidInputError("table, record_id, op, payload or a timestamp is malformed")
+        raise InvalidInputError(
+            "table, record_id, op, payload, group_id or a timestamp is malformed"
+        )
     if change.op not in SYNCED_TABLES[change.table].operations:
         raise PermissionDeniedError(f"op={change.op} is not allowed in {change.table}")
     check_subjects_not_erased(batch, change)
@@ -37,7 +39,8 @@ def apply_change(batch: ChangeBatch, change: Change | MalformedChange) -> None:
         row=merge_payload(batch, change, previous_row),
         occurred_at=min(change.created_at, batch.received_at),
     )
-    resolve_references(batch, write)
+    check_references(batch, write)
+    replace_removed_assignee(batch, write)
     if change.table in TABLE_RULES:
         TABLE_RULES[change.table](batch, write)
     stage_write(batch, write)

@@ -1,6 +1,5 @@
 """The in-memory state that the changes of one request read and write."""
 
-from collections import ChainMap
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -47,8 +46,9 @@ class ChangeBatch:
         self.device_id = device_id
         self.received_at = get_current_time()
         self.staged_rows: dict[RowKey, Row] = {}
-        self._group_rows: dict[RowKey, Row] = {}
-        self._rows = ChainMap(self._group_rows, self.staged_rows, loaded_rows)
+        self._rows = loaded_rows
+        # The rows that the open group has replaced, with None for a row that it inserted.
+        self._undo_log: dict[RowKey, Row | None] = {}
         self._timestamps = iter(timestamps)
 
     @property
@@ -71,11 +71,14 @@ class ChangeBatch:
     @contextmanager
     def begin_group(self) -> Iterator[None]:
         """Keep the rows that the block stages, or discard all of them if it raises."""
+        self._undo_log = {}
         try:
             yield
-            self.staged_rows.update(self._group_rows)
-        finally:
-            self._group_rows.clear()
+        except Exception:
+            self._roll_back_group()
+            raise
+        for key in self._undo_log:
+            self.staged_rows[key] = self._rows[key]
 
     def stage_insert(
         self, table_name: TableName, *, record_id: UUID, fields: Row, created_at: datetime
@@ -87,16 +90,21 @@ class ChangeBatch:
             created_at=created_at,
             updated_at=next(self._timestamps),
         )
-        self._group_rows[table_name, record_id] = {
-            **metadata,
-            **fields,
-            "updated_by_device_id": self.device_id,
-        }
+        self._stage_row(table_name, metadata | fields)
 
     def stage_update(self, table_name: TableName, *, row: Row) -> None:
-        self._group_rows[table_name, row["id"]] = {
-            **row,
-            "updated_at": next(self._timestamps),
-            "updated_by_id": self.author_id,
-            "updated_by_device_id": self.device_id,
-        }
+        metadata = {"updated_at": next(self._timestamps), "updated_by_id": self.author_id}
+        self._stage_row(table_name, row | metadata)
+
+    def _stage_row(self, table_name: TableName, row: Row) -> None:
+        row["updated_by_device_id"] = self.device_id
+        key = (table_name, row["id"])
+        self._undo_log.setdefault(key, self._rows.get(key))
+        self._rows[key] = row
+
+    def _roll_back_group(self) -> None:
+        for key, previous_row in self._undo_log.items():
+            if previous_row is None:
+                del self._rows[key]
+            else:
+                self._rows[key] = previous_row

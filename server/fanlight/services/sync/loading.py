@@ -7,12 +7,19 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanlight.models.sync import Change
+from fanlight.models.sync import Change, SubmittedChange
 from fanlight.models.synced import TableName
 from fanlight.models.task import LINK_TABLES
 from fanlight.services.rows import Row, select_rows
 from fanlight.services.sync.batch import RowKey
 from fanlight.services.sync.tables import SYNCED_TABLES
+
+# Rules read these even if a change leaves them alone: the person can be erased, the member removed.
+FOLLOWED_REFERENCES = {
+    "person_id": TableName.PEOPLE,
+    "assignee_id": TableName.MEMBERS,
+    "owner_id": TableName.MEMBERS,
+}
 
 
 def parse_ids(value: object) -> Iterator[UUID]:
@@ -36,20 +43,26 @@ def list_payload_references(change: Change) -> Iterator[RowKey]:
             yield target_table, link_id
 
 
+def list_required_keys(change: SubmittedChange) -> Iterator[RowKey]:
+    if change.table and change.record_id:
+        yield change.table, change.record_id
+    if isinstance(change, Change):
+        if history_table := SYNCED_TABLES[change.table].history_table:
+            yield history_table, change.id
+        yield from list_payload_references(change)
+
+
 async def load_batch_rows(
-    session: AsyncSession, *, agency_id: UUID, author_id: UUID, changes: Sequence[Change]
+    session: AsyncSession, *, agency_id: UUID, author_id: UUID, changes: Sequence[SubmittedChange]
 ) -> dict[RowKey, Row]:
     ids_by_table: defaultdict[TableName, set[UUID]] = defaultdict(set)
     ids_by_table[TableName.MEMBERS].add(author_id)
     for change in changes:
-        ids_by_table[change.table].add(change.record_id)
-        if history_table := SYNCED_TABLES[change.table].history_table:
-            ids_by_table[history_table].add(change.id)
-        for target_table, record_id in list_payload_references(change):
-            ids_by_table[target_table].add(record_id)
+        for table_name, record_id in list_required_keys(change):
+            ids_by_table[table_name].add(record_id)
 
     loaded_rows: dict[RowKey, Row] = {}
-    # Children load first, because the erasure rule needs the person that a stored note is about.
+    # Children load first, because they add the ids of `FOLLOWED_REFERENCES`.
     for table_name in reversed(TableName):
         rows = await select_rows(
             session, agency_id=agency_id, table_name=table_name, ids=ids_by_table[table_name]
@@ -58,8 +71,9 @@ async def load_batch_rows(
             rows = await select_sibling_photos(session, agency_id=agency_id, photos=rows)
         for row in rows:
             loaded_rows[table_name, row["id"]] = row
-            if row.get("person_id"):
-                ids_by_table[TableName.PEOPLE].add(row["person_id"])
+            for column, target_table in FOLLOWED_REFERENCES.items():
+                if row.get(column):
+                    ids_by_table[target_table].add(row[column])
     return loaded_rows
 
 

@@ -3,72 +3,65 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import TextClause, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanlight.models.synced import TableName
-from fanlight.services.realtime.notifications import ChangedRange
 from fanlight.services.sync.tables import SYNCED_TABLES
 
 OLDEST_CURSOR = datetime(1970, 1, 1, tzinfo=UTC)
+PAGE_FIELDS = ("cursor", "has_more", "database_epoch", "total_count")
 
 
 def build_range_query(table_name: TableName, *, upper_bound: str) -> str:
     columns = ", ".join(f'"{column}"' for column in SYNCED_TABLES[table_name].public_columns)
     return f"""
         SELECT {columns} FROM {table_name}
-        WHERE agency_id = :agency_id AND updated_at > :since AND updated_at <= {upper_bound}
+        WHERE agency_id = %(agency_id)s AND updated_at > %(since)s AND updated_at <= {upper_bound}
     """
 
 
-def build_page_statement() -> TextClause:
-    """Build one statement, so that the bound and every table come from one snapshot."""
+def build_page_statement() -> str:
+    """Build one statement, so that the bound and every table come from one snapshot.
+
+    It returns a row of name and JSON per table and per page field. Nesting them in PostgreSQL
+    copies the whole page at each level, which nearly doubles the time.
+    """
     versions = " UNION ALL ".join(
         f"""(SELECT updated_at FROM {table_name}
-             WHERE agency_id = :agency_id AND updated_at > :since
-             ORDER BY updated_at LIMIT :limit + 1)"""
+             WHERE agency_id = %(agency_id)s AND updated_at > %(since)s
+             ORDER BY updated_at LIMIT %(limit)s + 1)"""
         for table_name in TableName
     )
-    tables = ", ".join(
-        f"""'{table_name}', (SELECT coalesce(json_agg(record), '[]')
-            FROM ({build_range_query(table_name, upper_bound="page.bound")}) AS record)"""
+    tables = " UNION ALL ".join(
+        f"""SELECT '{table_name}', coalesce(json_agg(record), '[]')::text
+            FROM ({build_range_query(table_name, upper_bound="(SELECT bound FROM page)")}) AS record
+        """
         for table_name in TableName
     )
     total_count = " + ".join(
-        f"(SELECT count(*) FROM {table_name} WHERE agency_id = :agency_id)"
+        f"(SELECT count(*) FROM {table_name} WHERE agency_id = %(agency_id)s)"
         for table_name in TableName
     )
-    return text(f"""
+    return f"""
         WITH versions AS (
-            SELECT updated_at FROM ({versions}) AS candidates ORDER BY updated_at LIMIT :limit + 1
+            SELECT updated_at FROM ({versions}) AS candidates
+            ORDER BY updated_at LIMIT %(limit)s + 1
         ), page AS (
-            SELECT coalesce(max(updated_at), :since) AS bound
-            FROM (SELECT updated_at FROM versions ORDER BY updated_at LIMIT :limit) AS included
+            SELECT coalesce(max(updated_at), %(since)s) AS bound
+            FROM (SELECT updated_at FROM versions ORDER BY updated_at LIMIT %(limit)s) AS included
         )
-        SELECT CAST(json_build_object(
-            'tables', json_build_object({tables}),
-            'cursor', to_char(page.bound, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
-            'has_more', (SELECT count(*) > :limit FROM versions),
+        {tables}
+        UNION ALL
+        SELECT key, value::text FROM page, json_each(json_build_object(
+            'cursor', to_char(bound, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+            'has_more', (SELECT count(*) > %(limit)s FROM versions),
             'database_epoch', (SELECT epoch FROM database_state),
-            'total_count', CASE WHEN :is_first_page THEN {total_count} END
-        ) AS text)
-        FROM page
-    """)
-
-
-def build_events_statement() -> TextClause:
-    events = " UNION ALL ".join(
-        f"""SELECT updated_at, CAST(json_build_object(
-                'event', 'record:changed', 'table', '{table_name}', 'record', record
-            ) AS text) AS event
-            FROM ({build_range_query(table_name, upper_bound=":until")} LIMIT :limit) AS record"""
-        for table_name in TableName
-    )
-    return text(f"SELECT event FROM ({events}) AS events ORDER BY updated_at LIMIT :limit")
+            'total_count', CASE WHEN %(is_first_page)s THEN {total_count} END
+        ))
+    """
 
 
 PAGE_STATEMENT = build_page_statement()
-EVENTS_STATEMENT = build_events_statement()
 
 
 async def read_page_json(
@@ -82,14 +75,9 @@ async def read_page_json(
         "is_first_page": since is None,
     }
     connection = await session.connection()
-    page_json: str = (await connection.execute(PAGE_STATEMENT, parameters)).scalar_one()
-    return page_json
+    result = await connection.exec_driver_sql(PAGE_STATEMENT, parameters)
+    json_by_name = dict(result.tuples().all())
 
-
-async def read_change_events(
-    session: AsyncSession, changed_range: ChangedRange, *, limit: int
-) -> list[str]:
-    """Return up to `limit` `record:changed` messages, as JSON, in version order."""
-    connection = await session.connection()
-    result = await connection.execute(EVENTS_STATEMENT, {**dict(changed_range), "limit": limit})
-    return list(result.scalars())
+    tables = ",".join(f'"{name}":{json_by_name[name]}' for name in TableName)
+    fields = ",".join(f'"{name}":{json_by_name[name]}' for name in PAGE_FIELDS)
+    return f'{{"tables":{{{tables}}},{fields}}}'

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanlight.errors import ConflictError, DomainError, GroupFailedError, MemberRemovedError
+from fanlight.models.field_types import UNSTORABLE_CHARACTERS
 from fanlight.models.sync import Change, ChangeStatus, SubmittedChange
 from fanlight.models.synced import TableName
 from fanlight.services.rows import Row, select_rows, upsert_rows
@@ -37,11 +38,7 @@ async def process_changes(
 ) -> list[Row]:
     """Apply `changes` and return one `ChangeResult`, as a dictionary, for each."""
     batch = await open_batch(
-        session,
-        agency_id=agency_id,
-        author_id=author_id,
-        device_id=device_id,
-        changes=[change for change in changes if isinstance(change, Change)],
+        session, agency_id=agency_id, author_id=author_id, device_id=device_id, changes=changes
     )
     stored_outcomes = await load_outcomes(session, agency_id=agency_id, changes=changes)
 
@@ -60,10 +57,12 @@ async def open_batch(
     agency_id: UUID,
     author_id: UUID,
     device_id: UUID,
-    changes: Sequence[Change],
+    changes: Sequence[SubmittedChange],
 ) -> ChangeBatch:
     history_row_count = sum(
-        SYNCED_TABLES[change.table].history_table is not None for change in changes
+        SYNCED_TABLES[change.table].history_table is not None
+        for change in changes
+        if isinstance(change, Change)
     )
     timestamps = await reserve_timestamps(
         session, agency_id=agency_id, record_count=len(changes) + history_row_count
@@ -129,7 +128,8 @@ def apply_group(batch: ChangeBatch, group: list[SubmittedChange]) -> dict[UUID, 
 
 def build_failure_outcome(error: DomainError) -> Outcome:
     status = ChangeStatus.CONFLICT if isinstance(error, ConflictError) else ChangeStatus.REJECTED
-    return Outcome(status, error.code, error.detail)
+    # A validation message can quote an invalid character, and PostgreSQL cannot store NUL.
+    return Outcome(status, error.code, UNSTORABLE_CHARACTERS.sub("", error.detail))
 
 
 async def flush_batch(
@@ -139,7 +139,12 @@ async def flush_batch(
     for (table_name, _), row in batch.staged_rows.items():
         rows_by_table[table_name].append(row)
     for table_name in TableName:
-        await upsert_rows(session, table_name=table_name, rows=rows_by_table[table_name])
+        await upsert_rows(
+            session,
+            table_name=table_name,
+            rows=rows_by_table[table_name],
+            preserved_columns=SYNCED_TABLES[table_name].unlocked_columns,
+        )
 
     outcome_rows = [
         {"agency_id": batch.agency_id, "id": change_id, **vars(outcome)}
@@ -153,12 +158,14 @@ def build_result(batch: ChangeBatch, change: SubmittedChange, outcome: Outcome) 
     return {
         "change_id": change.id,
         "status": outcome.status,
-        "record": find_public_record(batch, change) if isinstance(change, Change) else None,
+        "record": find_public_record(batch, change),
         "error": error if outcome.error_code else None,
     }
 
 
-def find_public_record(batch: ChangeBatch, change: Change) -> Row | None:
+def find_public_record(batch: ChangeBatch, change: SubmittedChange) -> Row | None:
+    if change.table is None or change.record_id is None:
+        return None
     row = batch.find_row(change.table, change.record_id)
     if row is None:
         return None

@@ -33,6 +33,8 @@ class SyncedTable:
     derived_columns: tuple[str, ...] = ()
     # The table in which an update can also write a history row, whose id is the change's id.
     history_table: TableName | None = None
+    # Columns that other routes write without the agency lock, so a loaded value can be stale.
+    unlocked_columns: tuple[str, ...] = ()
 
     @cached_property
     def fields_adapter(self) -> TypeAdapter[SyncedFields]:
@@ -61,7 +63,13 @@ class SyncedTable:
 SYNCED_TABLES = {
     table.name: table
     for table in (
-        SyncedTable(TableName.MEMBERS, MemberFields, MemberRecord, operations=(Operation.UPDATE,)),
+        SyncedTable(
+            TableName.MEMBERS,
+            MemberFields,
+            MemberRecord,
+            operations=(Operation.UPDATE,),
+            unlocked_columns=("push_token",),
+        ),
         SyncedTable(TableName.PEOPLE, PersonFields, PersonRecord, derived_columns=("erased_at",)),
         SyncedTable(
             TableName.PROPERTIES,
