@@ -5,12 +5,12 @@ from contextlib import contextmanager
 from uuid import uuid4
 
 import psycopg
-from alembic import command
 from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import make_url
 
 from dev.settings import SERVER_DIRECTORY
+from fanlight.schema import migrate_database
 
 
 def connect_to_server(database_url: str) -> psycopg.Connection:
@@ -43,23 +43,26 @@ def build_alembic_config(database_url: str) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
-def migrate_database(database_url: str, *, revision: str = "head") -> None:
-    command.upgrade(build_alembic_config(database_url), revision)
-
-
 @contextmanager
-def create_temporary_database(database_url: str, *, revision: str = "head") -> Iterator[str]:
-    """Yield the URL of a new, migrated database on the server of `database_url`."""
+def create_empty_database(database_url: str) -> Iterator[str]:
+    """Yield the URL of a new database on the server of `database_url`, and then drop it."""
     database_name = f"fanlight_temporary_{uuid4().hex}"
     temporary_url = (
         make_url(database_url).set(database=database_name).render_as_string(hide_password=False)
     )
     create_database_if_missing(temporary_url)
     try:
-        migrate_database(temporary_url, revision=revision)
         yield temporary_url
     finally:
         with connect_to_server(database_url) as connection:
             connection.execute(
                 sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(database_name))
             )
+
+
+@contextmanager
+def create_temporary_database(database_url: str, *, revision: str = "head") -> Iterator[str]:
+    """Like `create_empty_database`, with the schema of `revision`."""
+    with create_empty_database(database_url) as temporary_url:
+        migrate_database(temporary_url, revision=revision)
+        yield temporary_url

@@ -1,8 +1,7 @@
 from fastapi import APIRouter
-from sqlmodel import select
 
-from fanlight.models.database_state import DatabaseState
 from fanlight.routers.dependencies import DatabaseSession
+from fanlight.services.health import check_schema_revision
 
 router = APIRouter(tags=["health"])
 
@@ -11,5 +10,5 @@ router = APIRouter(tags=["health"])
 @router.head("/health", include_in_schema=False)
 async def check_health(session: DatabaseSession) -> dict[str, str]:
     """Answer 200 if the database is reachable and migrated."""
-    await session.exec(select(DatabaseState))
+    await check_schema_revision(session)
     return {"status": "ok"}
