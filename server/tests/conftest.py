@@ -3,6 +3,7 @@
 from contextlib import AsyncExitStack
 from ipaddress import ip_network
 
+import psycopg
 import pytest
 
 from dev.databases import create_temporary_database
@@ -49,6 +50,19 @@ async def base_url(app):
 @pytest.fixture
 def session_factory(app):
     return app.state.resources.session_factory
+
+
+@pytest.fixture
+def private_database_url():
+    """A migrated database for one test that alters or interrupts it."""
+    with create_temporary_database(DevSettings().database_url) as database_url:
+        yield database_url
+
+
+@pytest.fixture
+def private_connection(private_database_url):
+    with psycopg.connect(private_database_url, autocommit=True) as connection:
+        yield connection
 
 
 @pytest.fixture

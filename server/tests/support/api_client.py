@@ -1,3 +1,4 @@
+import json
 from datetime import UTC, datetime
 from uuid import uuid4
 
@@ -63,7 +64,13 @@ class ApiClient(httpx.AsyncClient):
         self.store_identity(await self.post("/agencies/join", json={"invite_code": invite_code}))
 
     async def post_changes(self, *changes):
-        return await self.post("/changes", json={"device_id": self.device_id, "changes": changes})
+        # Like `JSON.stringify`, and unlike httpx, `json.dumps` escapes a lone surrogate.
+        body = json.dumps({"device_id": self.device_id, "changes": changes})
+        return await self.post_changes_body(body)
+
+    async def post_changes_body(self, body):
+        headers = {"Content-Type": "application/json"}
+        return await self.post("/changes", content=body, headers=headers)
 
     async def send_change(self, change):
         [result] = (await self.post_changes(change)).json()["results"]

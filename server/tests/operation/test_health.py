@@ -1,0 +1,65 @@
+import json
+
+import pytest
+from psycopg import sql
+
+from dev.databases import connect_to_server
+from tests.accounts.helpers import get_error
+from tests.support.sockets import connect_socket, wait_for_close_code
+
+FIRST_REVISION = "b0c954f0fc8e"
+
+
+@pytest.fixture
+def set_database_available(private_database_url, private_connection):
+    database_name = private_connection.info.dbname
+    with connect_to_server(private_database_url) as connection:
+
+        def set_available(is_available):
+            statement = sql.SQL("ALTER DATABASE {} ALLOW_CONNECTIONS {}")
+            connection.execute(statement.format(sql.Identifier(database_name), is_available))
+            connection.execute(
+                "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity "
+                "WHERE datname = %s AND backend_type = 'client backend'",
+                [database_name],
+            )
+
+        yield set_available
+
+
+@pytest.mark.parametrize("method", ["GET", "HEAD"])
+async def test_health_needs_no_token(anonymous_client, method):
+    assert (await anonymous_client.request(method, "/health")).status_code == 200
+
+
+@pytest.mark.parametrize(
+    "statement",
+    ["DROP TABLE alembic_version", f"UPDATE alembic_version SET version_num = '{FIRST_REVISION}'"],
+)
+async def test_unmigrated_database_is_unhealthy(client, private_connection, statement):
+    private_connection.execute(statement)
+
+    assert get_error(await client.get("/health")) == (503, "migration_required")
+
+
+async def test_database_of_a_newer_release_is_healthy(client, private_connection):
+    private_connection.execute("UPDATE alembic_version SET version_num = 'newer'")
+
+    assert (await client.get("/health")).status_code == 200
+
+
+async def test_server_is_unhealthy_only_during_a_database_outage(client, set_database_available):
+    set_database_available(False)
+    assert get_error(await client.get("/health")) == (503, "service_unavailable")
+
+    set_database_available(True)
+    assert (await client.get("/health")).status_code == 200
+
+
+async def test_socket_is_told_to_retry_during_a_database_outage(client, set_database_available):
+    set_database_available(False)
+
+    async with connect_socket(client) as socket:
+        await socket.send(json.dumps({"token": client.token}))
+
+        assert await wait_for_close_code(socket) == 1013

@@ -1,0 +1,119 @@
+"""Follows the backup and restore procedure of `docs/deployment.md`."""
+
+from contextlib import asynccontextmanager
+from datetime import datetime
+
+import pytest
+
+from dev.databases import create_empty_database
+from tests.accounts.helpers import get_error, post_login
+from tests.support.api_client import ApiClient, build_insert
+from tests.support.processes import run_command, run_program, start_server_process
+from tests.support.records import TASK, list_outcomes, list_values, populate_every_table
+from tests.sync.pages import get_page
+
+
+@pytest.fixture
+def create_backup(private_database_url, tmp_path):
+    async def write_backup_files():
+        (tmp_path / "photos").mkdir(exist_ok=True)
+        options = {"cwd": tmp_path, "check": True}
+        await run_program(
+            "pg_dump", "--format=custom", "--file=database.dump", private_database_url, **options
+        )
+        await run_program("tar", "-cf", "photos.tar", "-C", "photos", ".", **options)
+
+    return write_backup_files
+
+
+@pytest.fixture
+def restore_backup(private_database_url, tmp_path, client):
+    @asynccontextmanager
+    async def serve_restored_backup(*arguments):
+        """Yield the device of `client`, connected to a server that has the restored backup."""
+        photo_directory = tmp_path / "restored_photos"
+        photo_directory.mkdir()
+        options = {"cwd": tmp_path, "check": True}
+        with create_empty_database(private_database_url) as database_url:
+            await run_program(
+                *("pg_restore", "--no-owner", "--single-transaction"),
+                *(f"--dbname={database_url}", "database.dump"),
+                **options,
+            )
+            await run_program("tar", "-xf", "photos.tar", "-C", photo_directory, **options)
+            await run_command("migrate", database_url=database_url)
+            await run_command("finish_restore", *arguments, database_url=database_url)
+            async with (
+                start_server_process(database_url, photo_directory) as server,
+                ApiClient(server.base_url) as restored_client,
+            ):
+                restored_client.headers = client.headers
+                restored_client.device_id = client.device_id
+                yield restored_client
+
+    return serve_restored_backup
+
+
+async def test_restore_has_the_records_and_photos_under_a_new_epoch(
+    client, create_backup, restore_backup
+):
+    photo_url = f"/photos/{(await populate_every_table(client))['photos']['id']}"
+    expected_photo = (await client.get(photo_url)).raise_for_status().content
+    original_page = await get_page(client)
+    await create_backup()
+    await client.insert_record("tasks", {"title": "After the backup"})
+
+    async with restore_backup() as restored_client:
+        page = await get_page(restored_client)
+
+        assert page["tables"] == original_page["tables"]
+        assert page["database_epoch"] != original_page["database_epoch"]
+        assert (await restored_client.get(photo_url)).content == expected_photo
+
+
+async def test_queue_from_before_the_restore_applies_once(client, create_backup, restore_backup):
+    queue = [build_insert("tasks", {"title": "Before"}), build_insert("tasks", {"title": "After"})]
+    await client.send_change(queue[0])
+    await create_backup()
+    await client.send_change(queue[1])
+
+    async with restore_backup() as restored_client:
+        response = await restored_client.post_changes(*queue)
+
+        assert list_outcomes(response) == [("applied", None)] * 2
+        assert await list_values(restored_client, "tasks", "title") == ["Before", "After"]
+
+
+async def test_new_version_exceeds_a_lost_version_that_was_ahead_of_the_clock(
+    client, private_connection, create_backup, restore_backup
+):
+    await create_backup()
+    private_connection.execute(
+        "UPDATE agencies SET last_change_at = last_change_at + interval '20 minutes'"
+    )
+    lost_version = (await client.insert_record("tasks", TASK))["updated_at"]
+
+    async with restore_backup() as restored_client:
+        new_version = (await restored_client.insert_record("tasks", TASK))["updated_at"]
+
+    assert datetime.fromisoformat(new_version) > datetime.fromisoformat(lost_version)
+
+
+async def test_restore_replaces_the_invite_code(client, create_backup, restore_backup):
+    await create_backup()
+
+    async with restore_backup() as restored_client:
+        identity = (await restored_client.get("/me")).json()
+
+    assert identity["agency"]["invite_code"] != client.invite_code
+
+
+async def test_sign_out_all_revokes_a_token_that_the_backup_restored(
+    client, create_backup, restore_backup
+):
+    await create_backup()
+    await client.post("/auth/logout")
+
+    async with restore_backup("--sign-out-all") as restored_client:
+        assert get_error(await restored_client.get("/sync")) == (401, "invalid_token")
+        assert (await post_login(restored_client, client.email)).status_code == 200

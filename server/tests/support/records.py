@@ -1,0 +1,64 @@
+from tests.photos.uploads import Gallery
+from tests.support.api_client import build_update
+
+PERSON = {"first_name": "Ann", "last_name": "Reed"}
+PROPERTY = {"address_line": "9 Prior Lane", "postcode": "BA2 8QG", "price": 300_000_00}
+APPOINTMENT = {
+    "type": "viewing",
+    "starts_at": "2020-06-15T09:00:00Z",
+    "ends_at": "2020-06-15T09:30:00Z",
+}
+TASK = {"title": "Collect keys"}
+PAST_TIME = "2020-06-15T12:00:00Z"
+FUTURE_TIME = "2199-01-01T00:00:00Z"
+
+# The smallest valid insert of each table, from the records that it references.
+PAYLOAD_BUILDERS = {
+    "people": lambda _records: PERSON,
+    "properties": lambda _records: PROPERTY,
+    "appointments": lambda _records: APPOINTMENT,
+    "tasks": lambda _records: TASK,
+    "deals": lambda records: {
+        "property_id": records["properties"]["id"],
+        "applicant_id": records["people"]["id"],
+    },
+    "activities": lambda records: {"type": "note", "person_id": records["people"]["id"]},
+    "viewing_feedback": lambda records: {
+        "appointment_id": records["appointments"]["id"],
+        "interest": "keen",
+    },
+    "offers": lambda records: {"deal_id": records["deals"]["id"], "amount": 290_000_00},
+}
+
+
+def get_outcome(result):
+    return result["status"], result["error"] and result["error"]["code"]
+
+
+def list_outcomes(response):
+    return [get_outcome(result) for result in response.json()["results"]]
+
+
+async def send_update(client, table, record, payload, **overrides):
+    return await client.send_change(build_update(table, record, payload, **overrides))
+
+
+async def update_record(client, table, record, payload, **overrides):
+    result = await send_update(client, table, record, payload, **overrides)
+    assert result["status"] == "applied", result["error"]
+    return result["record"]
+
+
+async def list_values(client, table, column):
+    return [record[column] for record in await client.list_records(table)]
+
+
+async def populate_every_table(client):
+    """Give the agency of `client` a record in each synced table, and return them by table."""
+    records = {"members": (await client.get("/me")).json()["member"]}
+    for table, build_payload in PAYLOAD_BUILDERS.items():
+        records[table] = await client.insert_record(table, build_payload(records))
+    records["deals"] = await update_record(client, "deals", records["deals"], {"stage": "viewing"})
+    [records["stage_changes"]] = await client.list_records("stage_changes")
+    records["photos"] = await Gallery(client, records["properties"]["id"]).add_photo()
+    return records
