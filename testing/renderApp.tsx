@@ -5,9 +5,9 @@ import { getMockContext } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 import { SafeAreaFrameContext } from 'react-native-safe-area-context';
 
-import { NativeDatePicker } from '@/components/form/NativeDatePicker';
 import { AppProviders } from '@/components/shell/AppProviders';
 import type { Preferences } from '@/constants/preferences';
+import type { Dependencies } from '@/types/dependencies';
 
 import { DEFAULT_NOW, setCurrentTime } from './clock';
 import { createFakeDependencies } from './dependencies';
@@ -20,7 +20,7 @@ type TestDevice = Awaited<ReturnType<typeof signInDevice>>;
 interface RenderOptions extends TestDeviceOptions {
   now?: string;
   preferences?: Partial<Preferences>;
-  usesNativeDatePicker?: boolean;
+  DatePicker?: Dependencies['DatePicker'];
   /** Runs after the first sync and before the first render. */
   prepare?: (device: TestDevice) => unknown;
 }
@@ -36,7 +36,7 @@ function createPhone(options: RenderOptions) {
   const server = options.server ?? new InMemoryServer(options.tables);
   const dependencies = {
     ...createFakeDependencies(server),
-    DatePicker: options.usesNativeDatePicker ? NativeDatePicker : FakeDatePicker,
+    DatePicker: options.DatePicker ?? FakeDatePicker,
     SafeAreaProvider: FakeSafeAreaProvider,
     SheetTextInput: BottomSheetTextInput,
   };
