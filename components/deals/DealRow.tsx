@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/common/Avatar';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
+import { type Hue, SIZES } from '@/constants/theme';
+import { useMemberNames } from '@/hooks/useMembers';
+import type { DealSummary } from '@/services/deals.service';
+import { formatApplicantName, formatDealAddress } from '@/utils/dealLabels';
+import { getFirstName, joinDetails } from '@/utils/labels';
+import { formatPrice } from '@/utils/money';
+import { getRecordPath } from '@/utils/routes';
+
+import { StageBadge } from './StageBadge';
+
+export const DEAL_ROW_HEIGHT = 72;
+
+interface DealRowProps {
+  deal: DealSummary;
+  /** Leads with the applicant, for a list of one property's deals. */
+  isPropertyHidden?: boolean;
+  /** Replaces the line below the title. */
+  note?: { text: string; hue: Hue };
+  /** Shown below the value. Defaults to the stage. */
+  status?: ReactNode;
+}
+
+/** A deal that opens when pressed, for a `Card` or `RowCard`. */
+export function DealRow({ deal, isPropertyHidden, note, status }: DealRowProps) {
+  const { t } = useTranslation();
+  const assigneeName = getFirstName(useMemberNames()(deal.assignee_id));
+  const applicantName = formatApplicantName(deal.applicant);
+  const details = joinDetails(
+    !isPropertyHidden && applicantName,
+    assigneeName && t('deals.withMember', { name: assigneeName }),
+  );
+
+  return (
+    <Touchable
+      feedback="fade"
+      onPress={() => router.push(getRecordPath({ type: 'deal', id: deal.id }))}
+      style={[styles.row, isPropertyHidden && styles.withAvatar]}
+    >
+      {isPropertyHidden ? (
+        <Avatar id={deal.applicant_id} name={applicantName} size={40} />
+      ) : (
+        <PhotoThumbnail photoId={deal.cover_photo_id} width={52} />
+      )}
+      <View style={styles.columns}>
+        <View style={styles.names}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {isPropertyHidden ? applicantName : formatDealAddress(deal.property)}
+          </Text>
+          <Text variant={note ? 'label' : 'secondary'} hue={note?.hue} numberOfLines={2}>
+            {note?.text ?? details}
+          </Text>
+        </View>
+        <View style={styles.figures}>
+          <Text variant="section">{formatPrice(deal.value, deal.kind)}</Text>
+          {status ?? <StageBadge stage={deal.stage} />}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: DEAL_ROW_HEIGHT,
+    padding: 10,
+    paddingRight: SIZES.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 11,
+  },
+  withAvatar: { minHeight: SIZES.control, paddingLeft: SIZES.gutter },
+  // With large text, the figures wrap below the names.
+  columns: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  names: { flexGrow: 1, flexBasis: '45%', gap: 2 },
+  figures: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
+});

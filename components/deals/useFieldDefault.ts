@@ -1,0 +1,29 @@
+import { type FormikValues, useFormikContext } from 'formik';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+/**
+ * Keeps the field `name` equal to `defaultValue` until the user edits it. An undefined
+ * `defaultValue` is ignored. A default alone does not count as an unsaved change.
+ */
+export function useFieldDefault(name: string, defaultValue: string | null | undefined): void {
+  const form = useFormikContext<FormikValues>();
+  const appliedDefaultRef = useRef<unknown>(form.initialValues[name]);
+
+  const applyDefault = useEffectEvent((value: string | null) => {
+    if (form.values[name] !== appliedDefaultRef.current || form.values[name] === value) {
+      return;
+    }
+    appliedDefaultRef.current = value;
+    if (form.dirty) {
+      void form.setFieldValue(name, value);
+    } else {
+      form.resetForm({ values: { ...form.values, [name]: value } });
+    }
+  });
+
+  useEffect(() => {
+    if (defaultValue !== undefined) {
+      applyDefault(defaultValue);
+    }
+  }, [defaultValue]);
+}

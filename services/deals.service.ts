@@ -1,0 +1,139 @@
+import { and, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+
+import { CLOSED_STAGES, OPEN_STAGES } from '@/constants/records';
+import type { Deal, Property, RecordLink } from '@/types/records';
+import type { PersonName } from '@/utils/labels';
+
+import { isActive, isOneOf, matchesSearch } from './database/conditions';
+import type { LocalTableName, Reader } from './database/database';
+import { getRecord, type PageRange } from './database/queries';
+import { deals, people, properties } from './database/schema';
+import { COVER_PHOTO_ID, PHOTO_TABLES } from './photos.service';
+import type { RecordWriter } from './records/RecordWriter';
+import type { NewRecordFields } from './records/types';
+
+/** What a `DealRow` shows. `property` and `applicant` are null until they reach the device. */
+export interface DealSummary extends Pick<
+  Deal,
+  | 'id'
+  | 'kind'
+  | 'stage'
+  | 'stage_entered_at'
+  | 'value'
+  | 'assignee_id'
+  | 'property_id'
+  | 'applicant_id'
+> {
+  cover_photo_id: string | null;
+  property: Pick<Property, 'address_line' | 'deleted'> | null;
+  applicant: PersonName | null;
+}
+
+export const DEAL_SUMMARY_TABLES: LocalTableName[] = [
+  'deals',
+  'properties',
+  'people',
+  ...PHOTO_TABLES,
+];
+
+export const APPLICANT_NAME_COLUMNS = {
+  first_name: people.first_name,
+  last_name: people.last_name,
+  deleted: people.deleted,
+};
+
+const OPEN_THEN_RECENT = [inArray(deals.stage, CLOSED_STAGES), desc(deals.stage_entered_at)];
+
+export function selectDealSummaries(reader: Reader, condition: SQL | undefined) {
+  return reader
+    .select({
+      id: deals.id,
+      kind: deals.kind,
+      stage: deals.stage,
+      stage_entered_at: deals.stage_entered_at,
+      value: deals.value,
+      assignee_id: deals.assignee_id,
+      property_id: deals.property_id,
+      applicant_id: deals.applicant_id,
+      cover_photo_id: COVER_PHOTO_ID,
+      property: { address_line: properties.address_line, deleted: properties.deleted },
+      applicant: APPLICANT_NAME_COLUMNS,
+    })
+    .from(deals)
+    .leftJoin(properties, eq(properties.id, deals.property_id))
+    .leftJoin(people, eq(people.id, deals.applicant_id))
+    .where(condition);
+}
+
+/** Each term of `searchText` may match either the property or the applicant. */
+export function searchDeals(
+  reader: Reader,
+  searchText: string,
+  range: PageRange,
+): Promise<DealSummary[]> {
+  const dealText = sql`ifnull(${properties.search_text}, '') || ' ' || ifnull(${people.search_text}, '')`;
+  return selectDealSummaries(reader, and(isActive(deals), matchesSearch(dealText, searchText)))
+    .orderBy(...OPEN_THEN_RECENT)
+    .limit(range.limit)
+    .offset(range.offset);
+}
+
+/** Omits deleted deals. The order is unspecified. */
+export function listDealsByIds(reader: Reader, ids: string[]): Promise<DealSummary[]> {
+  return selectDealSummaries(reader, and(isActive(deals), isOneOf(deals.id, ids)));
+}
+
+/** `link` is a property, or a person who is the applicant or owns the property. */
+export function listLinkedDeals(
+  reader: Reader,
+  link: RecordLink,
+  range: PageRange,
+): Promise<DealSummary[]> {
+  const ownedPropertyIds = reader
+    .select({ id: properties.id })
+    .from(properties)
+    .where(eq(properties.owner_person_id, link.id));
+  const isLinked =
+    link.type === 'person'
+      ? or(eq(deals.applicant_id, link.id), inArray(deals.property_id, ownedPropertyIds))
+      : eq(deals.property_id, link.id);
+
+  return selectDealSummaries(reader, and(isActive(deals), isLinked))
+    .orderBy(...OPEN_THEN_RECENT)
+    .limit(range.limit)
+    .offset(range.offset);
+}
+
+/** Returns the applicant's most recently moved open deal on the property. */
+export async function findOpenDeal(
+  reader: Reader,
+  pair: Pick<Deal, 'property_id' | 'applicant_id'>,
+): Promise<Deal | null> {
+  const deal = await reader
+    .select()
+    .from(deals)
+    .where(
+      and(
+        isActive(deals),
+        eq(deals.property_id, pair.property_id),
+        eq(deals.applicant_id, pair.applicant_id),
+        inArray(deals.stage, OPEN_STAGES),
+      ),
+    )
+    .orderBy(desc(deals.stage_entered_at))
+    .get();
+  return deal ?? null;
+}
+
+/** Creates a deal if `loaded` is null. Returns the saved deal. */
+export async function saveDeal(
+  writer: RecordWriter,
+  loaded: Deal | null,
+  fields: NewRecordFields<'deals'>,
+): Promise<Deal> {
+  if (loaded) {
+    await writer.updateRecord('deals', loaded, fields);
+  }
+  const id = loaded?.id ?? (await writer.insertRecord('deals', fields));
+  return getRecord(writer.transaction, 'deals', id);
+}
