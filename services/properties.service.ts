@@ -1,12 +1,15 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { Property } from '@/types/records';
+import { parsePounds } from '@/utils/money';
+import type { PropertyFormValues } from '@/utils/validation/property';
 
 import { isActive, matchesSearch } from './database/conditions';
 import type { LocalTableName, Reader } from './database/database';
 import type { PageRange } from './database/queries';
 import { properties } from './database/schema';
 import { COVER_PHOTO_ID, PHOTO_TABLES } from './photos.service';
+import type { RecordWriter } from './records/RecordWriter';
 
 /** The columns that a `PropertyRow` shows. */
 export const PROPERTY_SUMMARY_COLUMNS = {
@@ -58,4 +61,25 @@ export async function findPropertySummary(
       .where(eq(properties.id, id))
       .get()) ?? null
   );
+}
+
+/** Creates a property if `loaded` is null. Returns the property's id. */
+export async function saveProperty(
+  writer: RecordWriter,
+  loaded: Property | null,
+  values: PropertyFormValues,
+): Promise<string> {
+  const fields = {
+    ...values,
+    price: parsePounds(values.price) ?? 0,
+    bedrooms: Number(values.bedrooms),
+    description: values.description || null,
+    access_notes: values.access_notes || null,
+    notes: values.notes || null,
+  };
+  if (!loaded) {
+    return writer.insertRecord('properties', fields);
+  }
+  await writer.updateRecord('properties', loaded, fields);
+  return loaded.id;
 }

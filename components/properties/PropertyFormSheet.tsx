@@ -1,5 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { RecordFormSheet } from '@/components/form/RecordFormSheet';
+import { saveProperty } from '@/services/properties.service';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Property } from '@/types/records';
+import { formatPoundsInput } from '@/utils/money';
+import { type PropertyFormValues, propertySchema } from '@/utils/validation/property';
+
+import { PropertyFormFields } from './PropertyFormFields';
+
+const DEFAULT_BEDROOM_COUNT = 2;
 
 interface PropertyFormSheetProps {
   property?: Property;
@@ -7,6 +17,37 @@ interface PropertyFormSheetProps {
   onSaved?: (propertyId: string) => void;
 }
 
-export function PropertyFormSheet(_props: PropertyFormSheetProps) {
-  return null;
+function buildFormValues(property: Property | null, prefill?: FormPrefill): PropertyFormValues {
+  return {
+    kind: property?.kind ?? 'sale',
+    address_line: property?.address_line ?? '',
+    town: property?.town ?? '',
+    postcode: property?.postcode ?? '',
+    price: formatPoundsInput(property?.price ?? null),
+    bedrooms: String(property?.bedrooms ?? DEFAULT_BEDROOM_COUNT),
+    status: property?.status ?? 'draft',
+    owner_person_id: property ? property.owner_person_id : (prefill?.personId ?? null),
+    description: property?.description ?? '',
+    access_notes: property?.access_notes ?? '',
+    notes: property?.notes ?? '',
+  };
+}
+
+export function PropertyFormSheet({ property, prefill, onSaved }: PropertyFormSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <RecordFormSheet
+      table="properties"
+      record={property ?? null}
+      title={property ? t('properties.form.editTitle') : t('properties.form.newTitle')}
+      submitLabel={t('properties.form.save')}
+      schema={propertySchema}
+      buildValues={(record) => buildFormValues(record, prefill)}
+      saveValues={(writer, values, loaded) => saveProperty(writer, loaded, values)}
+      feedback={{ message: t('properties.form.saved') }}
+      onSaved={onSaved}
+    >
+      <PropertyFormFields isNew={!property} />
+    </RecordFormSheet>
+  );
 }
