@@ -1,10 +1,12 @@
-import { and, isNull } from 'drizzle-orm';
+import { and, asc, desc, gte, isNull, lt, ne, type SQL, sql } from 'drizzle-orm';
 
-import type { Person } from '@/types/records';
+import type { Person, PersonRole } from '@/types/records';
+import { getLetterSortKey } from '@/utils/peopleIndex';
+import { type ContactMethodField, getContactMethodTerm } from '@/utils/searchText';
 
 import { isActive, matchesSearch } from './database/conditions';
 import type { Reader } from './database/database';
-import type { PageRange } from './database/queries';
+import { countRows, type PageRange } from './database/queries';
 import { people } from './database/schema';
 import type { RecordWriter } from './records/RecordWriter';
 import type { RecordChanges } from './records/types';
@@ -20,30 +22,101 @@ export const PERSON_SUMMARY_COLUMNS = {
   deleted: people.deleted,
 };
 
+const LISTED_PERSON_COLUMNS = {
+  ...PERSON_SUMMARY_COLUMNS,
+  emails: people.emails,
+  sort_key: people.sort_key,
+};
+
 export type PersonSummary = Pick<Person, keyof typeof PERSON_SUMMARY_COLUMNS>;
+
+export type ListedPerson = Pick<typeof people.$inferSelect, keyof typeof LISTED_PERSON_COLUMNS>;
 
 export interface PeopleFilter {
   searchText: string;
+  role?: PersonRole | null;
+}
+
+const IS_LISTED = and(isActive(people), isNull(people.erased_at));
+
+function matchesFilter({ searchText, role }: PeopleFilter): SQL | undefined {
+  return and(
+    matchesSearch(people.search_text, searchText),
+    role ? sql`instr(${people.roles}, ${JSON.stringify(role)}) > 0` : undefined,
+    IS_LISTED,
+  );
+}
+
+function selectPeople(
+  reader: Reader,
+  condition: SQL | undefined,
+  range: PageRange,
+  direction: typeof asc = asc,
+): Promise<ListedPerson[]> {
+  return reader
+    .select(LISTED_PERSON_COLUMNS)
+    .from(people)
+    .where(condition)
+    .orderBy(direction(people.sort_key))
+    .limit(range.limit)
+    .offset(range.offset);
 }
 
 export function listPeople(
   reader: Reader,
   filter: PeopleFilter,
   range: PageRange,
-): Promise<PersonSummary[]> {
-  return reader
-    .select(PERSON_SUMMARY_COLUMNS)
-    .from(people)
-    .where(
-      and(
-        isActive(people),
-        isNull(people.erased_at),
-        matchesSearch(people.search_text, filter.searchText),
-      ),
-    )
-    .orderBy(people.sort_key)
-    .limit(range.limit)
-    .offset(range.offset);
+): Promise<ListedPerson[]> {
+  return selectPeople(reader, matchesFilter(filter), range);
+}
+
+/**
+ * Lists people in order, with `offset` counted from the start of `letter`. A negative `offset`
+ * reaches the people before it. SQLite seeks to the letter, so the cost does not grow with the table.
+ */
+export async function listPeopleFromLetter(
+  reader: Reader,
+  filter: PeopleFilter,
+  letter: string,
+  { offset, limit }: PageRange,
+): Promise<{ earlier: ListedPerson[]; later: ListedPerson[] }> {
+  const sortKey = getLetterSortKey(letter);
+  const endOffset = offset + limit;
+  const isEarlier = and(lt(people.sort_key, sortKey), matchesFilter(filter));
+  const isLater = and(gte(people.sort_key, sortKey), matchesFilter(filter));
+  const earlierRange = { offset: Math.max(-endOffset, 0), limit: Math.min(-offset, limit) };
+  const laterRange = { offset: Math.max(offset, 0), limit: Math.min(endOffset, limit) };
+
+  return {
+    earlier:
+      offset < 0 ? (await selectPeople(reader, isEarlier, earlierRange, desc)).reverse() : [],
+    later: endOffset > 0 ? await selectPeople(reader, isLater, laterRange) : [],
+  };
+}
+
+export function countPeople(reader: Reader, filter: PeopleFilter): Promise<number> {
+  return countRows(reader, people, matchesFilter(filter));
+}
+
+export interface DuplicateCriteria {
+  field: ContactMethodField;
+  value: string;
+  /** The person being edited. */
+  excludedId?: string;
+}
+
+/** Finds someone with the same phone number or e-mail address, however it is written. */
+export async function findDuplicatePerson(
+  reader: Reader,
+  { field, value, excludedId }: DuplicateCriteria,
+): Promise<ListedPerson | null> {
+  const condition = and(
+    sql`instr(${people.search_text}, ${getContactMethodTerm(field, value)}) > 0`,
+    IS_LISTED,
+    excludedId ? ne(people.id, excludedId) : undefined,
+  );
+  const matches = await selectPeople(reader, condition, { offset: 0, limit: 1 });
+  return matches.at(0) ?? null;
 }
 
 /** Creates a person if `loaded` is null. Returns the person's id. */

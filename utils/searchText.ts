@@ -8,11 +8,15 @@ const IGNORED_CHARACTERS = /['‘’`\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 const WORD_SEPARATORS = /[\s,–-]+/;
 const PHONE_CHARACTERS = /^[\d\s+().\-\u2010-\u2015]+$/;
 const PHONE_PREFIX = /^\(?(\+\d|0)/;
+/** The last digits of a number can start with "0044" without being a country code. */
+const PHONE_SUFFIX = /^\d{1,6}$/;
 const MIN_PHONE_FRAGMENT_DIGITS = 5;
 const SORTED_NUMBER_WIDTH = 6;
 
 /** Prefixes the sort key of a name that does not start with a letter from a to z. */
 export const NON_LETTER_SORT_PREFIX = '~';
+
+export type ContactMethodField = 'phones' | 'emails';
 
 export function normalizeSearchText(text: string): string {
   return deburr(text).toLowerCase().replace(IGNORED_CHARACTERS, '');
@@ -33,6 +37,7 @@ export function getSearchTerms(query: string): string[] {
 function isPhoneFragment(query: string): boolean {
   return (
     PHONE_CHARACTERS.test(query) &&
+    !PHONE_SUFFIX.test(query) &&
     (PHONE_PREFIX.test(query) || query.replace(/\D/g, '').length >= MIN_PHONE_FRAGMENT_DIGITS)
   );
 }
@@ -47,7 +52,12 @@ export function buildPersonSearchText(
   const phones = person.phones.map(normalizePhone).join(' ');
   const emails = person.emails.join(' ');
   const postcode = removeSpaces(person.postcode ?? '');
-  return `${normalizeSearchText(`${person.first_name} ${person.last_name} ${emails} ${postcode}`)} ${phones}`;
+  return `${normalizeSearchText(`${person.first_name} ${person.last_name} ${emails} ${postcode}`)} ${phones} `;
+}
+
+/** Returns a substring of a person's search text that matches only a whole phone or e-mail. */
+export function getContactMethodTerm(field: ContactMethodField, value: string): string {
+  return ` ${field === 'phones' ? normalizePhone(value) : normalizeSearchText(value)} `;
 }
 
 export function buildPersonSortKey(person: Pick<Person, 'first_name' | 'last_name'>): string {

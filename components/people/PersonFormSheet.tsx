@@ -1,22 +1,63 @@
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/form/Field';
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
-import { TextField } from '@/components/form/TextField';
+import { useAgencySession } from '@/context/SessionContext';
+import { useRecordQuery } from '@/hooks/useLocalQuery';
 import { savePerson } from '@/services/people.service';
+import { linkPerson } from '@/services/personLinks.service';
+import type { RecordWriter } from '@/services/records/RecordWriter';
 import type { FormPrefill } from '@/types/quickAdd';
-import type { Person, PersonRole } from '@/types/records';
-import { personSchema } from '@/utils/validation/person';
+import type { LinkType, Person, PersonRole } from '@/types/records';
+import { findPersonLink, getLikelyRole } from '@/utils/personLinks';
+import {
+  buildPersonFields,
+  buildPersonValues,
+  personSchema,
+  type PersonValues,
+} from '@/utils/validation/person';
+
+import { PersonFormFields } from './PersonFormFields';
+import { PersonLinkField } from './PersonLinkField';
 
 interface PersonFormSheetProps {
   person?: Person;
   prefill?: FormPrefill;
   defaultRole?: PersonRole;
+  /** Also receives an existing person whom the user chooses instead of adding a duplicate. */
   onSaved?: (personId: string) => void;
 }
 
-export function PersonFormSheet({ person, onSaved }: PersonFormSheetProps) {
+function getSourceId(prefill: FormPrefill | undefined, type: LinkType): string | null {
+  return prefill?.source?.type === type ? prefill.source.id : null;
+}
+
+export function PersonFormSheet({ person, prefill, defaultRole, onSaved }: PersonFormSheetProps) {
   const { t } = useTranslation();
+  const { memberId } = useAgencySession();
+  const propertyQuery = useRecordQuery('properties', getSourceId(prefill, 'property'));
+  const appointmentQuery = useRecordQuery('appointments', getSourceId(prefill, 'appointment'));
+
+  // The form reads its initial role once, and the source record determines it.
+  if (propertyQuery.isPending || appointmentQuery.isPending) {
+    return null;
+  }
+  const source = { property: propertyQuery.data, appointment: appointmentQuery.data };
+  const defaults = { owner_id: memberId, roles: compact([defaultRole ?? getLikelyRole(source)]) };
+
+  async function saveValues(
+    writer: RecordWriter,
+    values: PersonValues,
+    loaded: Person | null,
+  ): Promise<string> {
+    const personId = await savePerson(writer, loaded, buildPersonFields(values));
+    const link = findPersonLink(source, values.roles);
+    if (link && values.isLinked) {
+      await linkPerson(writer, personId, link);
+    }
+    return personId;
+  }
+
   return (
     <RecordFormSheet
       table="people"
@@ -24,28 +65,16 @@ export function PersonFormSheet({ person, onSaved }: PersonFormSheetProps) {
       title={person ? t('people.form.editTitle') : t('people.form.newTitle')}
       submitLabel={t('people.form.save')}
       schema={personSchema}
-      buildValues={(record) => ({
-        first_name: record?.first_name ?? '',
-        last_name: record?.last_name ?? '',
-      })}
-      saveValues={(writer, values, loaded) => savePerson(writer, loaded, values)}
+      buildValues={(record) => buildPersonValues(record ?? defaults)}
+      saveValues={saveValues}
       feedback={{ message: t('people.form.saved') }}
       onSaved={onSaved}
     >
-      <FieldRow>
-        <TextField
-          name="first_name"
-          label={t('people.form.firstName')}
-          autoCapitalize="words"
-          flex={1}
-        />
-        <TextField
-          name="last_name"
-          label={t('people.form.lastName')}
-          autoCapitalize="words"
-          flex={1}
-        />
-      </FieldRow>
+      <PersonFormFields
+        personId={person?.id}
+        linkField={<PersonLinkField source={source} />}
+        onUseExisting={onSaved}
+      />
     </RecordFormSheet>
   );
 }

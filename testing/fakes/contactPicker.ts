@@ -1,5 +1,11 @@
-import type { ContactPicker } from '@/types/device/contacts';
+import type { ContactPickResult } from '@/types/device/contacts';
 
-export function createFakeContactPicker(): ContactPicker {
-  return {};
+export function createFakeContactPicker() {
+  let result: ContactPickResult = { status: 'cancelled' };
+  return {
+    pickContact: async () => result,
+    setResult(nextResult: ContactPickResult) {
+      result = nextResult;
+    },
+  };
 }
