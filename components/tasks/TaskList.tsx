@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { PagedList } from '@/components/common/PagedList';
+import { Text } from '@/components/common/Text';
+import { VendorFeedbackLink } from '@/components/feedback/VendorFeedbackLink';
+import type { Emblem } from '@/constants/records';
+import { SIZES } from '@/constants/theme';
+import { useTasksQuery } from '@/hooks/useTasks';
+import type { TaskScope } from '@/services/tasks.service';
+import type { TaskTab } from '@/utils/tasks';
+
+import { SwipeableTaskCard } from './SwipeableTaskCard';
+
+const EMPTY_EMBLEMS: Record<TaskTab, Emblem> = {
+  today: { icon: 'sunny-outline', hue: 'blue' },
+  overdue: { icon: 'checkmark-done', hue: 'green' },
+  upcoming: { icon: 'calendar-outline', hue: 'blue' },
+  done: { icon: 'checkbox-outline', hue: 'blue' },
+};
+
+/** The empty view adds a gap only when `VendorFeedbackLink` renders its card. */
+function TaskListHeader() {
+  return (
+    <View style={styles.header}>
+      <VendorFeedbackLink />
+      <View />
+    </View>
+  );
+}
+
+export function TaskList({ tab, scope }: { tab: TaskTab; scope: TaskScope }) {
+  const { t } = useTranslation();
+  const query = useTasksQuery(tab, scope);
+  const firstUndatedTask =
+    tab === 'upcoming' ? query.data?.find((task) => task.due_at === null) : undefined;
+
+  return (
+    <PagedList
+      query={query}
+      ListHeaderComponent={TaskListHeader}
+      renderItem={({ item: task }) => (
+        <>
+          {task === firstUndatedTask && (
+            <Text role="heading" variant="section" style={styles.groupHeading}>
+              {t('tasks.noDate')}
+            </Text>
+          )}
+          <SwipeableTaskCard task={task} />
+        </>
+      )}
+      emptyState={
+        <View style={styles.empty}>
+          <TaskListHeader />
+          <EmptyState
+            {...EMPTY_EMBLEMS[tab]}
+            title={t(`tasks.empty.${tab}.title`)}
+            message={t(`tasks.empty.${tab}.message`)}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: 12, gap: SIZES.cardGap },
+  groupHeading: { paddingHorizontal: 2, paddingTop: 6, paddingBottom: 9 },
+  empty: { flexGrow: 1, paddingHorizontal: SIZES.gutter },
+});
