@@ -1,0 +1,32 @@
+import { formatBedrooms, formatPersonName, formatPropertyStatus, getInitials } from '../labels';
+
+describe('formatPersonName', () => {
+  it('marks a deleted person', () => {
+    expect(formatPersonName({ first_name: 'Ann', last_name: 'Reed', deleted: true })).toBe('Ann Reed (deleted)');
+  });
+
+  it('names an erased person "Erased contact"', () => {
+    expect(formatPersonName({ first_name: '', last_name: '', deleted: false })).toBe('Erased contact');
+  });
+});
+
+describe('formatBedrooms', () => {
+  it.each([[0, 'Studio'], [1, '1 bed'], [4, '4 beds']])('formats %d as %j', (bedroomCount, expectedText) => {
+    expect(formatBedrooms(bedroomCount)).toBe(expectedText);
+  });
+});
+
+describe('formatPropertyStatus', () => {
+  it('uses the lettings word for an available let', () => {
+    expect(formatPropertyStatus({ status: 'available', kind: 'let' })).toBe('To let');
+  });
+});
+
+describe('getInitials', () => {
+  it.each([['Ann Reed', 'AR'], ['Ann Marie de Reed', 'AR'], ['łukasz', 'Ł'], ['Ann Reed (deleted)', 'AR'], ['', '']])(
+    'abbreviates %j as %j',
+    (name, expectedInitials) => {
+      expect(getInitials(name)).toBe(expectedInitials);
+    },
+  );
+});
