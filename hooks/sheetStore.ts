@@ -5,6 +5,8 @@ import { create } from 'zustand';
 
 import { useRequiredContext } from '@/context/useRequiredContext';
 
+import { confirmDiscard } from './dialogStore';
+
 export interface SheetEntry {
   id: string;
   element: ReactElement;
@@ -28,6 +30,10 @@ export function openSheet(element: ReactElement): void {
   });
 }
 
+export function hasOpenSheet(): boolean {
+  return useSheetStore.getState().sheets.some((sheet) => !sheet.isClosing);
+}
+
 export function removeSheet(id: string): void {
   useSheetStore.setState(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.id !== id) }));
 }
@@ -48,6 +54,16 @@ export function useCloseSheet(): () => void {
     useSheetStore.setState(({ sheets }) => ({
       sheets: sheets.map((sheet) => (sheet.id === id ? { ...sheet, isClosing: true } : sheet)),
     }));
+  };
+}
+
+/** Returns a function that closes the enclosing sheet, after asking if that would lose changes. */
+export function useDismissSheet(hasUnsavedChanges: boolean): () => Promise<void> {
+  const closeSheet = useCloseSheet();
+  return async () => {
+    if (!hasUnsavedChanges || (await confirmDiscard())) {
+      closeSheet();
+    }
   };
 }
 

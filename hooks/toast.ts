@@ -4,6 +4,8 @@ import Toast from 'react-native-toast-message';
 import { t } from '@/locales';
 import { getErrorMessage } from '@/utils/errorMessages';
 
+import { hasOpenSheet } from './sheetStore';
+
 const TOAST_DURATION_MS = 3_000;
 const ACTION_TOAST_DURATION_MS = 5_000;
 const ERROR_TOAST_DURATION_MS = 8_000;
@@ -18,7 +20,14 @@ export interface ToastContent {
 
 export function showToast(content: ToastContent): void {
   const defaultDurationMs = content.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
-  Toast.show({ props: content, visibilityTime: content.durationMs ?? defaultDurationMs });
+  // The caller often opens or closes a sheet next. At the bottom, a toast would cover that sheet.
+  setTimeout(() =>
+    Toast.show({
+      props: content,
+      position: hasOpenSheet() ? 'top' : 'bottom',
+      visibilityTime: content.durationMs ?? defaultDurationMs,
+    }),
+  );
   AccessibilityInfo.announceForAccessibility(`${content.message} ${content.detail ?? ''}`);
 }
 

@@ -95,3 +95,13 @@ export function formatRelativeDay(date: DateInput, now: Date): string {
 export function formatDayAndTime(date: DateInput, now: Date): string {
   return `${formatRelativeDay(date, now)}, ${formatTime(date)}`;
 }
+
+/** "today at 14:30" or "Thu 14 Jan at 14:30", for the middle of a sentence. */
+export function formatDayAtTime(date: DateInput, now: Date): string {
+  const day = formatRelativeDay(date, now);
+  const isDayWord = Math.abs(countDaysBetween(now, date)) <= 1;
+  return t('common.dayAtTime', {
+    day: isDayWord ? day.toLowerCase() : day,
+    time: formatTime(date),
+  });
+}

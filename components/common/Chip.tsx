@@ -5,6 +5,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { playSelectionHaptic } from '@/services/device/haptics';
 
 import type { Action } from './Button';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,11 +16,13 @@ export interface Option<Value> {
 
 interface ChipProps extends Action {
   isSelected: boolean;
-  role?: 'radio' | 'checkbox';
+  /** A `button` chip opens a menu, and has a chevron. */
+  role?: 'radio' | 'checkbox' | 'button';
 }
 
 export function Chip({ label, onPress, isSelected, role = 'radio' }: ChipProps) {
   const { colors } = useTheme();
+  const textColor = isSelected ? 'onAccent' : 'labelText';
 
   function handlePress(): void {
     playSelectionHaptic();
@@ -27,7 +30,12 @@ export function Chip({ label, onPress, isSelected, role = 'radio' }: ChipProps) 
   }
 
   return (
-    <Touchable role={role} aria-checked={isSelected} onPress={handlePress} style={styles.target}>
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={handlePress}
+      style={styles.target}
+    >
       <View
         style={[
           styles.chip,
@@ -37,9 +45,10 @@ export function Chip({ label, onPress, isSelected, role = 'radio' }: ChipProps) 
           },
         ]}
       >
-        <Text variant="label" color={isSelected ? 'onAccent' : 'labelText'}>
+        <Text variant="label" color={textColor}>
           {label}
         </Text>
+        {role === 'button' && <Icon name="chevron-down" size={14} color={textColor} />}
       </View>
     </Touchable>
   );
@@ -57,6 +66,9 @@ const styles = StyleSheet.create({
     paddingVertical: 8.5,
     borderRadius: RADII.chip,
     borderWidth: 1,
+    flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
   },
 });

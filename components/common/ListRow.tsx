@@ -9,7 +9,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-checked' | 'accessibilityHint' | 'onLongPress'
+  'role' | 'aria-label' | 'disabled' | 'aria-checked' | 'accessibilityHint' | 'onLongPress'
 > {
   title: string;
   titleHue?: Hue;

@@ -10,15 +10,17 @@ export function Screen({ children }: PropsWithChildren) {
   return <View style={[styles.screen, { backgroundColor: colors.page }]}>{children}</View>;
 }
 
-/** The scrolling column of cards below a header. Its last card scrolls clear of "+" and toasts. */
-export function ScreenContent({ children }: PropsWithChildren) {
+/** A column of cards whose last card scrolls clear of "+" and toasts. */
+export function ContentColumn({ children }: PropsWithChildren) {
   const { aboveBarOffset } = useBottomLayout();
+  return <View style={[styles.content, { paddingBottom: aboveBarOffset }]}>{children}</View>;
+}
+
+/** The scrolling area below a fixed header. */
+export function ScreenContent({ children }: PropsWithChildren) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: aboveBarOffset }]}
-    >
-      {children}
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+      <ContentColumn>{children}</ContentColumn>
     </ScrollView>
   );
 }
@@ -41,6 +43,7 @@ export function ScreenFooter({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, paddingHorizontal: SIZES.gutter, paddingTop: 12, gap: SIZES.cardGap },
   footer: { paddingHorizontal: SIZES.gutter, paddingTop: 12, borderTopWidth: 1, gap: 8 },
 });

@@ -7,7 +7,7 @@ import type { Action } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { Text } from '@/components/common/Text';
 import { Sheet } from '@/components/sheet/Sheet';
-import { useSheetEntry } from '@/hooks/sheetStore';
+import { useDismissSheet, useSheetEntry } from '@/hooks/sheetStore';
 import { useValidatedForm, type ValidatedFormOptions } from '@/hooks/useValidatedForm';
 
 export interface FormSheetProps<Values, ValidValues> extends ValidatedFormOptions<
@@ -19,6 +19,8 @@ export interface FormSheetProps<Values, ValidValues> extends ValidatedFormOption
   submitLabel: string;
   isDestructive?: boolean;
   secondaryActions?: Action[];
+  /** Adds a button that closes the sheet without saving. */
+  dismissLabel?: string;
   header?: ReactNode;
   children: ReactNode;
 }
@@ -29,7 +31,8 @@ export function FormSheet<Values extends FormikValues, ValidValues>({
   subtitle,
   submitLabel,
   isDestructive,
-  secondaryActions,
+  secondaryActions = [],
+  dismissLabel,
   header,
   children,
   ...formOptions
@@ -37,6 +40,8 @@ export function FormSheet<Values extends FormikValues, ValidValues>({
   const { t } = useTranslation();
   const { isClosing } = useSheetEntry();
   const form = useValidatedForm(formOptions);
+  const dismissSheet = useDismissSheet(form.dirty);
+  const dismissActions = dismissLabel ? [{ label: dismissLabel, onPress: dismissSheet }] : [];
 
   const footer = (
     <>
@@ -46,7 +51,7 @@ export function FormSheet<Values extends FormikValues, ValidValues>({
         </Text>
       )}
       <ButtonRow
-        secondaryActions={secondaryActions}
+        secondaryActions={[...dismissActions, ...secondaryActions]}
         primaryAction={{
           label: submitLabel,
           variant: isDestructive ? 'destructive' : 'primary',

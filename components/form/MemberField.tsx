@@ -24,11 +24,12 @@ export function useMemberOptions(): SheetOption<string>[] {
 
 interface MemberFieldProps extends Pick<SelectFieldProps, 'label' | 'hint' | 'isDisabled'> {
   name: string;
+  excludedMemberId?: string;
 }
 
-export function MemberField({ name, ...fieldProps }: MemberFieldProps) {
+export function MemberField({ name, excludedMemberId, ...fieldProps }: MemberFieldProps) {
   const { value, setValue, error } = useFormField<string>(name);
-  const options = useMemberOptions();
+  const options = useMemberOptions().filter((option) => option.value !== excludedMemberId);
   const memberName = useMemberNames()(value);
 
   return (

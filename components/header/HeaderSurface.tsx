@@ -6,16 +6,19 @@ import { FIXED_COLORS, SIZES } from '@/constants/theme';
 
 const CIRCLE_SIZE = 220;
 
+interface HeaderSurfaceProps extends PropsWithChildren {
+  /** The height of the surface above that this one continues, so that their circle lines up. */
+  offsetTop?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** The navy area at the top of every screen. It extends under the status bar. */
-export function HeaderSurface({
-  style,
-  children,
-}: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
+export function HeaderSurface({ offsetTop = 0, style, children }: HeaderSurfaceProps) {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.surface, { paddingTop: top + 6 }, style]}>
       <View style={styles.decoration}>
-        <View style={styles.circle} />
+        <View style={[styles.circle, { marginTop: -offsetTop }]} />
       </View>
       {children}
     </View>

@@ -13,8 +13,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { FIXED_COLORS, MOTION, RADII, SIZES } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { confirmDiscard } from '@/hooks/dialogStore';
-import { removeSheet, useCloseSheet, useSheetEntry, useTopSheetId } from '@/hooks/sheetStore';
+import { removeSheet, useDismissSheet, useSheetEntry, useTopSheetId } from '@/hooks/sheetStore';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useBottomLayout } from '@/hooks/useBottomLayout';
 
@@ -45,13 +44,13 @@ export function Sheet({
   footer,
   isFullHeight,
   isDraggable = true,
-  hasUnsavedChanges,
+  hasUnsavedChanges = false,
   children,
 }: SheetProps) {
   const { colors } = useTheme();
   const { id, isClosing } = useSheetEntry();
   const isTopSheet = useTopSheetId() === id;
-  const closeSheet = useCloseSheet();
+  const requestClose = useDismissSheet(hasUnsavedChanges);
   const sheetRef = useRef<BottomSheet>(null);
 
   // The library's dynamic sizing measures only the scrolling content, not a header or footer.
@@ -68,12 +67,6 @@ export function Sheet({
 
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: Math.min(animatedIndex.get() + 1, 1) }));
-
-  async function requestClose(): Promise<void> {
-    if (!hasUnsavedChanges || (await confirmDiscard())) {
-      closeSheet();
-    }
-  }
 
   useBackButton(requestClose, isTopSheet);
 

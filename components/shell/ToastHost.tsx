@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { Icon } from '@/components/common/Icon';
@@ -16,7 +17,13 @@ const TONE_EMBLEMS: Record<NonNullable<ToastContent['tone']>, Emblem> = {
   error: { icon: 'alert-circle', hue: 'red' },
 };
 
-function ToastCard({ tone = 'success', message, detail, action }: ToastContent) {
+function ToastCard({
+  tone = 'success',
+  message,
+  detail,
+  action,
+  isAtBottom,
+}: ToastContent & { isAtBottom: boolean }) {
   const { colors } = useTheme();
   const { icon, hue } = TONE_EMBLEMS[tone];
 
@@ -31,7 +38,7 @@ function ToastCard({ tone = 'success', message, detail, action }: ToastContent) 
       style={[
         styles.card,
         { backgroundColor: colors.toast },
-        tone === 'success' && styles.besideAddButton,
+        isAtBottom && tone === 'success' && styles.besideAddButton,
       ]}
     >
       <View style={styles.content}>
@@ -61,12 +68,14 @@ function ToastCard({ tone = 'success', message, detail, action }: ToastContent) 
 
 // The library keeps a hidden toast mounted, where its button would stay focusable.
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
+  success: ({ isVisible, position, props }) =>
+    isVisible && <ToastCard {...props} isAtBottom={position === 'bottom'} />,
 };
 
 export function ToastHost() {
   const { aboveBarOffset } = useBottomLayout();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={aboveBarOffset} />;
+  const { top } = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={top} bottomOffset={aboveBarOffset} />;
 }
 
 const styles = StyleSheet.create({

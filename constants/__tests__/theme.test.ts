@@ -13,11 +13,17 @@ function getContrastRatio(first: string, second: string) {
 }
 
 describe.each([LIGHT_THEME, DARK_THEME])('$scheme theme', ({ colors, hues }) => {
-  it.each(Object.entries(hues))('gives %s text 4.5:1 contrast on its tint', (_name, { text, tint }) => {
-    expect(getContrastRatio(text, tint)).toBeGreaterThanOrEqual(4.5);
-  });
+  it.each(Object.entries(hues))(
+    'gives %s text 4.5:1 contrast on its tint',
+    (_name, { text, tint }) => {
+      expect(getContrastRatio(text, tint)).toBeGreaterThanOrEqual(4.5);
+    },
+  );
 
-  it.each(['text', 'labelText', 'secondaryText', 'accentText', 'errorText'] as const)('gives %s 4.5:1 contrast on an input', (colorName) => {
-    expect(getContrastRatio(colors[colorName], colors.input)).toBeGreaterThanOrEqual(4.5);
-  });
+  it.each(['text', 'labelText', 'secondaryText', 'accentText', 'errorText'] as const)(
+    'gives %s 4.5:1 contrast on an input',
+    (colorName) => {
+      expect(getContrastRatio(colors[colorName], colors.input)).toBeGreaterThanOrEqual(4.5);
+    },
+  );
 });

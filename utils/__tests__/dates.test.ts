@@ -1,4 +1,10 @@
-import { addDays, countDaysBetween, formatRelativeDay, getStartOfWeek, setMinuteOfDay } from '../dates';
+import {
+  addDays,
+  countDaysBetween,
+  formatRelativeDay,
+  getStartOfWeek,
+  setMinuteOfDay,
+} from '../dates';
 
 describe('addDays', () => {
   it('keeps the time of day across a clock change', () => {
@@ -8,7 +14,9 @@ describe('addDays', () => {
 
 describe('setMinuteOfDay', () => {
   it('sets the clock time on the day of a clock change', () => {
-    expect(setMinuteOfDay('2027-03-28T00:00:00Z', 600).toISOString()).toBe('2027-03-28T09:00:00.000Z');
+    expect(setMinuteOfDay('2027-03-28T00:00:00Z', 600).toISOString()).toBe(
+      '2027-03-28T09:00:00.000Z',
+    );
   });
 });
 

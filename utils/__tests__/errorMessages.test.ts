@@ -8,7 +8,9 @@ describe('getErrorMessage', () => {
   });
 
   it('hides the technical message of an unknown error', () => {
-    expect(getErrorMessage(new Error('no such table: people'))).toBe('Something went wrong. Please try again.');
+    expect(getErrorMessage(new Error('no such table: people'))).toBe(
+      'Something went wrong. Please try again.',
+    );
   });
 
   it('recognises a full disk in the cause of a query error', () => {

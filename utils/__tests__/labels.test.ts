@@ -2,16 +2,24 @@ import { formatBedrooms, formatPersonName, formatPropertyStatus, getInitials } f
 
 describe('formatPersonName', () => {
   it('marks a deleted person', () => {
-    expect(formatPersonName({ first_name: 'Ann', last_name: 'Reed', deleted: true })).toBe('Ann Reed (deleted)');
+    expect(formatPersonName({ first_name: 'Ann', last_name: 'Reed', deleted: true })).toBe(
+      'Ann Reed (deleted)',
+    );
   });
 
   it('names an erased person "Erased contact"', () => {
-    expect(formatPersonName({ first_name: '', last_name: '', deleted: false })).toBe('Erased contact');
+    expect(formatPersonName({ first_name: '', last_name: '', deleted: false })).toBe(
+      'Erased contact',
+    );
   });
 });
 
 describe('formatBedrooms', () => {
-  it.each([[0, 'Studio'], [1, '1 bed'], [4, '4 beds']])('formats %d as %j', (bedroomCount, expectedText) => {
+  it.each([
+    [0, 'Studio'],
+    [1, '1 bed'],
+    [4, '4 beds'],
+  ])('formats %d as %j', (bedroomCount, expectedText) => {
     expect(formatBedrooms(bedroomCount)).toBe(expectedText);
   });
 });
@@ -23,10 +31,13 @@ describe('formatPropertyStatus', () => {
 });
 
 describe('getInitials', () => {
-  it.each([['Ann Reed', 'AR'], ['Ann Marie de Reed', 'AR'], ['łukasz', 'Ł'], ['Ann Reed (deleted)', 'AR'], ['', '']])(
-    'abbreviates %j as %j',
-    (name, expectedInitials) => {
-      expect(getInitials(name)).toBe(expectedInitials);
-    },
-  );
+  it.each([
+    ['Ann Reed', 'AR'],
+    ['Ann Marie de Reed', 'AR'],
+    ['łukasz', 'Ł'],
+    ['Ann Reed (deleted)', 'AR'],
+    ['', ''],
+  ])('abbreviates %j as %j', (name, expectedInitials) => {
+    expect(getInitials(name)).toBe(expectedInitials);
+  });
 });

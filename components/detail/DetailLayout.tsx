@@ -1,0 +1,67 @@
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ContentColumn, ScreenFooter } from '@/components/common/Screen';
+import { HeaderSurface } from '@/components/header/HeaderSurface';
+import { NavigationBar, type NavigationBarProps } from '@/components/header/NavigationBar';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+
+const STICKY_CHILD_INDICES = [1];
+
+interface DetailLayoutProps extends PropsWithChildren<NavigationBarProps> {
+  /** Continues the navy bar, and scrolls away under it. */
+  header: ReactNode;
+  /** Stays in view once the header has scrolled away. */
+  tabs?: ReactNode;
+  /** The buttons of the fixed footer. */
+  footer?: ReactNode;
+  /** Floats over the content, above the footer. */
+  floatingButton?: ReactNode;
+}
+
+export function DetailLayout({
+  header,
+  tabs,
+  footer,
+  floatingButton,
+  children,
+  ...barProps
+}: DetailLayoutProps) {
+  const [barHeight, setBarHeight] = useState(0);
+
+  return (
+    <>
+      <View onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}>
+        <HeaderSurface style={styles.bar}>
+          <NavigationBar {...barProps} />
+        </HeaderSurface>
+      </View>
+      <View style={styles.body}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          stickyHeaderIndices={STICKY_CHILD_INDICES}
+          contentContainerStyle={styles.content}
+        >
+          <HeaderSurface offsetTop={barHeight} style={styles.header}>
+            {header}
+          </HeaderSurface>
+          <View>
+            <SyncBanner />
+            {tabs}
+          </View>
+          <ContentColumn>{children}</ContentColumn>
+        </ScrollView>
+        {floatingButton}
+      </View>
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingBottom: 6 },
+  header: { paddingTop: 4 },
+  body: { flex: 1 },
+  content: { flexGrow: 1 },
+});
