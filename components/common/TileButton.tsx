@@ -5,6 +5,7 @@ import { RADII } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
 import type { Action } from './Button';
+import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,10 +13,11 @@ import { Touchable } from './Touchable';
 interface TileButtonProps extends Action, Emblem {
   /** Makes the tile a radio button. */
   isSelected?: boolean;
+  isCompact?: boolean;
 }
 
 /** A large choice with an icon. Tiles share the width of their row. */
-export function TileButton({ label, onPress, icon, hue, isSelected }: TileButtonProps) {
+export function TileButton({ label, onPress, icon, hue, isSelected, isCompact }: TileButtonProps) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -24,14 +26,19 @@ export function TileButton({ label, onPress, icon, hue, isSelected }: TileButton
       onPress={onPress}
       style={[
         styles.tile,
+        isCompact && styles.compact,
         {
           backgroundColor: isSelected ? colors.accentTint : colors.card,
           borderColor: isSelected ? colors.accentText : colors.border,
         },
       ]}
     >
-      <IconTile icon={icon} hue={hue} size={48} />
-      <Text variant="label" isCompact style={styles.label}>
+      {isCompact ? (
+        <Icon name={icon} hue={hue} size={22} />
+      ) : (
+        <IconTile icon={icon} hue={hue} size={48} />
+      )}
+      <Text variant={isCompact ? 'badge' : 'label'} isCompact style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -48,5 +55,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 9,
   },
+  compact: { paddingVertical: 12, borderRadius: RADII.button, borderWidth: 1.5, gap: 4 },
   label: { textAlign: 'center' },
 });
