@@ -34,3 +34,7 @@ export function isConnectionError(error: unknown): boolean {
 export function hasStatus(error: unknown, statuses: readonly number[]): error is ApiError {
   return error instanceof ApiError && error.status !== null && statuses.includes(error.status);
 }
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}

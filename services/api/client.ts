@@ -4,6 +4,7 @@ import axiosRetry, { exponentialDelay } from 'axios-retry';
 import type { ServiceDependencies } from '@/types/dependencies';
 
 import { type ApiError, convertAxiosError } from './ApiError';
+import { PROTOCOL_VERSION, PROTOCOL_VERSION_HEADER } from './protocol';
 
 export type ApiClient = AxiosInstance;
 
@@ -27,7 +28,10 @@ export function createApiClient(
     adapter: httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
     signal: authorization?.signal,
-    headers: authorization && { Authorization: `Bearer ${authorization.token}` },
+    headers: {
+      [PROTOCOL_VERSION_HEADER]: PROTOCOL_VERSION,
+      ...(authorization && { Authorization: `Bearer ${authorization.token}` }),
+    },
   });
 
   axiosRetry(client, {

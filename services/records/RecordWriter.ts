@@ -1,10 +1,10 @@
-import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
-import pickBy from 'lodash/pickBy';
 
+import { MAX_CHANGES_PER_REQUEST } from '@/constants/limits';
 import type { LocalRecord, TableName } from '@/types/records';
 import type { ChangePayload, Operation } from '@/types/sync';
 
+import { pickChangedFields } from './payloads';
 import { applyPredictions, buildLocalMetadata } from './predictions';
 import type {
   InsertableTable,
@@ -65,11 +65,7 @@ export class RecordWriter {
     loaded: LoadedRecord<Table>,
     changes: RecordChanges<Table>,
   ): Promise<void> {
-    const loadedValues: ChangePayload = { ...loaded };
-    const payload = pickBy(
-      changes,
-      (value, field) => value !== undefined && !isEqual(value, loadedValues[field]),
-    );
+    const payload = pickChangedFields({ ...changes }, { ...loaded });
     if (Object.keys(payload).length > 0) {
       await this.applyChange({ table, op: 'update', payload, ...getChangeTarget(loaded) });
     }
@@ -94,6 +90,10 @@ export class RecordWriter {
   }
 
   async applyChange(change: LocalChange): Promise<void> {
+    // A group is sent in one request.
+    if (this.undoChanges.length === MAX_CHANGES_PER_REQUEST) {
+      throw new Error(`One write exceeds MAX_CHANGES_PER_REQUEST=${MAX_CHANGES_PER_REQUEST}`);
+    }
     const { transaction, memberId } = this;
     const { table, record_id: recordId, payload } = change;
     const changeId = this.generateId();

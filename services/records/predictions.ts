@@ -1,7 +1,7 @@
 import type { LocalRecord, PropertyStatus, RecordMetadata, TableName } from '@/types/records';
 
 import type { Transaction } from '../database/database';
-import { getRecord } from '../database/queries';
+import { findRecord } from '../database/queries';
 import { upsertRecords } from '../database/upsertRecords';
 
 export interface LocalWrite<Table extends TableName> {
@@ -75,9 +75,10 @@ const PREDICTORS: {
       ]);
     }
     const hasPropertyChanged = previous?.property_id !== record.property_id;
-    const { kind } = hasPropertyChanged
-      ? await getRecord(transaction, 'properties', record.property_id)
-      : record;
+    const property = hasPropertyChanged
+      ? await findRecord(transaction, 'properties', record.property_id)
+      : null;
+    const kind = property?.kind ?? previous?.kind ?? 'sale';
     return { kind, stage_entered_at: hasStageChanged ? writtenAt : record.stage_entered_at };
   },
 

@@ -52,6 +52,7 @@ export class SessionManager {
   startSession(token: string, identity: Identity): Promise<void> {
     return this.mutex.runExclusive(async () => {
       if (isQueueOfAnotherMember(await readDeviceState(this.database.reader), identity)) {
+        this.abortSession();
         await this.clearLocalData('signed_out');
       }
       await this.database.runTransaction((transaction) =>
@@ -67,9 +68,14 @@ export class SessionManager {
   }
 
   endSession(reason: SignOutReason): Promise<void> {
-    this.abortSession();
-    this.state.setState({ session: null, signOutReason: reason });
-    return this.mutex.runExclusive(() => this.clearLocalData(reason));
+    this.deactivateSession(reason);
+    return this.mutex.runExclusive(() => {
+      // A `startSession` that held the mutex has activated another session since.
+      if (this.state.getState().session) {
+        this.deactivateSession(reason);
+      }
+      return this.clearLocalData(reason);
+    });
   }
 
   /** Stops the session's requests, timers and writes. The saved sign-in is kept. */
@@ -93,6 +99,11 @@ export class SessionManager {
     });
     this.abortSession();
     this.state.setState({ session, signOutReason: null });
+  }
+
+  private deactivateSession(reason: SignOutReason): void {
+    this.abortSession();
+    this.state.setState({ session: null, signOutReason: reason });
   }
 
   /** The order of the steps tells `restoreSession` which of the two to finish after a crash. */

@@ -6,7 +6,11 @@ import { SYNCED_TABLES } from '../database/syncedTables';
 import { ensureDeviceState, updateDeviceState } from '../deviceState.service';
 
 async function deleteSyncedRecords(transaction: Transaction): Promise<void> {
-  for (const table of [...Object.values(SYNCED_TABLES), schema.appointmentPeople]) {
+  for (const table of [
+    ...Object.values(SYNCED_TABLES),
+    schema.appointmentPeople,
+    schema.unverifiedRecords,
+  ]) {
     await transaction.delete(table);
   }
 }
@@ -29,15 +33,19 @@ export async function clearAgencyData(
   await database.runTransaction(async (transaction) => {
     await deleteSyncedRecords(transaction);
     await updateDeviceState(transaction, {
-      identity: null,
       cursor: null,
       database_epoch: null,
+      restore_epoch: null,
       last_synced_at: null,
       first_sync_stored_count: 0,
       first_sync_total_count: null,
     });
   });
   await clearCopies(database, dependencies);
+  // Until `identity` is null, the next launch repeats these steps.
+  await database.runTransaction((transaction) =>
+    updateDeviceState(transaction, { identity: null }),
+  );
 }
 
 /** Wipes every table, photo, cache and reminder. The device gets a new `device_id`. */

@@ -2,8 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { SyncContext } from './context';
-import { pullChanges } from './pullChanges';
-import { pushChanges } from './pushChanges';
+import { runSyncPhases } from './runSyncPhases';
 import { ApiError, isConnectionError } from '../api/ApiError';
 
 export interface SyncStatus {
@@ -16,7 +15,7 @@ export interface SyncStatus {
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-/** Runs one sync at a time, push then pull, and retries with backoff after a failure. */
+/** Runs one sync at a time, and retries with backoff after a failure. */
 export class SyncEngine {
   readonly status = createStore<SyncStatus>(() => ({
     isSyncing: false,
@@ -48,8 +47,7 @@ export class SyncEngine {
     clearTimeout(this.retryTimer);
     this.status.setState({ isSyncing: true });
     try {
-      await pushChanges(this.context);
-      await pullChanges(this.context);
+      await runSyncPhases(this.context);
       this.failureCount = 0;
       this.status.setState({ isSyncing: false, isOffline: false, error: null });
       this.context.events.syncCompleted.emit();

@@ -1,12 +1,13 @@
 import type { RemoteRecord, RemoteTables, TableName } from '@/types/records';
 
 import { type ColleagueChange, findColleagueChanges } from './colleagueChanges';
+import { noteErasedPeople } from './erasure';
 import type { Reader, Transaction } from '../database/database';
 import { pendingChanges } from '../database/schema';
 import { SYNCED_TABLE_NAMES } from '../database/syncedTables';
 import { upsertRecords } from '../database/upsertRecords';
 
-interface ApplyOptions {
+export interface ApplyOptions {
   /** The member whose colleagues' changes to return, or null to skip that comparison. */
   reportChangesFor: string | null;
 }
@@ -17,6 +18,7 @@ export async function applyRemoteRecords(
   incomingTables: RemoteTables,
   { reportChangesFor }: ApplyOptions,
 ): Promise<ColleagueChange[]> {
+  await noteErasedPeople(transaction, incomingTables.people ?? []);
   const tables = await omitQueuedRecords(transaction, incomingTables);
   const colleagueChanges = reportChangesFor
     ? await findColleagueChanges(transaction, tables, reportChangesFor)

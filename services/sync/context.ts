@@ -12,6 +12,8 @@ export interface SyncEvents {
   colleagueChanges: Emitter<ColleagueChange[]>;
   changesQueued: Emitter<void>;
   changesFailed: Emitter<FailedChange[]>;
+  /** The server refused changes about an erased person, and they were not kept. */
+  changesDiscarded: Emitter<void>;
   syncCompleted: Emitter<void>;
 }
 
@@ -33,6 +35,7 @@ export function createSyncEvents(): SyncEvents {
     colleagueChanges: createEmitter(),
     changesQueued: createEmitter(),
     changesFailed: createEmitter(),
+    changesDiscarded: createEmitter(),
     syncCompleted: createEmitter(),
   };
 }

@@ -8,7 +8,9 @@ import { pullChanges } from './pullChanges';
 import { readNextBatch } from './readNextBatch';
 import { settleChanges, settleRefusedChanges } from './settleChanges';
 import { ApiError, hasStatus } from '../api/ApiError';
+import { DATABASE_EPOCH_HEADER } from '../api/protocol';
 import { type PendingChange, pendingChanges } from '../database/schema';
+import { readDeviceState } from '../deviceState.service';
 
 const REFUSAL_STATUSES = [400, 413, 422];
 const SERVER_ERROR_STATUS = 500;
@@ -78,18 +80,22 @@ async function handleServerError(
 }
 
 async function sendChanges(context: SyncContext, changes: PendingChange[]): Promise<void> {
+  const state = await readDeviceState(context.database.reader);
   const body: ApiSchemas['ChangesRequest'] = {
     device_id: context.deviceId,
     changes: changes.map(omitQueueColumns),
   };
   const { data, status } = await context.api.post<{ results: ChangeResult[] }>('/changes', body, {
+    headers: { [DATABASE_EPOCH_HEADER]: state.database_epoch },
     validateStatus: (responseStatus) =>
       responseStatus === 200 || responseStatus === CONFLICT_STATUS,
   });
   if (data.results?.length !== changes.length) {
     throw new ApiError('unexpected_response', status);
   }
-  await settleChanges(context, changes, data.results);
+  await settleChanges(context, changes, data.results, {
+    reportChangesFor: state.last_synced_at === null ? null : context.memberId,
+  });
 }
 
 function omitQueueColumns({ sequence, server_error_count, ...change }: PendingChange): Change {

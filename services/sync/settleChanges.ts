@@ -1,26 +1,23 @@
-import { eq } from 'drizzle-orm';
+import map from 'lodash/map';
 
 import type { RemoteRecord } from '@/types/records';
 import type { ChangeResult } from '@/types/sync';
 
+import { type ApplyOptions, applyRemoteRecords } from './applyRemoteRecords';
+import type { SyncContext } from './context';
+import { discardErasedChanges } from './discardErasedChanges';
+import { insertFailedChanges } from './failedChanges';
+import { deleteChangedRecords, revertChanges } from './revertChanges';
 import { isOneOf } from '../database/conditions';
 import type { Transaction } from '../database/database';
-import {
-  type FailedChange,
-  failedChanges,
-  type PendingChange,
-  pendingChanges,
-} from '../database/schema';
-import { SYNCED_TABLES } from '../database/syncedTables';
-import { updateDeviceState } from '../deviceState.service';
-import { applyRemoteRecords } from './applyRemoteRecords';
-import type { SyncContext } from './context';
+import { type FailedChange, type PendingChange, pendingChanges } from '../database/schema';
 
 /** Takes `changes` off the queue and stores the server's copies. `results` has the same order. */
 export async function settleChanges(
   context: SyncContext,
   changes: PendingChange[],
   results: ChangeResult[],
+  applyOptions: ApplyOptions,
 ): Promise<void> {
   const failures: FailedChange[] = [];
   const changesWithoutRecord: PendingChange[] = [];
@@ -38,17 +35,21 @@ export async function settleChanges(
     }
   });
 
-  const colleagueChanges = await context.database.runTransaction(async (transaction) => {
-    await dequeueChanges(transaction, changes, failures);
-    await deleteLocalRecords(transaction, changesWithoutRecord);
-    return applyRemoteRecords(transaction, serverCopies, { reportChangesFor: context.memberId });
+  const settlement = await context.database.runTransaction(async (transaction) => {
+    const keptFailures = await dequeueChanges(transaction, changes, failures);
+    await deleteChangedRecords(transaction, changesWithoutRecord);
+    const colleagueChanges = await applyRemoteRecords(transaction, serverCopies, applyOptions);
+    return { keptFailures, colleagueChanges };
   });
 
-  if (colleagueChanges.length > 0) {
-    context.events.colleagueChanges.emit(colleagueChanges);
+  if (settlement.colleagueChanges.length > 0) {
+    context.events.colleagueChanges.emit(settlement.colleagueChanges);
   }
-  if (failures.length > 0) {
-    context.events.changesFailed.emit(failures);
+  if (settlement.keptFailures.length < failures.length) {
+    context.events.changesDiscarded.emit();
+  }
+  if (settlement.keptFailures.length > 0) {
+    context.events.changesFailed.emit(settlement.keptFailures);
   }
 }
 
@@ -59,15 +60,13 @@ export async function settleRefusedChanges(
   errorCode: string,
 ): Promise<void> {
   const failures = changes.map((change) => buildFailedChange(change, errorCode));
-  const inserts = changes.filter((change) => change.op === 'insert');
-
-  await context.database.runTransaction(async (transaction) => {
-    await dequeueChanges(transaction, changes, failures);
-    await deleteLocalRecords(transaction, inserts);
-    // Only a pull from the start replaces the refused values with the server's.
-    await updateDeviceState(transaction, { cursor: null });
+  const keptFailures = await context.database.runTransaction(async (transaction) => {
+    await revertChanges(transaction, changes);
+    return dequeueChanges(transaction, changes, failures);
   });
-  context.events.changesFailed.emit(failures);
+  if (keptFailures.length > 0) {
+    context.events.changesFailed.emit(keptFailures);
+  }
 }
 
 function buildFailedChange(change: PendingChange, errorCode: string): FailedChange {
@@ -75,28 +74,24 @@ function buildFailedChange(change: PendingChange, errorCode: string): FailedChan
   return { ...changeFields, error_code: errorCode };
 }
 
+/** Returns the failures that are kept for the user, which omits those about an erased person. */
 async function dequeueChanges(
   transaction: Transaction,
   changes: PendingChange[],
   failures: FailedChange[],
-): Promise<void> {
-  const sequences = changes.map((change) => change.sequence);
-  await transaction.delete(pendingChanges).where(isOneOf(pendingChanges.sequence, sequences));
+): Promise<FailedChange[]> {
+  const dequeuedRows = await transaction
+    .delete(pendingChanges)
+    .where(isOneOf(pendingChanges.sequence, map(changes, 'sequence')))
+    .returning({ id: pendingChanges.id });
   transaction.markChanged('pending_changes');
 
-  for (const failure of failures) {
-    await transaction.insert(failedChanges).values(failure);
-    transaction.markChanged('failed_changes');
-  }
-}
+  // The result of an earlier request can have discarded a change that was already read for sending.
+  const dequeuedIds = new Set(map(dequeuedRows, 'id'));
+  const newFailures = failures.filter((failure) => dequeuedIds.has(failure.id));
+  await insertFailedChanges(transaction, newFailures);
 
-async function deleteLocalRecords(
-  transaction: Transaction,
-  changes: PendingChange[],
-): Promise<void> {
-  for (const change of changes) {
-    const table = SYNCED_TABLES[change.table];
-    await transaction.delete(table).where(eq(table.id, change.record_id));
-    transaction.markChanged(change.table);
-  }
+  const hasErasure = newFailures.some((failure) => failure.error_code === 'person_erased');
+  const discardedGroupIds = hasErasure ? await discardErasedChanges(transaction, []) : [];
+  return newFailures.filter((failure) => !discardedGroupIds.includes(failure.group_id));
 }

@@ -10,12 +10,26 @@ import type { SyncEngine } from './SyncEngine';
 export function startLiveSync(context: SyncContext, engine: SyncEngine): Unsubscribe {
   const { apiUrl, connectRealtime, systemEvents } = context.dependencies;
   const requestSync = (): void => void engine.requestSync();
+  // A new socket can lead to a restored or upgraded server, which only a sync detects.
+  let isServerVerified = true;
 
   function handleEvent(message: RealtimeEvent): void {
-    if (message.event === 'record:changed') {
-      // Events never move the cursor, so a pull recovers a record that could not be stored.
-      storeChangedRecord(context, message.table, message.record).catch(requestSync);
-    } else if (message.event === 'ready' || message.event === 'sync:required') {
+    if (message.event === 'ready') {
+      isServerVerified = false;
+      requestSync();
+    } else if (message.event === 'sync:required') {
+      requestSync();
+    } else if (message.event === 'record:changed') {
+      handleChangedRecord(message.table, message.record);
+    }
+  }
+
+  /** Events never move the cursor, so a pull brings any record that is not stored here. */
+  function handleChangedRecord(table: TableName, record: RemoteRecord): void {
+    const isErasure = 'erased_at' in record && record.erased_at !== null;
+    if (isServerVerified && !isErasure) {
+      storeChangedRecord(context, table, record).catch(requestSync);
+    } else {
       requestSync();
     }
   }
@@ -47,6 +61,7 @@ export function startLiveSync(context: SyncContext, engine: SyncEngine): Unsubsc
     systemEvents.subscribeToForeground(handleForeground),
     systemEvents.subscribeToConnectivity(handleConnectivity),
     context.events.changesQueued.subscribe(requestSync),
+    context.events.syncCompleted.subscribe(() => (isServerVerified = true)),
   ];
   const stopLiveSync = (): void => cleanups.splice(0).forEach((cleanUp) => cleanUp());
   context.signal.addEventListener('abort', stopLiveSync);

@@ -1,5 +1,6 @@
 import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
+import { DATABASE_EPOCH_HEADER } from '@/services/api/protocol';
 import type { RemoteTables } from '@/types/records';
 import type { RealtimeConnection, RealtimeEvent, RealtimeOptions } from '@/types/sync';
 import { createEmitter } from '@/utils/emitter';
@@ -12,6 +13,7 @@ export interface FakeRequest {
   route: string;
   /** The token is the member's id. */
   memberId: string;
+  headers: InternalAxiosRequestConfig['headers'];
   params: InternalAxiosRequestConfig['params'];
   body: InternalAxiosRequestConfig['data'];
 }
@@ -45,7 +47,11 @@ export class InMemoryServer {
     'PUT /me/push-token': () => ({ status: 204 }),
     'GET /me': ({ memberId }) => ({ status: 200, data: this.buildIdentity(memberId) }),
     'GET /sync': ({ params }) => ({ status: 200, data: this.store.readPage(params?.since) }),
-    'POST /changes': ({ body, memberId }) => {
+    'POST /changes': ({ body, headers, memberId }) => {
+      const epoch = headers[DATABASE_EPOCH_HEADER];
+      if (epoch && epoch !== this.store.databaseEpoch) {
+        return buildErrorResponse(412, 'database_restored');
+      }
       const results = this.store.processChanges(body.changes, memberId, body.device_id);
       return { status: results.some(({ status }) => status === 'conflict') ? 409 : 200, data: { results } };
     },
@@ -106,6 +112,7 @@ export class InMemoryServer {
     const request = {
       route: `${config.method?.toUpperCase()} ${config.url}`,
       memberId: String(config.headers.Authorization).replace('Bearer ', ''),
+      headers: config.headers,
       params: config.params,
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     };

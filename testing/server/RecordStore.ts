@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import groupBy from 'lodash/groupBy';
+
 import type { RemoteRecord, RemoteTables, TableName } from '@/types/records';
 import type { Change, ChangeResult, SyncPage } from '@/types/sync';
 import { createEmitter } from '@/utils/emitter';
@@ -26,8 +28,9 @@ export class RecordStore {
   /** Returns the error code with which to reject a change. */
   getRejectionCode: (change: Change) => string | undefined = () => undefined;
 
-  private readonly storedRecords = new Map<string, StoredRecord>();
-  private readonly outcomes = new Map<string, Outcome>();
+  private storedRecords = new Map<string, StoredRecord>();
+  private outcomes = new Map<string, Outcome>();
+  private readonly stagedRecords: Omit<StoredRecord, 'deviceId'>[] = [];
   private lastVersion = 0;
 
   listRecords<Table extends TableName>(table: Table): RemoteRecord<Table>[] {
@@ -36,11 +39,19 @@ export class RecordStore {
 
   /** Stores `record` under a new version, and emits it. */
   putRecord(table: TableName, record: RemoteRecord, deviceId: string | null = null): RemoteRecord {
-    this.lastVersion = Math.max(Date.now(), this.lastVersion + 1);
-    const versioned = { ...record, updated_at: new Date(this.lastVersion).toISOString() };
-    this.storedRecords.set(`${table}/${record.id}`, { table, record: versioned, deviceId });
-    this.recordChanges.emit({ table, record: versioned });
+    const versioned = this.stageRecord(table, record, deviceId);
+    this.emitStagedRecords();
     return versioned;
+  }
+
+  /** Returns a function that restores the current records under a new `databaseEpoch`. */
+  createBackup(): () => void {
+    const [storedRecords, outcomes] = [new Map(this.storedRecords), new Map(this.outcomes)];
+    return () => {
+      this.storedRecords = new Map(storedRecords);
+      this.outcomes = new Map(outcomes);
+      this.databaseEpoch = randomUUID();
+    };
   }
 
   putTables(tables: RemoteTables): void {
@@ -68,14 +79,43 @@ export class RecordStore {
   }
 
   processChanges(changes: Change[], memberId: string, deviceId: string): ChangeResult[] {
-    for (const change of changes.filter(({ id }) => !this.outcomes.has(id))) {
-      this.outcomes.set(change.id, this.applyChange(change, memberId, deviceId));
+    const newChanges = changes.filter(({ id }) => !this.outcomes.has(id));
+    for (const group of Object.values(groupBy(newChanges, ({ id, group_id }) => group_id ?? id))) {
+      this.applyGroup(group, memberId, deviceId);
     }
     return changes.map((change) => ({
       change_id: change.id,
       ...(this.outcomes.get(change.id) as Outcome),
       record: this.storedRecords.get(`${change.table}/${change.record_id}`)?.record ?? null,
     }));
+  }
+
+  private stageRecord(table: TableName, record: RemoteRecord, deviceId: string | null = null) {
+    this.lastVersion = Math.max(Date.now(), this.lastVersion + 1);
+    const versioned = { ...record, updated_at: new Date(this.lastVersion).toISOString() };
+    this.storedRecords.set(`${table}/${record.id}`, { table, record: versioned, deviceId });
+    this.stagedRecords.push({ table, record: versioned });
+    return versioned;
+  }
+
+  private emitStagedRecords(): void {
+    this.stagedRecords.splice(0).forEach(this.recordChanges.emit);
+  }
+
+  private applyGroup(group: Change[], memberId: string, deviceId: string): void {
+    const previousRecords = new Map(this.storedRecords);
+    for (const change of group) {
+      const outcome = this.applyChange(change, memberId, deviceId);
+      this.outcomes.set(change.id, outcome);
+      if (outcome.error) {
+        this.storedRecords = previousRecords;
+        this.stagedRecords.length = 0;
+        const otherChanges = group.filter(({ id }) => id !== change.id);
+        otherChanges.forEach(({ id }) => this.outcomes.set(id, buildFailure('group_failed')));
+        return;
+      }
+    }
+    this.emitStagedRecords();
   }
 
   private applyChange(change: Change, memberId: string, deviceId: string): Outcome {
@@ -88,10 +128,10 @@ export class RecordStore {
     const base = stored?.record ?? buildNewRecord(change, change.record_id, memberId);
     const payload = change.op === 'delete' ? { deleted: true } : change.payload;
     const record = { ...base, ...payload, updated_by_id: memberId } as RemoteRecord;
-    this.putRecord(change.table, { ...record, ...deriveFields(this, change, record) }, deviceId);
+    this.stageRecord(change.table, { ...record, ...deriveFields(this, change, record) }, deviceId);
 
     if (stored && 'stage' in stored.record && 'stage' in record && stored.record.stage !== record.stage) {
-      this.putRecord('stage_changes', {
+      this.stageRecord('stage_changes', {
         ...buildNewRecord(change, change.id, memberId),
         deal_id: record.id,
         from_stage: stored.record.stage,

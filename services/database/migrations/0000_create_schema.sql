@@ -98,6 +98,9 @@ CREATE TABLE `device_state` (
 	`preferences` text,
 	`cursor` text,
 	`database_epoch` text,
+	`restore_epoch` text,
+	`erased_person_ids` text DEFAULT '[]' NOT NULL,
+	`needs_purge` integer DEFAULT false NOT NULL,
 	`last_synced_at` integer,
 	`first_sync_stored_count` integer DEFAULT 0 NOT NULL,
 	`first_sync_total_count` integer
@@ -229,19 +232,20 @@ CREATE TABLE `failed_changes` (
 	`table` text NOT NULL,
 	`record_id` text NOT NULL,
 	`op` text NOT NULL,
-	`group_id` text,
+	`group_id` text NOT NULL,
 	`created_at` integer NOT NULL,
 	`payload` text NOT NULL,
 	`error_code` text NOT NULL
 );
 
+CREATE INDEX `failed_changes_group` ON `failed_changes` (`group_id`);
 CREATE TABLE `pending_changes` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
 	`table` text NOT NULL,
 	`record_id` text NOT NULL,
 	`op` text NOT NULL,
-	`group_id` text,
+	`group_id` text NOT NULL,
 	`created_at` integer NOT NULL,
 	`payload` text NOT NULL,
 	`base_updated_at` integer,
@@ -249,6 +253,12 @@ CREATE TABLE `pending_changes` (
 );
 
 CREATE INDEX `pending_changes_record` ON `pending_changes` (`table`,`record_id`);
+CREATE TABLE `unverified_records` (
+	`table` text NOT NULL,
+	`record_id` text NOT NULL,
+	PRIMARY KEY(`table`, `record_id`)
+);
+
 CREATE TABLE `tasks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`deleted` integer NOT NULL,

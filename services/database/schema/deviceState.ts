@@ -15,6 +15,12 @@ export const deviceState = sqliteTable('device_state', {
   preferences: text({ mode: 'json' }).$type<Partial<Preferences>>(),
   cursor: text(),
   database_epoch: text(),
+  /** The epoch of a restored server. It becomes `database_epoch` once it is fully pulled. */
+  restore_epoch: text(),
+  /** Erased people whose queued and failed changes are still to be discarded. */
+  erased_person_ids: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+  /** Whether the database file can still hold the remains of erased data. */
+  needs_purge: integer({ mode: 'boolean' }).notNull().default(false),
   /** Null until the first sync completes. */
   last_synced_at: timestamp(),
   first_sync_stored_count: integer().notNull().default(0),

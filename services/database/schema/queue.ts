@@ -1,4 +1,4 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { TableName } from '@/types/records';
 import type { ChangePayload, Operation } from '@/types/sync';
@@ -12,7 +12,7 @@ const changeColumns = {
   record_id: text().notNull(),
   op: text().$type<Operation>().notNull(),
   /** Changes that share a `group_id` apply whole or not at all. */
-  group_id: text(),
+  group_id: text().notNull(),
   created_at: timestamp().notNull(),
   payload: text({ mode: 'json' }).$type<ChangePayload>().notNull(),
 };
@@ -27,10 +27,18 @@ export const pendingChanges = sqliteTable(
   (table) => [index('pending_changes_record').on(table.table, table.record_id)],
 );
 
-export const failedChanges = sqliteTable('failed_changes', {
-  ...changeColumns,
-  error_code: text().notNull(),
-});
+export const failedChanges = sqliteTable(
+  'failed_changes',
+  { ...changeColumns, error_code: text().notNull() },
+  (table) => [index('failed_changes_group').on(table.group_id)],
+);
+
+/** After a server restore, the local records that the pull has not yet found on the server. */
+export const unverifiedRecords = sqliteTable(
+  'unverified_records',
+  { table: text().$type<TableName>().notNull(), record_id: text().notNull() },
+  (table) => [primaryKey({ columns: [table.table, table.record_id] })],
+);
 
 export type PendingChange = typeof pendingChanges.$inferSelect;
 export type FailedChange = Omit<typeof failedChanges.$inferSelect, 'sequence'>;

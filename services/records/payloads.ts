@@ -1,0 +1,35 @@
+import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import pickBy from 'lodash/pickBy';
+
+import type { LocalRecord, TableName } from '@/types/records';
+import type { ChangePayload } from '@/types/sync';
+
+const UNWRITABLE_COLUMNS = [
+  'id',
+  'created_at',
+  'created_by_id',
+  'updated_at',
+  'updated_by_id',
+  'deleted_at',
+  'search_text',
+  'sort_key',
+];
+
+const SERVER_SET_COLUMNS: { [Table in TableName]?: (keyof LocalRecord<Table>)[] } = {
+  members: ['email', 'role', 'deleted'],
+  people: ['erased_at'],
+  properties: ['listed_at'],
+  photos: ['property_id', 'path'],
+  deals: ['kind', 'stage_entered_at'],
+  activities: ['from_price', 'to_price'],
+  offers: ['decided_by_id'],
+};
+
+export function pickChangedFields(fields: ChangePayload, previous: ChangePayload): ChangePayload {
+  return pickBy(fields, (value, name) => value !== undefined && !isEqual(value, previous[name]));
+}
+
+export function pickWritableFields(table: TableName, record: LocalRecord): ChangePayload {
+  return omit(record, [...UNWRITABLE_COLUMNS, ...(SERVER_SET_COLUMNS[table] ?? [])]);
+}
