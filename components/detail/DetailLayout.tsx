@@ -7,10 +7,14 @@ import { NavigationBar, type NavigationBarProps } from '@/components/header/Navi
 import { SyncBanner } from '@/components/sync/SyncBanner';
 
 const STICKY_CHILD_INDICES = [1];
+const TITLE_SCROLL_OFFSET = 40;
+const SCROLL_THROTTLE_MS = 50;
 
 interface DetailLayoutProps extends PropsWithChildren<NavigationBarProps> {
   /** Continues the navy bar, and scrolls away under it. */
   header: ReactNode;
+  /** Replaces `title` once the top of the header has scrolled away. */
+  scrolledTitle?: string;
   /** Stays in view once the header has scrolled away. */
   tabs?: ReactNode;
   /** The buttons of the fixed footer. */
@@ -20,6 +24,8 @@ interface DetailLayoutProps extends PropsWithChildren<NavigationBarProps> {
 }
 
 export function DetailLayout({
+  title,
+  scrolledTitle = title,
   header,
   tabs,
   footer,
@@ -28,17 +34,22 @@ export function DetailLayout({
   ...barProps
 }: DetailLayoutProps) {
   const [barHeight, setBarHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <>
       <View onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}>
         <HeaderSurface style={styles.bar}>
-          <NavigationBar {...barProps} />
+          <NavigationBar {...barProps} title={isScrolled ? scrolledTitle : title} />
         </HeaderSurface>
       </View>
       <View style={styles.body}>
         <ScrollView
           bounces={false}
+          onScroll={(event) =>
+            setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+          }
+          scrollEventThrottle={SCROLL_THROTTLE_MS}
           keyboardShouldPersistTaps="handled"
           stickyHeaderIndices={STICKY_CHILD_INDICES}
           contentContainerStyle={styles.content}
