@@ -4,6 +4,7 @@ import { isActive } from './database/conditions';
 import type { LocalTableName, Reader } from './database/database';
 import type { PageRange } from './database/queries';
 import { appointmentPeople, appointments, people, properties } from './database/schema';
+import { ADDRESS_COLUMNS, FIRST_PERSON_ID, NAME_COLUMNS } from './labelColumns';
 
 export const APPOINTMENT_SUMMARY_TABLES: LocalTableName[] = [
   'appointments',
@@ -26,20 +27,12 @@ export function selectAppointmentSummaries(reader: Reader) {
       has_feedback: sql`EXISTS (
         SELECT 1 FROM viewing_feedback WHERE appointment_id = appointments.id AND deleted = 0
       )`.mapWith(Boolean),
-      property: {
-        address_line: properties.address_line,
-        kind: properties.kind,
-        deleted: properties.deleted,
-      },
-      person: {
-        first_name: people.first_name,
-        last_name: people.last_name,
-        deleted: people.deleted,
-      },
+      property: { ...ADDRESS_COLUMNS, kind: properties.kind },
+      person: NAME_COLUMNS,
     })
     .from(appointments)
     .leftJoin(properties, eq(properties.id, appointments.property_id))
-    .leftJoin(people, eq(people.id, sql`${appointments.person_ids} ->> 0`));
+    .leftJoin(people, eq(people.id, FIRST_PERSON_ID));
 }
 
 export type AppointmentSummary = Awaited<ReturnType<typeof selectAppointmentSummaries>>[number];

@@ -50,6 +50,7 @@ CREATE TABLE `appointments` (
 
 CREATE INDEX `appointments_start` ON `appointments` (`starts_at`) WHERE deleted = 0;
 CREATE INDEX `appointments_property` ON `appointments` (`property_id`,`starts_at`);
+CREATE INDEX `appointments_open_valuations` ON `appointments` (`valuation_outcome`,`starts_at`) WHERE deleted = 0 AND type = 'valuation' AND status = 'attended' AND valuation_outcome IS NULL;
 CREATE INDEX `appointments_deleted` ON `appointments` (`deleted_at`) WHERE deleted_at IS NOT NULL;
 CREATE TABLE `deals` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -301,4 +302,5 @@ CREATE TABLE `viewing_feedback` (
 CREATE INDEX `viewing_feedback_appointment` ON `viewing_feedback` (`appointment_id`);
 CREATE INDEX `viewing_feedback_property` ON `viewing_feedback` (`property_id`);
 CREATE INDEX `viewing_feedback_person` ON `viewing_feedback` (`person_id`);
+CREATE INDEX `viewing_feedback_untold` ON `viewing_feedback` (`vendor_told_at`,`property_id`,`created_at`,`deleted`) WHERE deleted = 0 AND vendor_told_at IS NULL;
 CREATE INDEX `viewing_feedback_deleted` ON `viewing_feedback` (`deleted_at`) WHERE deleted_at IS NOT NULL;

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { AppointmentStatus, AppointmentType, ValuationOutcome } from '@/types/records';
@@ -23,6 +24,11 @@ export const appointments = sqliteTable(
   (table) => [
     index('appointments_start').on(table.starts_at).where(WHERE_ACTIVE),
     index('appointments_property').on(table.property_id, table.starts_at),
+    index('appointments_open_valuations')
+      .on(table.valuation_outcome, table.starts_at)
+      .where(
+        sql`deleted = 0 AND type = 'valuation' AND status = 'attended' AND valuation_outcome IS NULL`,
+      ),
     index('appointments_deleted').on(table.deleted_at).where(WHERE_DELETED),
   ],
 );

@@ -1,0 +1,1 @@
+export { OpenValuationsScreen as default } from '@/components/valuations/OpenValuationsScreen';

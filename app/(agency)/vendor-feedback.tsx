@@ -1,0 +1,1 @@
+export { VendorFeedbackScreen as default } from '@/components/feedback/VendorFeedbackScreen';

@@ -1,0 +1,103 @@
+import compact from 'lodash/compact';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { LinkedAppointment } from '@/components/appointments/types';
+import { RowCard } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
+import { Notice } from '@/components/common/Notice';
+import { Text } from '@/components/common/Text';
+import { TextLink } from '@/components/common/TextLink';
+import { InfoRow } from '@/components/detail/InfoRow';
+import { SIZES } from '@/constants/theme';
+import { openSheet } from '@/hooks/sheetStore';
+import { useToday } from '@/hooks/useClock';
+import { useMarkVendorTold } from '@/hooks/useFeedback';
+import { useRecordQuery } from '@/hooks/useLocalQuery';
+import type { PropertyKind, ViewingFeedback } from '@/types/records';
+import { formatDayAndTime } from '@/utils/dates';
+import { formatPersonName } from '@/utils/labels';
+
+import { DealSuggestionCard } from './DealSuggestionCard';
+import { FeedbackSheet } from './FeedbackSheet';
+import { FeedbackSummary } from './FeedbackSummary';
+
+function VendorToldRow({ feedback, kind }: { feedback: ViewingFeedback; kind: PropertyKind }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const markVendorTold = useMarkVendorTold();
+  const label = t(`feedback.vendors.told.${kind}`);
+
+  if (feedback.vendor_told_at) {
+    const toldAtText = formatDayAndTime(feedback.vendor_told_at, today);
+    return <InfoRow icon="checkmark-done-outline" label={label} value={toldAtText} />;
+  }
+  return (
+    <View style={styles.untoldRow}>
+      <Text variant="secondary" style={styles.untoldText}>
+        {t(`feedback.vendors.notTold.${kind}`)}
+      </Text>
+      <TextLink label={label} onPress={() => markVendorTold([feedback])} />
+    </View>
+  );
+}
+
+export function FeedbackCard({
+  appointment,
+  links: { property },
+  feedback,
+}: LinkedAppointment & { feedback: ViewingFeedback }) {
+  const { t } = useTranslation();
+  const viewer = useRecordQuery('people', feedback.person_id).data ?? null;
+
+  function openEditForm(): void {
+    openSheet(
+      <FeedbackSheet
+        viewing={appointment}
+        property={property}
+        viewers={compact([viewer])}
+        feedback={feedback}
+      />,
+    );
+  }
+
+  return (
+    <>
+      <RowCard>
+        <FeedbackSummary
+          feedback={feedback}
+          viewer={viewer}
+          kind={property?.kind ?? 'sale'}
+          control={
+            <IconButton
+              label={t('feedback.edit')}
+              icon="create-outline"
+              color="accentText"
+              onPress={openEditForm}
+            />
+          }
+        >
+          {feedback.private_note ? (
+            <Notice
+              hue="slate"
+              icon="lock-closed-outline"
+              message={t('feedback.privateSummary', { note: feedback.private_note })}
+            />
+          ) : null}
+        </FeedbackSummary>
+        {property && <VendorToldRow feedback={feedback} kind={property.kind} />}
+      </RowCard>
+      {viewer && <DealSuggestionCard feedback={feedback} viewerName={formatPersonName(viewer)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  untoldRow: {
+    paddingHorizontal: SIZES.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
+  untoldText: { flex: 1, paddingVertical: 8 },
+});

@@ -1,0 +1,117 @@
+import { useTranslation } from 'react-i18next';
+import type { InferType } from 'yup';
+
+import { AttendanceUndoListener } from '@/components/appointments/AttendanceUndoListener';
+import { CollapsedTextField } from '@/components/appointments/CollapsedTextField';
+import { ChipField } from '@/components/form/ChipField';
+import { FollowUpField } from '@/components/form/FollowUpField';
+import { RecordFormSheet } from '@/components/form/RecordFormSheet';
+import { TextField } from '@/components/form/TextField';
+import { PRICE_OPINIONS } from '@/constants/feedback';
+import { useCloseSheet } from '@/hooks/sheetStore';
+import { useWrite } from '@/hooks/useWrite';
+import { saveFeedback } from '@/services/feedback.service';
+import { createFollowUpTask } from '@/services/followUps.service';
+import type { PersonSummary } from '@/services/people.service';
+import type { PropertySummary } from '@/services/properties.service';
+import type { RecordWriter } from '@/services/records/RecordWriter';
+import type { Appointment, ViewingFeedback } from '@/types/records';
+import { formatFollowUpTitle } from '@/utils/appointments';
+import { formatPersonName, joinDetails } from '@/utils/labels';
+import { feedbackSchema } from '@/utils/validation/feedback';
+
+import { InterestField } from './InterestField';
+
+interface FeedbackSheetProps {
+  viewing: Appointment;
+  property: PropertySummary | null;
+  /** The people whom the feedback can be from. */
+  viewers: PersonSummary[];
+  feedback?: ViewingFeedback;
+}
+
+export function FeedbackSheet({ viewing, property, viewers, feedback }: FeedbackSheetProps) {
+  const { t } = useTranslation();
+  const runWrite = useWrite();
+  const closeSheet = useCloseSheet();
+  const kind = property?.kind ?? 'sale';
+
+  async function saveValues(
+    writer: RecordWriter,
+    { followUp, ...values }: InferType<typeof feedbackSchema>,
+    loaded: ViewingFeedback | null,
+  ): Promise<void> {
+    await saveFeedback(writer, viewing, loaded, {
+      ...values,
+      vendor_comment: values.vendor_comment || null,
+      private_note: values.private_note || null,
+    });
+    await createFollowUpTask(writer, {
+      choice: followUp,
+      title: formatFollowUpTitle('viewing', property),
+      link: { type: 'appointment', id: viewing.id },
+    });
+  }
+
+  async function deleteFeedback(record: ViewingFeedback): Promise<void> {
+    const toast = { message: t('feedback.form.deleted'), canUndo: true };
+    if (await runWrite((writer) => writer.deleteRecord('viewing_feedback', record), toast)) {
+      closeSheet();
+    }
+  }
+
+  return (
+    <RecordFormSheet
+      table="viewing_feedback"
+      record={feedback ?? null}
+      title={feedback ? t('feedback.edit') : t('feedback.form.title')}
+      subtitle={joinDetails(
+        viewers.length === 1 && formatPersonName(viewers[0]),
+        property?.address_line,
+      )}
+      submitLabel={t('feedback.form.save')}
+      dismissLabel={feedback ? undefined : t('appointments.form.skip')}
+      secondaryActions={
+        feedback && [{ label: t('common.delete'), onPress: () => deleteFeedback(feedback) }]
+      }
+      schema={feedbackSchema}
+      buildValues={(record) => ({
+        person_id: record?.person_id ?? viewers.at(0)?.id ?? null,
+        interest: record?.interest ?? null,
+        price_opinion: record?.price_opinion ?? null,
+        vendor_comment: record?.vendor_comment ?? '',
+        private_note: record?.private_note ?? '',
+        followUp: null,
+      })}
+      saveValues={saveValues}
+      feedback={{ message: t('feedback.form.saved') }}
+    >
+      <AttendanceUndoListener appointmentId={viewing.id} />
+      {viewers.length > 1 && (
+        <ChipField
+          name="person_id"
+          label={t('feedback.form.viewer')}
+          options={viewers.map((viewer) => ({ value: viewer.id, label: formatPersonName(viewer) }))}
+        />
+      )}
+      <InterestField name="interest" />
+      <ChipField
+        name="price_opinion"
+        label={t(`feedback.form.priceOpinion.${kind}`)}
+        options={PRICE_OPINIONS.map((value) => ({
+          value,
+          label: t(`feedback.priceOpinion.${value}`),
+        }))}
+        isOptional
+      />
+      <TextField name="vendor_comment" label={t(`feedback.form.comment.${kind}`)} multiline />
+      <CollapsedTextField
+        name="private_note"
+        label={t('feedback.form.privateNote')}
+        hint={t('feedback.form.privateNoteHint')}
+        expandLabel={t('feedback.form.addPrivateNote')}
+      />
+      <FollowUpField name="followUp" />
+    </RecordFormSheet>
+  );
+}
