@@ -144,6 +144,16 @@ class PersonErasedError(DomainError):
     code = "person_erased"
 
 
+class DatabaseRestoredError(DomainError):
+    status_code = HTTPStatus.PRECONDITION_FAILED
+    code = "database_restored"
+
+
+class AppUpdateRequiredError(DomainError):
+    status_code = HTTPStatus.UPGRADE_REQUIRED
+    code = "app_update_required"
+
+
 class InvalidInputError(DomainError):
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "invalid_input"

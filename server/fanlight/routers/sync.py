@@ -1,17 +1,26 @@
 from http import HTTPStatus
 from typing import Annotated
+from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Header, Query, Response
 from pydantic_core import to_json
 
 from fanlight.limits import DEFAULT_PAGE_ROWS, MAX_PAGE_ROWS
 from fanlight.models.field_types import Timestamp
 from fanlight.models.sync import ChangesRequest, ChangesResponse, ChangeStatus, SyncPage
 from fanlight.routers.dependencies import CurrentMember, DatabaseSession
+from fanlight.services.sync.preconditions import (
+    MIN_PROTOCOL_VERSION,
+    check_database_epoch,
+    check_protocol_version,
+)
 from fanlight.services.sync.pull import read_page_json
 from fanlight.services.sync.push import process_changes
 
 router = APIRouter(tags=["sync"])
+
+ProtocolVersion = Annotated[int, Header(alias="Fanlight-Protocol-Version")]
+DatabaseEpoch = Annotated[UUID | None, Header(alias="Fanlight-Database-Epoch")]
 
 
 @router.get("/sync", response_model=SyncPage)
@@ -20,7 +29,9 @@ async def get_sync_page(
     member: CurrentMember,
     since: Timestamp | None = None,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_ROWS)] = DEFAULT_PAGE_ROWS,
+    protocol_version: ProtocolVersion = MIN_PROTOCOL_VERSION,
 ) -> Response:
+    check_protocol_version(protocol_version)
     page_json = await read_page_json(session, agency_id=member.agency_id, since=since, limit=limit)
     return Response(page_json, media_type="application/json")
 
@@ -29,8 +40,15 @@ async def get_sync_page(
     "/changes", response_model=ChangesResponse, responses={409: {"model": ChangesResponse}}
 )
 async def post_changes(
-    body: ChangesRequest, session: DatabaseSession, member: CurrentMember
+    body: ChangesRequest,
+    session: DatabaseSession,
+    member: CurrentMember,
+    protocol_version: ProtocolVersion = MIN_PROTOCOL_VERSION,
+    database_epoch: DatabaseEpoch = None,
 ) -> Response:
+    check_protocol_version(protocol_version)
+    if database_epoch:
+        await check_database_epoch(session, database_epoch=database_epoch)
     results = await process_changes(
         session,
         agency_id=member.agency_id,

@@ -57,9 +57,7 @@ def check_version(batch: ChangeBatch, change: Change, previous_row: Row | None) 
         return
 
     updated_at, base_updated_at = previous_row["updated_at"], change.base_updated_at
-    is_stale = base_updated_at is None or updated_at > base_updated_at
-    # A device's second offline edit has the same base as its first, and is not a conflict.
-    if is_stale and previous_row["updated_by_device_id"] != batch.device_id:
+    if batch.is_conflict(previous_row, base_updated_at=base_updated_at):
         raise ConflictError(f"updated_at={updated_at} is after base_updated_at={base_updated_at}")
 
 

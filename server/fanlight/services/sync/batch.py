@@ -68,6 +68,11 @@ class ChangeBatch:
     def list_rows(self, table_name: TableName) -> list[Row]:
         return [row for (row_table, _), row in self._rows.items() if row_table is table_name]
 
+    def is_conflict(self, row: Row, *, base_updated_at: datetime | None) -> bool:
+        is_stale = base_updated_at is None or row["updated_at"] > base_updated_at
+        # A device's second offline edit has the same base as its first, and is not a conflict.
+        return is_stale and row["updated_by_device_id"] != self.device_id
+
     @contextmanager
     def begin_group(self) -> Iterator[None]:
         """Keep the rows that the block stages, or discard all of them if it raises."""

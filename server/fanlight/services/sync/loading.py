@@ -15,17 +15,23 @@ from fanlight.services.sync.batch import RowKey
 from fanlight.services.sync.tables import SYNCED_TABLES
 
 # Rules read these even if a change leaves them alone: the person can be erased, the member removed.
-FOLLOWED_REFERENCES = {
-    "person_id": TableName.PEOPLE,
-    "assignee_id": TableName.MEMBERS,
-    "owner_id": TableName.MEMBERS,
-}
+FOLLOWED_REFERENCES = (
+    ("person_id", TableName.PEOPLE),
+    ("applicant_id", TableName.PEOPLE),
+    ("owner_person_id", TableName.PEOPLE),
+    ("deal_id", TableName.DEALS),
+    ("appointment_id", TableName.APPOINTMENTS),
+    ("assignee_id", TableName.MEMBERS),
+    ("owner_id", TableName.MEMBERS),
+)
 
 
 def parse_ids(value: object) -> Iterator[UUID]:
-    """Yield the UUIDs in an unvalidated payload value. Validation reports the invalid ones."""
+    """Yield the UUIDs in a stored or unvalidated value. Validation reports the invalid ones."""
     for item in value if isinstance(value, list) else [value]:
-        if isinstance(item, str):
+        if isinstance(item, UUID):
+            yield item
+        elif isinstance(item, str):
             with suppress(ValueError):
                 yield UUID(item)
 
@@ -41,6 +47,16 @@ def list_payload_references(change: Change) -> Iterator[RowKey]:
     for link_id in parse_ids(payload.get("link_id")):
         for target_table in LINK_TABLES.values():
             yield target_table, link_id
+
+
+def list_stored_references(row: Row) -> Iterator[RowKey]:
+    for column, target_table in FOLLOWED_REFERENCES:
+        if row.get(column):
+            yield target_table, row[column]
+    for person_id in row.get("person_ids", ()):
+        yield TableName.PEOPLE, person_id
+    if row.get("link_id"):
+        yield LINK_TABLES[row["link_type"]], row["link_id"]
 
 
 def list_required_keys(change: SubmittedChange) -> Iterator[RowKey]:
@@ -62,7 +78,7 @@ async def load_batch_rows(
             ids_by_table[table_name].add(record_id)
 
     loaded_rows: dict[RowKey, Row] = {}
-    # Children load first, because they add the ids of `FOLLOWED_REFERENCES`.
+    # Children load first, because they add the ids of their parents.
     for table_name in reversed(TableName):
         rows = await select_rows(
             session, agency_id=agency_id, table_name=table_name, ids=ids_by_table[table_name]
@@ -71,9 +87,8 @@ async def load_batch_rows(
             rows = await select_sibling_photos(session, agency_id=agency_id, photos=rows)
         for row in rows:
             loaded_rows[table_name, row["id"]] = row
-            for column, target_table in FOLLOWED_REFERENCES.items():
-                if row.get(column):
-                    ids_by_table[target_table].add(row[column])
+            for target_table, record_id in list_stored_references(row):
+                ids_by_table[target_table].add(record_id)
     return loaded_rows
 
 
