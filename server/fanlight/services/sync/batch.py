@@ -69,9 +69,10 @@ class ChangeBatch:
         return [row for (row_table, _), row in self._rows.items() if row_table is table_name]
 
     def is_conflict(self, row: Row, *, base_updated_at: datetime | None) -> bool:
-        is_stale = base_updated_at is None or row["updated_at"] > base_updated_at
+        is_stale: bool = base_updated_at is None or row["updated_at"] > base_updated_at
         # A device's second offline edit has the same base as its first, and is not a conflict.
-        return is_stale and row["updated_by_device_id"] != self.device_id
+        is_own_version: bool = row["updated_by_device_id"] == self.device_id
+        return is_stale and not is_own_version
 
     @contextmanager
     def begin_group(self) -> Iterator[None]:
