@@ -9,6 +9,8 @@ interface PipelineState {
   /** Null shows everyone's deals. */
   assigneeId: string | null;
   showsClosed: boolean;
+  /** The stage that the list is scrolled to. */
+  activeStage: DealStage;
   /** The stage that the list must scroll to when it is next visible. */
   scrollTarget: DealStage | null;
 }
@@ -16,6 +18,7 @@ interface PipelineState {
 export const usePipelineStore = create<PipelineState>(() => ({
   assigneeId: null,
   showsClosed: false,
+  activeStage: 'enquiry',
   scrollTarget: null,
 }));
 

@@ -1,10 +1,18 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import {
+  DEAL_DETAILS_TABLES,
+  findDealDetails,
+  listStageChanges,
+} from '@/services/dealDetails.service';
 import {
   DEAL_SUMMARY_TABLES,
   type DealSummary,
   findOpenDeal,
   listLinkedDeals,
 } from '@/services/deals.service';
-import type { Deal, RecordLink } from '@/types/records';
+import type { DealDetails } from '@/types/deals';
+import type { Deal, RecordLink, StageChange } from '@/types/records';
 
 import { type PagedQuery, useLocalQuery, usePagedQuery } from './useLocalQuery';
 
@@ -26,4 +34,20 @@ export function useOpenDeal(propertyId: string | null, applicantId: string | nul
         : null,
   });
   return query.data ?? null;
+}
+
+export function useDealDetailsQuery(dealId: string): UseQueryResult<DealDetails | null> {
+  return useLocalQuery({
+    key: ['deals', 'details', dealId],
+    tables: DEAL_DETAILS_TABLES,
+    read: (reader) => findDealDetails(reader, dealId),
+  });
+}
+
+export function useStageChangesQuery(dealId: string): UseQueryResult<StageChange[]> {
+  return useLocalQuery({
+    key: ['stage_changes', 'deal', dealId],
+    tables: ['stage_changes'],
+    read: (reader) => listStageChanges(reader, dealId),
+  });
 }

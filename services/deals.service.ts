@@ -1,16 +1,17 @@
 import { and, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import { CLOSED_STAGES, OPEN_STAGES } from '@/constants/records';
-import type { Deal, Property, RecordLink } from '@/types/records';
+import type { Deal, DealStage, Property, RecordLink } from '@/types/records';
 import type { PersonName } from '@/utils/labels';
 
 import { isActive, isOneOf, matchesSearch } from './database/conditions';
 import type { LocalTableName, Reader } from './database/database';
 import { getRecord, type PageRange } from './database/queries';
 import { deals, people, properties } from './database/schema';
+import { ADDRESS_COLUMNS, NAME_COLUMNS } from './labelColumns';
 import { COVER_PHOTO_ID, PHOTO_TABLES } from './photos.service';
 import type { RecordWriter } from './records/RecordWriter';
-import type { NewRecordFields } from './records/types';
+import type { LoadedRecord, NewRecordFields, RecordChanges } from './records/types';
 
 /** What a `DealRow` shows. `property` and `applicant` are null until they reach the device. */
 export interface DealSummary extends Pick<
@@ -36,12 +37,6 @@ export const DEAL_SUMMARY_TABLES: LocalTableName[] = [
   ...PHOTO_TABLES,
 ];
 
-export const APPLICANT_NAME_COLUMNS = {
-  first_name: people.first_name,
-  last_name: people.last_name,
-  deleted: people.deleted,
-};
-
 const OPEN_THEN_RECENT = [inArray(deals.stage, CLOSED_STAGES), desc(deals.stage_entered_at)];
 
 export function selectDealSummaries(reader: Reader, condition: SQL | undefined) {
@@ -56,8 +51,8 @@ export function selectDealSummaries(reader: Reader, condition: SQL | undefined) 
       property_id: deals.property_id,
       applicant_id: deals.applicant_id,
       cover_photo_id: COVER_PHOTO_ID,
-      property: { address_line: properties.address_line, deleted: properties.deleted },
-      applicant: APPLICANT_NAME_COLUMNS,
+      property: ADDRESS_COLUMNS,
+      applicant: NAME_COLUMNS,
     })
     .from(deals)
     .leftJoin(properties, eq(properties.id, deals.property_id))
@@ -136,4 +131,22 @@ export async function saveDeal(
   }
   const id = loaded?.id ?? (await writer.insertRecord('deals', fields));
   return getRecord(writer.transaction, 'deals', id);
+}
+
+export function updateDeal(
+  writer: RecordWriter,
+  deal: LoadedRecord<'deals'>,
+  changes: RecordChanges<'deals'>,
+): Promise<void> {
+  return writer.updateRecord('deals', deal, changes);
+}
+
+/** Clears the reason of an earlier fall-through, unless `changes` sets a new one. */
+export function moveDeal(
+  writer: RecordWriter,
+  deal: LoadedRecord<'deals'>,
+  stage: DealStage,
+  changes?: RecordChanges<'deals'>,
+): Promise<void> {
+  return updateDeal(writer, deal, { stage, fall_through_reason: null, ...changes });
 }

@@ -1,8 +1,12 @@
+import { CLOSED_STAGES } from '@/constants/records';
 import { t } from '@/locales';
-import type { Property } from '@/types/records';
+import type { DealDetails, StageTotal } from '@/types/deals';
+import type { Deal, DealStage, Property, PropertyKind } from '@/types/records';
 
-import { formatAddressLine, formatPersonName, type PersonName } from './labels';
-import { formatPrice } from './money';
+import { formatRelativeDay } from './dates';
+import { countDaysInStage, isAboveAdvertisedRent } from './deals';
+import { formatAddressLine, formatPersonName, joinDetails, type PersonName } from './labels';
+import { formatPounds, formatPoundsInput, formatPrice } from './money';
 
 export function formatDealAddress(
   property: Pick<Property, 'address_line' | 'deleted'> | null,
@@ -16,11 +20,67 @@ export function formatApplicantName(applicant: PersonName | null): string {
 
 /** "Asking £625,000", or undefined without a price. */
 export function formatAskingPrice(
-  property: Pick<Property, 'price' | 'kind'> | null | undefined,
+  property: Pick<Property, 'price' | 'kind'> | null,
 ): string | undefined {
   if (!property?.price) {
     return undefined;
   }
   const { price, kind } = property;
   return t(`deals.form.askingPrice.${kind}`, { price: formatPrice(price, kind) });
+}
+
+/** "Ann Reed · 14 Alder Crescent" */
+export function formatDealName({ applicant, property }: DealDetails): string {
+  return joinDetails(formatApplicantName(applicant), formatDealAddress(property));
+}
+
+/** "£1,337,000", "£2,500 pcm" or "£0". */
+export function formatTotal(pence: number, kind: PropertyKind): string {
+  return pence === 0 ? formatPounds(0) : formatPrice(pence, kind);
+}
+
+/** "£1,250.50 pcm". An offer is confirmed in writing, so its amount is never rounded. */
+export function formatExactAmount(pence: number, kind: PropertyKind): string {
+  const amount = `£${formatPoundsInput(pence) || 0}`;
+  return kind === 'let' ? `${amount} ${t('records.monthlySuffix')}` : amount;
+}
+
+/** "Offer: 3 deals, £1,337,000" */
+export function formatStageSummary({ stage, dealCount, totalValue, kind }: StageTotal): string {
+  return t('deals.pipeline.stageSummary', {
+    stage: t(`records.stage.${stage}`),
+    count: dealCount,
+    total: formatTotal(totalValue, kind),
+  });
+}
+
+/** "Moved to Accepted" */
+export function formatStageMove(stage: DealStage): string {
+  return t('deals.stage.moved', { stage: t(`records.stage.${stage}`) });
+}
+
+/** "Today" or "16 days" for an open deal, and the closing date for a closed one. */
+export function formatStageAge(
+  deal: Pick<Deal, 'stage' | 'stage_entered_at'>,
+  today: Date,
+): string {
+  if (CLOSED_STAGES.includes(deal.stage)) {
+    return formatRelativeDay(deal.stage_entered_at, today);
+  }
+  const dayCount = countDaysInStage(deal, today);
+  return dayCount === 0 ? t('common.today') : t('deals.days', { count: dayCount });
+}
+
+/** Returns null unless `amount` is above the property's advertised rent. */
+export function getRentBiddingWarning(
+  amount: number,
+  property: Pick<Property, 'price' | 'kind'> | null,
+): string | null {
+  if (!property || !isAboveAdvertisedRent(amount, property)) {
+    return null;
+  }
+  return t('offers.rentBidding.message', {
+    advertised: formatExactAmount(property.price, 'let'),
+    amount: formatExactAmount(amount, 'let'),
+  });
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { ChipField } from '@/components/form/ChipField';
 import { MemberField } from '@/components/form/MemberField';
-import { MoneyField } from '@/components/form/MoneyField';
 import { TextField } from '@/components/form/TextField';
 import { useFormField } from '@/components/form/useFormField';
 import { PersonField } from '@/components/people/PersonField';
@@ -13,9 +12,9 @@ import { useSheetEntry } from '@/hooks/sheetStore';
 import { useOpenDeal } from '@/hooks/useDeals';
 import { usePropertySummaryQuery } from '@/hooks/useProperties';
 import type { Deal } from '@/types/records';
-import { formatAskingPrice } from '@/utils/dealLabels';
 import { formatPoundsInput } from '@/utils/money';
 
+import { DealAmountField } from './DealAmountField';
 import { useFieldDefault } from './useFieldDefault';
 
 /** `deal` is undefined for a new deal. An existing deal's stage changes in its stage picker. */
@@ -37,10 +36,10 @@ export function DealFormFields({ deal }: { deal?: Deal }) {
           message={t('deals.form.duplicate', { stage: t(`records.stage.${openDeal.stage}`) })}
         />
       )}
-      <MoneyField
+      <DealAmountField
         name="value"
         label={t(`deals.form.value.${property?.kind ?? 'sale'}`)}
-        hint={formatAskingPrice(property)}
+        property={property ?? null}
       />
       {!deal && (
         <ChipField

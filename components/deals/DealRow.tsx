@@ -7,7 +7,7 @@ import { Avatar } from '@/components/common/Avatar';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
-import { type Hue, SIZES } from '@/constants/theme';
+import { SIZES } from '@/constants/theme';
 import { useMemberNames } from '@/hooks/useMembers';
 import type { DealSummary } from '@/services/deals.service';
 import { formatApplicantName, formatDealAddress } from '@/utils/dealLabels';
@@ -23,14 +23,15 @@ interface DealRowProps {
   deal: DealSummary;
   /** Leads with the applicant, for a list of one property's deals. */
   isPropertyHidden?: boolean;
-  /** Replaces the line below the title. */
-  note?: { text: string; hue: Hue };
+  /** Replaces the line below the title, in the accent colour. */
+  highlightText?: string;
+  warning?: string;
   /** Shown below the value. Defaults to the stage. */
   status?: ReactNode;
 }
 
 /** A deal that opens when pressed, for a `Card` or `RowCard`. */
-export function DealRow({ deal, isPropertyHidden, note, status }: DealRowProps) {
+export function DealRow({ deal, isPropertyHidden, highlightText, warning, status }: DealRowProps) {
   const { t } = useTranslation();
   const assigneeName = getFirstName(useMemberNames()(deal.assignee_id));
   const applicantName = formatApplicantName(deal.applicant);
@@ -55,9 +56,18 @@ export function DealRow({ deal, isPropertyHidden, note, status }: DealRowProps) 
           <Text variant="bodyStrong" numberOfLines={2}>
             {isPropertyHidden ? applicantName : formatDealAddress(deal.property)}
           </Text>
-          <Text variant={note ? 'label' : 'secondary'} hue={note?.hue} numberOfLines={2}>
-            {note?.text ?? details}
+          <Text
+            variant={highlightText ? 'label' : 'secondary'}
+            color={highlightText ? 'accentText' : undefined}
+            numberOfLines={2}
+          >
+            {highlightText ?? details}
           </Text>
+          {warning ? (
+            <Text variant="label" hue="red">
+              {warning}
+            </Text>
+          ) : null}
         </View>
         <View style={styles.figures}>
           <Text variant="section">{formatPrice(deal.value, deal.kind)}</Text>

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Timeline } from '@/components/activity/Timeline';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { DeletedNotice } from '@/components/detail/DeletedNotice';
+import { DetailLayout } from '@/components/detail/DetailLayout';
+import { DetailTabs } from '@/components/detail/DetailTabs';
+import { useDeleteMenuItem } from '@/components/detail/useDeleteMenuItem';
+import { DealOffersSection } from '@/components/offers/DealOffersSection';
+import { QuickAddButton } from '@/components/quickAdd/QuickAddButton';
+import { LinkedTasksSection } from '@/components/tasks/LinkedTasksSection';
+import { openSheet } from '@/hooks/sheetStore';
+import type { DealDetails } from '@/types/deals';
+import type { RecordLink } from '@/types/records';
+import { formatDealAddress } from '@/utils/dealLabels';
+
+import { DealFormSheet } from './DealFormSheet';
+import { DealHeading } from './DealHeading';
+import { DealLinksSection } from './DealLinksSection';
+import { DealNotices } from './DealNotices';
+import { DealPriceSheet } from './DealPriceSheet';
+import { DealStageStrip } from './DealStageStrip';
+import { StageHistorySection } from './StageHistorySection';
+import { useStageActions } from './useStageActions';
+
+const TABS = ['overview', 'activity'] as const;
+
+export function DealDetail({ details }: { details: DealDetails }) {
+  const { t } = useTranslation();
+  const { deal, property } = details;
+  const [tab, setTab] = useState<(typeof TABS)[number]>('overview');
+  const { openStagePicker } = useStageActions(details);
+  const deleteMenuItem = useDeleteMenuItem('deals', deal);
+  const link: RecordLink = { type: 'deal', id: deal.id };
+  const prefill = {
+    source: { ...link, name: formatDealAddress(property) },
+    personId: deal.applicant_id,
+    propertyId: deal.property_id,
+  };
+  const editPriceAction = {
+    label: t('deals.price.edit'),
+    onPress: () => openSheet(<DealPriceSheet details={details} />),
+  };
+
+  return (
+    <DetailLayout
+      title={t('records.table.deals')}
+      onEdit={deal.deleted ? undefined : () => openSheet(<DealFormSheet deal={deal} />)}
+      menuItems={deal.deleted ? [] : [deleteMenuItem]}
+      header={
+        <>
+          <DealHeading details={details} />
+          <DealStageStrip details={details} />
+        </>
+      }
+      tabs={
+        <DetailTabs
+          options={TABS.map((value) => ({ value, label: t(`deals.detail.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      }
+      footer={
+        !deal.deleted && (
+          <ButtonRow
+            secondaryActions={[editPriceAction]}
+            primaryAction={{ label: t('deals.stage.change'), onPress: openStagePicker }}
+          />
+        )
+      }
+      floatingButton={!deal.deleted && <QuickAddButton prefill={prefill} isAboveBar={false} />}
+    >
+      <DeletedNotice table="deals" record={deal} />
+      {tab === 'overview' ? (
+        <>
+          {!deal.deleted && <DealNotices details={details} />}
+          <DealOffersSection details={details} />
+          <DealLinksSection details={details} />
+          <LinkedTasksSection link={link} />
+          <StageHistorySection deal={deal} />
+        </>
+      ) : (
+        <Timeline link={link} />
+      )}
+    </DetailLayout>
+  );
+}

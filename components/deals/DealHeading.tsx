@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/common/Text';
+import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
+import { usePropertySummaryQuery } from '@/hooks/useProperties';
+import type { DealDetails } from '@/types/deals';
+import { formatApplicantName, formatDealAddress } from '@/utils/dealLabels';
+import { getPercentOfAsking } from '@/utils/deals';
+import { joinDetails } from '@/utils/labels';
+import { formatPrice } from '@/utils/money';
+
+export function DealHeading({ details }: { details: DealDetails }) {
+  const { t } = useTranslation();
+  const { deal, property, applicant } = details;
+  const coverPhotoId = usePropertySummaryQuery(deal.property_id).data?.cover_photo_id ?? null;
+  const percent =
+    property?.kind === deal.kind ? getPercentOfAsking(deal.value, property.price) : null;
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <Text variant="title" color="headerText" isCompact>
+          {formatPrice(deal.value, deal.kind)}
+        </Text>
+        <Text variant="bodyStrong" color="headerText" isCompact numberOfLines={2}>
+          {formatDealAddress(property)}
+        </Text>
+        <Text variant="secondary" color="headerSecondaryText" isCompact numberOfLines={3}>
+          {joinDetails(
+            formatApplicantName(applicant),
+            percent !== null && t(`deals.shareOfAsking.${deal.kind}`, { percent }),
+          )}
+        </Text>
+      </View>
+      <PhotoThumbnail photoId={coverPhotoId} width={76} height={72} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import type { InferType } from 'yup';
+
+import { DealAmountField } from '@/components/deals/DealAmountField';
+import { RecordFormSheet } from '@/components/form/RecordFormSheet';
+import { TextField } from '@/components/form/TextField';
+import { PersonField } from '@/components/people/PersonField';
+import { recordApplicantOffer, recordOffer } from '@/services/offers.service';
+import type { RecordWriter } from '@/services/records/RecordWriter';
+import type { DealDetails } from '@/types/deals';
+import type { Deal, Property } from '@/types/records';
+import { formatDealName } from '@/utils/dealLabels';
+import { formatAddressLine } from '@/utils/labels';
+import { parsePounds } from '@/utils/money';
+import { offerSchema } from '@/utils/validation/offer';
+
+import { BuyerPositionField } from './BuyerPositionField';
+
+interface OfferFormSheetProps {
+  property: Property;
+  /** Without a deal, the form asks for the applicant. */
+  details?: DealDetails;
+}
+
+export function OfferFormSheet({ property, details }: OfferFormSheetProps) {
+  const { t } = useTranslation();
+  const { kind } = details?.deal ?? property;
+
+  function saveOffer(
+    writer: RecordWriter,
+    values: InferType<typeof offerSchema>,
+    deal: Deal | null,
+  ): Promise<void> {
+    const pair = { property_id: property.id, applicant_id: values.applicant_id };
+    const terms = {
+      amount: parsePounds(values.amount) ?? 0,
+      buyer_position: values.buyer_position,
+      conditions: values.conditions || null,
+    };
+    return deal ? recordOffer(writer, deal, terms) : recordApplicantOffer(writer, pair, terms);
+  }
+
+  return (
+    <RecordFormSheet
+      table="deals"
+      record={details?.deal ?? null}
+      title={t('offers.record')}
+      subtitle={details ? formatDealName(details) : formatAddressLine(property)}
+      submitLabel={t('offers.form.save')}
+      schema={offerSchema}
+      buildValues={(deal) => ({
+        applicant_id: deal?.applicant_id ?? null,
+        amount: '',
+        buyer_position: kind === 'sale' ? (details?.applicant?.buyer_position ?? null) : null,
+        conditions: '',
+      })}
+      saveValues={saveOffer}
+      feedback={{ message: t('offers.form.saved'), canUndo: true }}
+    >
+      {!details && (
+        <PersonField
+          name="applicant_id"
+          label={t('deals.form.applicant')}
+          defaultRole="applicant"
+        />
+      )}
+      <DealAmountField
+        name="amount"
+        label={t(`offers.fields.amount.${kind}`)}
+        property={property}
+      />
+      {kind === 'sale' && <BuyerPositionField />}
+      <TextField
+        name="conditions"
+        label={t('offers.fields.conditions')}
+        placeholder={t(`offers.form.conditionsPlaceholder.${kind}`)}
+        multiline
+      />
+    </RecordFormSheet>
+  );
+}

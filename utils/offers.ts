@@ -1,0 +1,42 @@
+import { ACTIVE_OFFER_STATUSES, OFFER_CONFIRMATION_WORKING_DAYS } from '@/constants/deals';
+import type { Offer } from '@/types/records';
+
+import { addDays, type DateInput, getStartOfDay } from './dates';
+
+const SUNDAY = 0;
+const SATURDAY = 6;
+
+export interface ConfirmationDeadline {
+  /** The start of the last day on which the confirmation is on time. */
+  dueDate: Date;
+  isOverdue: boolean;
+}
+
+/** Counts Monday to Friday, bank holidays included. */
+function addWorkingDays(date: DateInput, dayCount: number): Date {
+  let day = getStartOfDay(date);
+  let remainingCount = dayCount;
+  while (remainingCount > 0) {
+    day = addDays(day, 1);
+    if (day.getDay() !== SATURDAY && day.getDay() !== SUNDAY) {
+      remainingCount -= 1;
+    }
+  }
+  return day;
+}
+
+/** Returns null once both parties have been sent written confirmation. */
+export function getConfirmationDeadline(offer: Offer, today: Date): ConfirmationDeadline | null {
+  if (offer.applicant_confirmed_at && offer.owner_confirmed_at) {
+    return null;
+  }
+  const dueDate = addWorkingDays(offer.created_at, OFFER_CONFIRMATION_WORKING_DAYS);
+  return { dueDate, isOverdue: dueDate < getStartOfDay(today) };
+}
+
+/** Returns the offers of one deal that accepting `acceptedOffer` replaces. */
+export function listSupersededOffers(offers: Offer[], acceptedOffer: Offer): Offer[] {
+  return offers.filter(
+    (offer) => offer.id !== acceptedOffer.id && ACTIVE_OFFER_STATUSES.includes(offer.status),
+  );
+}
