@@ -49,13 +49,18 @@ function matchesAssignee(assigneeId: string | null): SQL | undefined {
   return assigneeId === null ? undefined : eq(tasks.assignee_id, assigneeId);
 }
 
+/** `today` is the start of the local day. */
+export function isOverdue(today: Date): SQL | undefined {
+  return and(isNull(tasks.done_at), lt(tasks.due_at, today.toISOString()));
+}
+
 function buildTabConditions(today: Date): Record<TaskTab, SQL | undefined> {
   const todayStart = today.toISOString();
   const tomorrowStart = addDays(today, 1).toISOString();
   const isOpen = isNull(tasks.done_at);
   return {
     today: and(isOpen, gte(tasks.due_at, todayStart), lt(tasks.due_at, tomorrowStart)),
-    overdue: and(isOpen, lt(tasks.due_at, todayStart)),
+    overdue: isOverdue(today),
     upcoming: and(isOpen, or(gte(tasks.due_at, tomorrowStart), isNull(tasks.due_at))),
     done: isNotNull(tasks.done_at),
   };
@@ -164,7 +169,7 @@ export function countOverdueTasks(
   return countRows(
     reader,
     tasks,
-    and(isActive(tasks), buildTabConditions(today).overdue, matchesAssignee(assigneeId)),
+    and(isActive(tasks), isOverdue(today), matchesAssignee(assigneeId)),
   );
 }
 

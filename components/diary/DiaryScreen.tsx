@@ -1,15 +1,50 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/common/Screen';
-import { TabHeader } from '@/components/header/TabHeader';
 import { QuickAddButton } from '@/components/quickAdd/QuickAddButton';
+import { SIZES } from '@/constants/theme';
+import { useBottomLayout } from '@/hooks/useBottomLayout';
+import { useNow } from '@/hooks/useClock';
+import { useDiarySelection } from '@/hooks/useDiarySelection';
+import { isSameDay } from '@/utils/dates';
+import { getDefaultStartTime } from '@/utils/diaryPeriods';
+
+import { DiaryHeader } from './DiaryHeader';
+import { FloatingButton } from './FloatingButton';
+import { GridView } from './grid/GridView';
+import { WeekView } from './week/WeekView';
 
 export function DiaryScreen() {
   const { t } = useTranslation();
+  const now = useNow();
+  const { aboveBarOffset } = useBottomLayout();
+  const selection = useDiarySelection();
+  const { mode, selectedDay, colleagueId } = selection;
+
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.diary')} subtitle={t('common.today')} />
-      <QuickAddButton />
+      <DiaryHeader selection={selection} />
+      {mode === 'week' ? <WeekView selection={selection} /> : <GridView selection={selection} />}
+      {!isSameDay(selectedDay, now) && (
+        <FloatingButton
+          label={t('common.today')}
+          aria-label={t('diary.goToToday')}
+          icon="today-outline"
+          onPress={() => selection.selectDay(now)}
+          style={[styles.todayButton, { bottom: aboveBarOffset }]}
+        />
+      )}
+      <QuickAddButton
+        prefill={{
+          startsAt: getDefaultStartTime(selectedDay, now),
+          assigneeId: colleagueId ?? undefined,
+        }}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  todayButton: { left: SIZES.gutter },
+});

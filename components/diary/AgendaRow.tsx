@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { Text } from '@/components/common/Text';
+import { SIZES } from '@/constants/theme';
+import type { DiaryAppointment } from '@/types/diary';
+import { formatTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/labels';
+
+import { AppointmentSurface } from './AppointmentSurface';
+import { StatusMarker } from './StatusMarker';
+import { useAppointmentPresentation } from './useAppointmentPresentation';
+
+/** On a narrower screen, a status badge would leave too little room for the address. */
+const STATUS_BADGE_MIN_WIDTH = 350;
+
+interface AgendaRowProps {
+  appointment: DiaryAppointment;
+  /** Null in one person's diary. */
+  assigneeName: string | null;
+  onOpen?: () => void;
+}
+
+export function AgendaRow({ appointment, assigneeName, onOpen }: AgendaRowProps) {
+  const { t } = useTranslation();
+  const presentation = useAppointmentPresentation(appointment, assigneeName);
+  const { typeLabel, subjects, hue, isCancelled } = presentation;
+  const [title, contact] = subjects;
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useSafeAreaFrame().width / fontScale < STATUS_BADGE_MIN_WIDTH;
+
+  return (
+    <View style={styles.row}>
+      <View aria-hidden style={styles.times}>
+        <Text variant="bodyStrong" isCompact style={styles.time}>
+          {formatTime(appointment.starts_at)}
+        </Text>
+        <Text variant="caption" isCompact style={styles.time}>
+          {formatTime(appointment.ends_at)}
+        </Text>
+      </View>
+      <AppointmentSurface
+        appointmentId={appointment.id}
+        presentation={presentation}
+        onOpen={onOpen}
+        style={styles.surface}
+      >
+        <View style={styles.text}>
+          <Text variant="bodyStrong" numberOfLines={2} style={isCancelled && styles.cancelled}>
+            {title ?? typeLabel}
+          </Text>
+          {title ? (
+            <Text variant="secondary" hue={hue} numberOfLines={2}>
+              {joinDetails(typeLabel, contact)}
+            </Text>
+          ) : null}
+          {assigneeName ? (
+            <Text variant="caption" color="labelText" numberOfLines={1}>
+              {t('diary.withColleague', { name: assigneeName })}
+            </Text>
+          ) : null}
+        </View>
+        <StatusMarker presentation={presentation} isIconOnly={isNarrow} />
+      </AppointmentSurface>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: 6, flexDirection: 'row', gap: 8 },
+  times: { paddingTop: 7, gap: 1 },
+  time: { fontVariant: ['tabular-nums'] },
+  surface: {
+    minHeight: SIZES.control,
+    paddingHorizontal: 10,
+    paddingVertical: 7,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  text: { flex: 1 },
+  cancelled: { textDecorationLine: 'line-through' },
+});

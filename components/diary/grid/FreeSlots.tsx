@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { AppointmentFormSheet } from '@/components/appointments/AppointmentFormSheet';
+import { RADII } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import { openSheet } from '@/hooks/sheetStore';
+import { formatDate, formatTime } from '@/utils/dates';
+import type { DiaryColumn } from '@/utils/diaryColumns';
+import { listFreeSlots, SLOT_MINUTES } from '@/utils/diaryLayout';
+import { joinDetails } from '@/utils/labels';
+
+import { useGridMetrics } from './metrics';
+
+interface FreeSlotsProps {
+  column: DiaryColumn;
+  assigneeName: string | null;
+}
+
+/** The half hours of a column. Each opens the appointment form at its time. */
+export function FreeSlots({ column: { day, assigneeId, blocks }, assigneeName }: FreeSlotsProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { minuteHeight } = useGridMetrics();
+  const columnLabel = joinDetails(formatDate(day, 'ddd D MMM'), assigneeName);
+
+  function openForm(startsAt: Date): void {
+    openSheet(<AppointmentFormSheet prefill={{ startsAt, assigneeId: assigneeId ?? undefined }} />);
+  }
+
+  return listFreeSlots(blocks, day).map(({ slotMinute, startsAt }) => (
+    <Pressable
+      key={slotMinute}
+      role="button"
+      aria-label={t('diary.bookSlot', { time: formatTime(startsAt), column: columnLabel })}
+      onPress={() => openForm(startsAt)}
+      style={({ pressed }) => [
+        styles.slot,
+        { top: slotMinute * minuteHeight, height: SLOT_MINUTES * minuteHeight },
+        pressed && { backgroundColor: colors.accentTint },
+      ]}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  slot: { position: 'absolute', width: '100%', borderRadius: RADII.chip },
+});

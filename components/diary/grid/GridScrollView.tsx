@@ -1,0 +1,119 @@
+import min from 'lodash/min';
+import sumBy from 'lodash/sumBy';
+import { type PropsWithChildren, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useBottomLayout } from '@/hooks/useBottomLayout';
+import { getMinuteOfDay } from '@/utils/dates';
+import type { DiaryColumn } from '@/utils/diaryColumns';
+import { OPENING_MINUTE } from '@/utils/diaryPeriods';
+
+import { useGridMetrics } from './metrics';
+import { FloatingButton } from '../FloatingButton';
+
+const TOP_PADDING = 18;
+/** The share of the viewport that is above the current time when the grid opens. */
+const ELAPSED_VIEWPORT_RATIO = 0.4;
+/** The scroll position is rounded to this step, so that few scroll events cause a render. */
+const SCROLL_STEP_MINUTES = 10;
+
+interface GridScrollViewProps extends PropsWithChildren {
+  days: Date[];
+  columns: DiaryColumn[];
+  includesToday: boolean;
+}
+
+function listStartMinutes(blocks: DiaryColumn['blocks']): number[] {
+  return blocks.map((block) => block.startMinute);
+}
+
+function countItems(blocks: DiaryColumn['blocks']): number {
+  return sumBy(blocks, (block) => block.items.length);
+}
+
+/** Opens at the current time or the first appointment, and points to those out of view. */
+export function GridScrollView({ days, columns, includesToday, children }: GridScrollViewProps) {
+  const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
+  const { minuteHeight } = useGridMetrics();
+  const { aboveBarOffset, tabContentPadding } = useBottomLayout();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [topMinute, setTopMinute] = useState(0);
+
+  const isMeasured = viewportHeight > 0;
+  const visibleMinutes = (viewportHeight - aboveBarOffset - TOP_PADDING) / minuteHeight;
+  const blocks = columns.flatMap((column) => column.blocks);
+  const earlierBlocks = blocks.filter((block) => block.endMinute <= topMinute);
+  const laterBlocks = blocks.filter((block) => block.startMinute >= topMinute + visibleMinutes);
+
+  function scrollToMinute(minute: number, isAnimated: boolean): void {
+    scrollViewRef.current?.scrollTo({
+      y: Math.max(minute, 0) * minuteHeight,
+      animated: isAnimated,
+    });
+  }
+
+  function revealMinute(minute: number, isAnimated = !isMotionReduced): void {
+    scrollToMinute(minute - visibleMinutes * ELAPSED_VIEWPORT_RATIO, isAnimated);
+  }
+
+  const scrollToInitialTime = useEffectEvent(() => {
+    if (includesToday) {
+      revealMinute(getMinuteOfDay(new Date()), false);
+    } else {
+      scrollToMinute(min(listStartMinutes(blocks)) ?? OPENING_MINUTE, false);
+    }
+  });
+
+  const firstDayMs = days[0].getTime();
+  useEffect(() => {
+    if (isMeasured) {
+      scrollToInitialTime();
+    }
+  }, [isMeasured, firstDayMs]);
+
+  return (
+    <View style={styles.container}>
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={{ paddingTop: TOP_PADDING, paddingBottom: tabContentPadding }}
+        scrollEventThrottle={32}
+        // A hidden tab can report a height of 0, which must not reset the scroll position.
+        onLayout={({ nativeEvent }) =>
+          setViewportHeight(nativeEvent.layout.height || viewportHeight)
+        }
+        onScroll={({ nativeEvent }) => {
+          const stepCount = nativeEvent.contentOffset.y / minuteHeight / SCROLL_STEP_MINUTES;
+          setTopMinute(Math.round(stepCount) * SCROLL_STEP_MINUTES);
+        }}
+      >
+        <View>{children}</View>
+      </ScrollView>
+      {earlierBlocks.length > 0 && (
+        <FloatingButton
+          label={t('diary.earlierCount', { count: countItems(earlierBlocks) })}
+          icon="arrow-up"
+          onPress={() => revealMinute(Math.max(...listStartMinutes(earlierBlocks)))}
+          style={styles.earlierButton}
+        />
+      )}
+      {isMeasured && laterBlocks.length > 0 && (
+        <FloatingButton
+          label={t('diary.laterCount', { count: countItems(laterBlocks) })}
+          icon="arrow-down"
+          onPress={() => revealMinute(Math.min(...listStartMinutes(laterBlocks)))}
+          style={[styles.laterButton, { bottom: aboveBarOffset }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  earlierButton: { top: 2, alignSelf: 'center' },
+  laterButton: { alignSelf: 'center' },
+});
