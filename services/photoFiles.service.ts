@@ -1,5 +1,8 @@
+import compact from 'lodash/compact';
+
 import type { PhotoSize, PhotoVariant } from '@/types/device/photos';
 
+import { listPropertyPhotos } from './photos.service';
 import type { SyncContext } from './sync/context';
 
 /** The files that can show each size, best first. An upload file is deleted once it is sent. */
@@ -36,4 +39,29 @@ export async function loadPhotoUri(
     }
   }
   return downloadPhoto(context, photoId, size);
+}
+
+/**
+ * Returns the property's first `limit` photos as JPEG data URIs, cover first. Offline, a photo
+ * falls back to its cached thumbnail, and is omitted if the device has no copy at all.
+ */
+export async function readPropertyPhotoDataUris(
+  context: SyncContext,
+  propertyId: string,
+  limit: number,
+): Promise<string[]> {
+  const photos = await listPropertyPhotos(context.database.reader, propertyId);
+  const fileUris = await Promise.all(
+    photos
+      .slice(0, limit)
+      .map(({ id }) =>
+        loadPhotoUri(context, id, 'full').catch(() =>
+          context.dependencies.photoDevice.findFileUri(id, 'thumbnail'),
+        ),
+      ),
+  );
+  const contents = await Promise.all(
+    compact(fileUris).map((fileUri) => context.dependencies.photoDevice.readBase64(fileUri)),
+  );
+  return contents.map((base64) => `data:image/jpeg;base64,${base64}`);
 }

@@ -1,6 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, count, eq, type SQL } from 'drizzle-orm';
 
-import type { Property } from '@/types/records';
+import type { Property, PropertyKind, PropertyStatus } from '@/types/records';
 import { parsePounds } from '@/utils/money';
 import type { PropertyFormValues } from '@/utils/validation/property';
 
@@ -34,6 +34,31 @@ export type PropertySummary = Pick<
 
 export interface PropertyFilter {
   searchText: string;
+  kind?: PropertyKind | null;
+  status?: PropertyStatus | null;
+}
+
+export type StatusCounts = Partial<Record<PropertyStatus, number>>;
+
+function matchesFilter({ searchText, kind, status }: PropertyFilter): SQL | undefined {
+  return and(
+    isActive(properties),
+    kind ? eq(properties.kind, kind) : undefined,
+    status ? eq(properties.status, status) : undefined,
+    matchesSearch(properties.search_text, searchText),
+  );
+}
+
+export async function countPropertiesByStatus(
+  reader: Reader,
+  kind: PropertyKind | null,
+): Promise<StatusCounts> {
+  const rows = await reader
+    .select({ status: properties.status, propertyCount: count() })
+    .from(properties)
+    .where(matchesFilter({ searchText: '', kind }))
+    .groupBy(properties.status);
+  return Object.fromEntries(rows.map((row) => [row.status, row.propertyCount]));
 }
 
 export function listProperties(
@@ -44,7 +69,7 @@ export function listProperties(
   return reader
     .select(PROPERTY_SUMMARY_COLUMNS)
     .from(properties)
-    .where(and(isActive(properties), matchesSearch(properties.search_text, filter.searchText)))
+    .where(matchesFilter(filter))
     .orderBy(properties.sort_key)
     .limit(range.limit)
     .offset(range.offset);

@@ -1,6 +1,8 @@
 import { t } from '@/locales';
-import type { PropertyKind, PropertyStatus } from '@/types/records';
+import type { FormPrefill } from '@/types/quickAdd';
+import type { Property, PropertyKind, PropertyStatus } from '@/types/records';
 
+import { countDaysBetween } from './dates';
 import { formatPropertyStatus } from './labels';
 
 export function getOwnerRole(kind: PropertyKind): 'vendor' | 'landlord' {
@@ -12,4 +14,17 @@ export function formatStatusOption(status: PropertyStatus, kind: PropertyKind): 
   return status === 'available'
     ? t('records.propertyStatus.available')
     : formatPropertyStatus({ status, kind });
+}
+
+/** Returns null unless the property is on the market. */
+export function countDaysListed(
+  { status, listed_at: listedAt }: Pick<Property, 'status' | 'listed_at'>,
+  today: Date,
+): number | null {
+  const isMarketed = status === 'available' || status === 'under_offer';
+  return isMarketed && listedAt ? Math.max(0, countDaysBetween(listedAt, today)) : null;
+}
+
+export function buildPropertyPrefill({ id, address_line: name }: Property): FormPrefill {
+  return { source: { type: 'property', id, name }, propertyId: id };
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { RADII } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
+import { HouseDrawing } from './HouseDrawing';
 import { PhotoImage } from './PhotoImage';
-import { PhotoPlaceholder } from './PhotoPlaceholder';
 
 interface PhotoThumbnailProps {
   /** Null shows the placeholder. */
@@ -16,8 +16,12 @@ interface PhotoThumbnailProps {
 
 /** Decorative: the enclosing row names the property. */
 export function PhotoThumbnail({ photoId, width, height = width }: PhotoThumbnailProps) {
-  const { hues } = useTheme();
-  const borderRadius = Math.min(RADII.input, height / 4);
+  const { colors, hues } = useTheme();
+  const shorterSide = Math.min(width, height);
+  const borderRadius = Math.min(RADII.input, shorterSide / 4);
+  const placeholder = (
+    <HouseDrawing size={shorterSide} lineColor={hues.blue.text} wallColor={colors.card} />
+  );
 
   return (
     <View
@@ -25,14 +29,14 @@ export function PhotoThumbnail({ photoId, width, height = width }: PhotoThumbnai
       style={[styles.frame, { width, height, borderRadius, backgroundColor: hues.blue.tint }]}
     >
       {photoId ? (
-        <PhotoImage photoId={photoId} size="thumbnail" errorState={<PhotoPlaceholder />} />
+        <PhotoImage photoId={photoId} size="thumbnail" errorState={placeholder} />
       ) : (
-        <PhotoPlaceholder />
+        placeholder
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
+  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
 });

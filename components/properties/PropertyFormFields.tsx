@@ -6,6 +6,7 @@ import { TextLink } from '@/components/common/TextLink';
 import { ChipField } from '@/components/form/ChipField';
 import { FieldRow } from '@/components/form/Field';
 import { MoneyField } from '@/components/form/MoneyField';
+import { PostcodeField } from '@/components/form/PostcodeField';
 import { StepperField } from '@/components/form/StepperField';
 import { TextField } from '@/components/form/TextField';
 import { useFormField } from '@/components/form/useFormField';
@@ -41,12 +42,7 @@ export function PropertyFormFields({ isNew }: { isNew: boolean }) {
       />
       <FieldRow>
         <TextField name="town" label={t('properties.form.town')} autoCapitalize="words" flex={6} />
-        <TextField
-          autoCapitalize="characters"
-          name="postcode"
-          label={t('properties.form.postcode')}
-          flex={5}
-        />
+        <PostcodeField name="postcode" label={t('properties.form.postcode')} flex={5} />
       </FieldRow>
       <FieldRow>
         <MoneyField name="price" label={t(`properties.form.price.${kind}`)} flex={6} />

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
@@ -5,6 +7,7 @@ import { saveProperty } from '@/services/properties.service';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Property } from '@/types/records';
 import { formatPoundsInput } from '@/utils/money';
+import { getRecordPath } from '@/utils/routes';
 import { type PropertyFormValues, propertySchema } from '@/utils/validation/property';
 
 import { PropertyFormFields } from './PropertyFormFields';
@@ -35,6 +38,20 @@ function buildFormValues(property: Property | null, prefill?: FormPrefill): Prop
 
 export function PropertyFormSheet({ property, prefill, onSaved }: PropertyFormSheetProps) {
   const { t } = useTranslation();
+  const savedIdRef = useRef('');
+
+  function handleSaved(propertyId: string): void {
+    savedIdRef.current = propertyId;
+    onSaved?.(propertyId);
+  }
+
+  // With `onSaved`, another form is still open and would cover the property's screen.
+  const canOpen = !property && !onSaved;
+  const openAction = {
+    label: t('properties.form.open'),
+    onPress: () => router.push(getRecordPath({ type: 'property', id: savedIdRef.current })),
+  };
+
   return (
     <RecordFormSheet
       table="properties"
@@ -44,8 +61,8 @@ export function PropertyFormSheet({ property, prefill, onSaved }: PropertyFormSh
       schema={propertySchema}
       buildValues={(record) => buildFormValues(record, prefill)}
       saveValues={(writer, values, loaded) => saveProperty(writer, loaded, values)}
-      feedback={{ message: t('properties.form.saved') }}
-      onSaved={onSaved}
+      feedback={{ message: t('properties.form.saved'), action: canOpen ? openAction : undefined }}
+      onSaved={handleSaved}
     >
       <PropertyFormFields isNew={!property} />
     </RecordFormSheet>

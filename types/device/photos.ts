@@ -9,6 +9,13 @@ export type PhotoVariant = PhotoSize | 'upload';
 /** The file value of a `FormData`. React Native streams it from `uri`. */
 export type FilePart = Blob | { uri: string; name: string; type: string };
 
+declare global {
+  // The DOM's declaration hides React Native's, and lacks its file value.
+  interface FormData {
+    append(name: string, value: FilePart): void;
+  }
+}
+
 export interface ImageSelection {
   propertyId: string;
   /** Temporary files of any format and size. Empty if the user cancelled. */

@@ -182,9 +182,11 @@ CREATE TABLE `photo_uploads` (
 	`position` integer NOT NULL,
 	`created_at` integer NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
+	`deleted_at` integer,
 	`error_code` text
 );
 
+CREATE INDEX `photo_uploads_property` ON `photo_uploads` (`property_id`);
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`deleted` integer NOT NULL,

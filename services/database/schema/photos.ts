@@ -17,11 +17,18 @@ export const photos = sqliteTable(
 );
 
 /** Photos that the server does not have. `error_code` is set once the server refuses one. */
-export const photoUploads = sqliteTable('photo_uploads', {
-  id: text().primaryKey(),
-  property_id: text().notNull(),
-  position: integer().notNull(),
-  created_at: timestamp().notNull(),
-  deleted: integer({ mode: 'boolean' }).notNull().default(false),
-  error_code: text(),
-});
+export const photoUploads = sqliteTable(
+  'photo_uploads',
+  {
+    id: text().primaryKey(),
+    property_id: text().notNull(),
+    position: integer().notNull(),
+    created_at: timestamp().notNull(),
+    deleted: integer({ mode: 'boolean' }).notNull().default(false),
+    deleted_at: timestamp(),
+    error_code: text(),
+  },
+  (table) => [index('photo_uploads_property').on(table.property_id)],
+);
+
+export type PhotoUpload = typeof photoUploads.$inferSelect;
