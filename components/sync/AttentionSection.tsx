@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/common/Notice';
+import { QueryResult } from '@/components/common/QueryResult';
+import { Section } from '@/components/common/Section';
+import { FailedPhotoCards } from '@/components/photos/FailedPhotoCards';
+import { useChangeGroupsQuery, useFailedGroupActions } from '@/hooks/useChangeGroups';
+
+import { FailedGroupCard } from './FailedGroupCard';
+import { ShowMoreGroups } from './ShowMoreGroups';
+
+export function AttentionSection() {
+  const { t } = useTranslation();
+  const query = useChangeGroupsQuery('failed_changes');
+  const { reapplyLostWork } = useFailedGroupActions();
+
+  return (
+    <Section title={t('sync.attention.title')}>
+      {query.data?.some((group) => group.errorCode === 'database_restored') && (
+        <Notice
+          icon="time-outline"
+          message={t('sync.attention.restoreNotice')}
+          action={{ label: t('sync.attention.sendAll'), onPress: reapplyLostWork }}
+        />
+      )}
+      <QueryResult query={query} skeletonRowCount={1}>
+        {(groups) => groups.map((group) => <FailedGroupCard key={group.id} group={group} />)}
+      </QueryResult>
+      <ShowMoreGroups query={query} />
+      <FailedPhotoCards />
+    </Section>
+  );
+}
