@@ -1,27 +1,26 @@
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
-import isEmpty from 'lodash/isEmpty';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import keyBy from 'lodash/keyBy';
 import map from 'lodash/map';
-import mapValues from 'lodash/mapValues';
-import omit from 'lodash/omit';
 
-import type { LocalRecord, RemoteRecord, TableName } from '@/types/records';
-import type { ChangePayload, SyncPage } from '@/types/sync';
+import type { RemoteRecord, TableName } from '@/types/records';
+import type { SyncPage } from '@/types/sync';
 
 import type { SyncContext } from './context';
 import { insertFailedChanges } from './failedChanges';
+import { findLostEdit, findLostInserts, type LostChange } from './lostChanges';
 import { deleteLocalRows } from './revertChanges';
 import { isOneOf } from '../database/conditions';
-import type { Reader, Transaction } from '../database/database';
-import { getRecord } from '../database/queries';
-import { type FailedChange, pendingChanges, unverifiedRecords } from '../database/schema';
+import type { Transaction } from '../database/database';
+import { type FailedChange, unverifiedRecords } from '../database/schema';
 import { SYNCED_TABLE_NAMES, SYNCED_TABLES } from '../database/syncedTables';
-import { updateDeviceState } from '../deviceState.service';
-import { pickChangedFields, pickWritableFields } from '../records/payloads';
+import { readDeviceState, updateDeviceState } from '../deviceState.service';
 
-type LostChange = Pick<FailedChange, 'table' | 'record_id' | 'op' | 'payload'>;
-
-const SERVER_CREATED_TABLES: TableName[] = ['members', 'photos', 'stage_changes'];
+interface VersionPair {
+  table: TableName;
+  serverCopy: RemoteRecord;
+  serverVersion: number;
+  localVersion: number;
+}
 
 /** Restarts the pull. Local records stay usable until the pull replaces or removes them. */
 export async function beginRestore(transaction: Transaction, epoch: string): Promise<void> {
@@ -30,7 +29,7 @@ export async function beginRestore(transaction: Transaction, epoch: string): Pro
       INSERT OR IGNORE INTO ${unverifiedRecords} ("table", record_id)
       SELECT ${tableName}, id FROM ${SYNCED_TABLES[tableName]} WHERE updated_at IS NOT NULL`);
   }
-  await updateDeviceState(transaction, { restore_epoch: epoch, cursor: null });
+  await updateDeviceState(transaction, { restore_epoch: epoch, backup_version: 0, cursor: null });
 }
 
 /** Call before `page` is stored. Moves the member's work that the backup lacks to failed changes. */
@@ -39,124 +38,107 @@ export async function reconcileRestoredPage(
   transaction: Transaction,
   page: SyncPage,
 ): Promise<FailedChange[]> {
-  const lostChanges: LostChange[][] = [];
-  for (const tableName of SYNCED_TABLE_NAMES) {
-    const serverCopies = page.tables[tableName] ?? [];
-    lostChanges.push(await resetNewerRecords(transaction, tableName, serverCopies, memberId));
-    if (!page.has_more) {
-      lostChanges.push(await deleteMissingRecords(transaction, tableName, memberId));
-    }
-  }
-
-  const failures = lostChanges.flat().map((change) => ({
+  const lostEdits = await resetLostVersions(transaction, page, memberId);
+  const lostInserts = page.has_more ? [] : await finishRestore(transaction, page, memberId);
+  const failures = [...lostEdits, ...lostInserts].map((change) => ({
     ...change,
     id: dependencies.generateId(),
     group_id: dependencies.generateId(),
     created_at: new Date().toISOString(),
-    error_code: 'database_restored',
   }));
   await insertFailedChanges(transaction, failures);
-  if (!page.has_more) {
-    await transaction.delete(unverifiedRecords);
-    await updateDeviceState(transaction, {
-      database_epoch: page.database_epoch,
-      restore_epoch: null,
-    });
-  }
   return failures;
 }
 
-/** Clears the version of each local record that is newer, so that its server copy replaces it. */
-async function resetNewerRecords(
+/** Clears each local version that the backup lacks, so that even an older copy replaces it. */
+async function resetLostVersions(
   transaction: Transaction,
-  tableName: TableName,
-  serverCopies: RemoteRecord[],
+  page: SyncPage,
   memberId: string,
 ): Promise<LostChange[]> {
-  const table = SYNCED_TABLES[tableName];
-  const copiesById = keyBy(serverCopies, 'id');
-  const ids = Object.keys(copiesById);
-  await transaction
-    .delete(unverifiedRecords)
-    .where(and(eq(unverifiedRecords.table, tableName), isOneOf(unverifiedRecords.record_id, ids)));
+  const pairs = await verifyRecords(transaction, page);
+  const backupVersion = await advanceBackupVersion(transaction, pairs);
 
-  const localVersions = await transaction
-    .select({ id: table.id, updatedAt: table.updated_at, authorId: table.updated_by_id })
-    .from(table)
-    .where(isOneOf(table.id, ids));
-  const newerVersions = localVersions.filter(
-    ({ id, updatedAt }) =>
-      updatedAt && Date.parse(updatedAt) > Date.parse(copiesById[id].updated_at),
-  );
-
-  const lostChanges: LostChange[] = [];
-  for (const { id } of newerVersions.filter(({ authorId }) => authorId === memberId)) {
-    const record = await getRecord(transaction, tableName, id);
-    const queuedFields = await listQueuedFields(transaction, tableName, id);
-    const syncedFields = omit(pickWritableFields(tableName, record), queuedFields);
-    const payload = pickChangedFields(syncedFields, normalizeTimestamps({ ...copiesById[id] }));
-    if (isWritable(record) && !isEmpty(payload)) {
-      lostChanges.push({ table: tableName, record_id: id, op: 'update', payload });
+  const lostEdits: LostChange[] = [];
+  for (const { table: tableName, serverCopy, serverVersion, localVersion } of pairs) {
+    const isOverwritten = serverVersion > localVersion && localVersion > backupVersion;
+    if (localVersion > serverVersion || isOverwritten) {
+      const lostEdit = await findLostEdit(transaction, tableName, serverCopy, memberId);
+      if (lostEdit) {
+        lostEdits.push(isOverwritten ? { ...lostEdit, error_code: 'conflict' } : lostEdit);
+      }
+      const table = SYNCED_TABLES[tableName];
+      await transaction.update(table).set({ updated_at: null }).where(eq(table.id, serverCopy.id));
     }
   }
-  await transaction
-    .update(table)
-    .set({ updated_at: null })
-    .where(isOneOf(table.id, map(newerVersions, 'id')));
-  return lostChanges;
+  return lostEdits;
 }
 
-async function deleteMissingRecords(
+/** Marks the page's records as found, and returns those that the device has also synced. */
+async function verifyRecords(transaction: Transaction, page: SyncPage): Promise<VersionPair[]> {
+  const pairs: VersionPair[] = [];
+  for (const tableName of SYNCED_TABLE_NAMES) {
+    const table = SYNCED_TABLES[tableName];
+    const copiesById = keyBy<RemoteRecord>(page.tables[tableName], 'id');
+    const ids = Object.keys(copiesById);
+    await transaction
+      .delete(unverifiedRecords)
+      .where(
+        and(eq(unverifiedRecords.table, tableName), isOneOf(unverifiedRecords.record_id, ids)),
+      );
+
+    const localRows = await transaction
+      .select({ id: table.id, localVersion: sql<number>`${table.updated_at}` })
+      .from(table)
+      .where(and(isOneOf(table.id, ids), isNotNull(table.updated_at)));
+    for (const { id, localVersion } of localRows) {
+      const serverCopy = copiesById[id];
+      pairs.push({
+        table: tableName,
+        serverCopy,
+        serverVersion: Date.parse(serverCopy.updated_at),
+        localVersion,
+      });
+    }
+  }
+  return pairs;
+}
+
+/** Pages arrive in version order, so this is final before the first write made after the restore. */
+async function advanceBackupVersion(
   transaction: Transaction,
-  tableName: TableName,
+  pairs: VersionPair[],
+): Promise<number> {
+  // A photo upload does not wait for a sync, so its version can be from after the restore.
+  const sharedPairs = pairs.filter(
+    (pair) => pair.localVersion === pair.serverVersion && pair.table !== 'photos',
+  );
+  const state = await readDeviceState(transaction);
+  const backupVersion = Math.max(state.backup_version, ...map(sharedPairs, 'localVersion'));
+  await updateDeviceState(transaction, { backup_version: backupVersion });
+  return backupVersion;
+}
+
+/** Removes the records that no page contained. */
+async function finishRestore(
+  transaction: Transaction,
+  lastPage: SyncPage,
   memberId: string,
 ): Promise<LostChange[]> {
-  const table = SYNCED_TABLES[tableName];
-  const isMissing: SQL = inArray(
-    table.id,
-    transaction
+  const lostInserts: LostChange[][] = [];
+  for (const tableName of SYNCED_TABLE_NAMES) {
+    const missingIds = transaction
       .select({ id: unverifiedRecords.record_id })
       .from(unverifiedRecords)
-      .where(eq(unverifiedRecords.table, tableName)),
-  );
-  const isOwn = sql`${memberId} IN (${table.created_by_id}, ${table.updated_by_id})`;
-  const ownRows = SERVER_CREATED_TABLES.includes(tableName)
-    ? []
-    : await transaction.select({ id: table.id }).from(table).where(and(isMissing, isOwn));
-
-  const lostChanges: LostChange[] = [];
-  for (const { id } of ownRows) {
-    const record = await getRecord(transaction, tableName, id);
-    if (isWritable(record)) {
-      const payload = pickWritableFields(tableName, record);
-      lostChanges.push({ table: tableName, record_id: id, op: 'insert', payload });
-    }
+      .where(eq(unverifiedRecords.table, tableName));
+    const isMissing = inArray(SYNCED_TABLES[tableName].id, missingIds);
+    lostInserts.push(await findLostInserts(transaction, tableName, isMissing, memberId));
+    await deleteLocalRows(transaction, tableName, isMissing);
   }
-  await deleteLocalRows(transaction, tableName, isMissing);
-  return lostChanges;
-}
-
-async function listQueuedFields(
-  reader: Reader,
-  tableName: TableName,
-  id: string,
-): Promise<string[]> {
-  const changes = await reader
-    .select({ payload: pendingChanges.payload })
-    .from(pendingChanges)
-    .where(and(eq(pendingChanges.table, tableName), eq(pendingChanges.record_id, id)));
-  return changes.flatMap(({ payload }) => Object.keys(payload));
-}
-
-/** Only the server writes an erased person or a price change. */
-function isWritable(record: LocalRecord): boolean {
-  const isErased = 'erased_at' in record && record.erased_at !== null;
-  return !isErased && !('type' in record && record.type === 'price_change');
-}
-
-/** The server and the device format the same instant differently. */
-function normalizeTimestamps(fields: ChangePayload): ChangePayload {
-  return mapValues(fields, (value, name) =>
-    name.endsWith('_at') && typeof value === 'string' ? new Date(value).toISOString() : value,
-  );
+  await transaction.delete(unverifiedRecords);
+  await updateDeviceState(transaction, {
+    database_epoch: lastPage.database_epoch,
+    restore_epoch: null,
+  });
+  return lostInserts.flat();
 }

@@ -100,6 +100,7 @@ CREATE TABLE `device_state` (
 	`cursor` text,
 	`database_epoch` text,
 	`restore_epoch` text,
+	`backup_version` integer DEFAULT 0 NOT NULL,
 	`erased_person_ids` text DEFAULT '[]' NOT NULL,
 	`needs_purge` integer DEFAULT false NOT NULL,
 	`last_synced_at` integer,

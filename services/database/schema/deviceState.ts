@@ -17,6 +17,8 @@ export const deviceState = sqliteTable('device_state', {
   database_epoch: text(),
   /** The epoch of a restored server. It becomes `database_epoch` once it is fully pulled. */
   restore_epoch: text(),
+  /** During that pull, the newest `updated_at` found on both sides, in epoch milliseconds. */
+  backup_version: integer().notNull().default(0),
   /** Erased people whose queued and failed changes are still to be discarded. */
   erased_person_ids: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
   /** Whether the database file can still hold the remains of erased data. */
