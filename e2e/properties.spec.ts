@@ -32,6 +32,7 @@ async function addThreePhotos(phone: Phone) {
 
 async function expectCoverImage(phone: Phone) {
   const image = phone.getControl('button', 'Open photo 1 of 3').locator('img').last();
+  await expect(image).toBeVisible();
   await expect
     .poll(() => image.evaluate((element: HTMLImageElement) => element.naturalWidth))
     .toBeGreaterThan(480);

@@ -1,6 +1,12 @@
 import clamp from 'lodash/clamp';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+import {
+  FlatList,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { PropertyPhoto } from '@/services/photos.service';
@@ -16,6 +22,7 @@ interface PhotoPagerProps {
 /** Swipes between photos. Only the current page and its neighbours are mounted and downloaded. */
 export function PhotoPager({ photos, index, onIndexChange, renderPage }: PhotoPagerProps) {
   const { width: pageWidth } = useSafeAreaFrame();
+  const [pageHeight, setPageHeight] = useState(0);
   const listRef = useRef<FlatList<PropertyPhoto>>(null);
   const [initialIndex] = useState(index);
   const visibleIndexRef = useRef(index);
@@ -47,7 +54,7 @@ export function PhotoPager({ photos, index, onIndexChange, renderPage }: PhotoPa
       // Pages stay in place when photos are reordered, so the scroll offset changes only once.
       keyExtractor={(_photo, pageIndex) => String(pageIndex)}
       renderItem={(page) => (
-        <View aria-hidden={page.index !== index} style={{ width: pageWidth, height: '100%' }}>
+        <View aria-hidden={page.index !== index} style={{ width: pageWidth, height: pageHeight }}>
           {renderPage(page.item, page.index)}
         </View>
       )}
@@ -59,8 +66,14 @@ export function PhotoPager({ photos, index, onIndexChange, renderPage }: PhotoPa
       initialScrollIndex={Math.min(initialIndex, photos.length - 1)}
       initialNumToRender={1}
       windowSize={3}
+      onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
       onScroll={handleScroll}
       scrollEventThrottle={16}
+      style={styles.list}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+});

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   panel: {
     flex: 1,
     paddingHorizontal: SIZES.headerGutter,
-    paddingBottom: 30,
+    paddingBottom: 14,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: DARK_THEME.colors.accentTint,
