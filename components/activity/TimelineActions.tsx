@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { LINK_TABLES } from '@/constants/records';
+import { SIZES } from '@/constants/theme';
+import { openSheet } from '@/hooks/sheetStore';
+import { useRecordQuery } from '@/hooks/useLocalQuery';
+import type { FormPrefill } from '@/types/quickAdd';
+import type { RecordLink } from '@/types/records';
+
+import { CallFormSheet } from './CallFormSheet';
+import { NoteFormSheet } from './NoteFormSheet';
+
+/** Renders nothing for a deleted record or an erased person. */
+export function TimelineActions({ link }: { link: RecordLink }) {
+  const { t } = useTranslation();
+  const table = LINK_TABLES[link.type];
+  const record = useRecordQuery(table, link.id).data;
+
+  if (!record || record.deleted || ('erased_at' in record && record.erased_at)) {
+    return null;
+  }
+  const prefill: FormPrefill = {
+    source: { ...link, name: t(`records.table.${table}`) },
+    personId: link.type === 'person' ? link.id : null,
+    propertyId: link.type === 'property' ? link.id : null,
+  };
+
+  return (
+    <View style={styles.row}>
+      <Button
+        label={t('activity.timeline.addNote')}
+        icon="create-outline"
+        variant="secondary"
+        style={styles.button}
+        onPress={() => openSheet(<NoteFormSheet prefill={prefill} />)}
+      />
+      {link.type === 'person' && (
+        <Button
+          label={t('activity.timeline.logCall')}
+          icon="call-outline"
+          variant="secondary"
+          style={styles.button}
+          onPress={() => openSheet(<CallFormSheet subject={{ personId: link.id }} />)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SIZES.cardGap },
+  button: { flex: 1, minHeight: SIZES.touchTarget },
+});
