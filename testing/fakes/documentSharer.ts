@@ -1,5 +1,10 @@
-import type { DocumentSharer } from '@/types/device/documents';
+import type { PrintableDocument } from '@/types/device/documents';
 
-export function createFakeDocumentSharer(): DocumentSharer {
-  return { clearCache: async () => {} };
+export function createFakeDocumentSharer() {
+  const sharedDocuments: PrintableDocument[] = [];
+  return {
+    sharedDocuments,
+    sharePdf: async (document: PrintableDocument) => void sharedDocuments.push(document),
+    clearCache: async () => void sharedDocuments.splice(0),
+  };
 }
