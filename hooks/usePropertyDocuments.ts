@@ -56,7 +56,9 @@ export function usePropertyDocuments(property: Property): PropertyDocuments {
     return buildVendorReport(await readContent(1), await readVendorReport(reader, property));
   }
 
-  async function shareDocument(prepareDocument: () => Promise<PrintableDocument | null>): Promise<void> {
+  async function shareDocument(
+    prepareDocument: () => Promise<PrintableDocument | null>,
+  ): Promise<void> {
     if (isPreparingRef.current) {
       return;
     }

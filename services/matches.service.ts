@@ -32,7 +32,10 @@ const APPLICANT_COLUMNS = {
 /** `BUYER_POSITIONS` starts with the buyer who is most able to proceed. */
 const POSITION_ORDER = sql`instr(${JSON.stringify(BUYER_POSITIONS)}, '"' || ${people.buyer_position}) NULLS LAST`;
 
-export const MATCHING_PROPERTY_TABLES: LocalTableName[] = [...PROPERTY_SUMMARY_TABLES, 'appointments'];
+export const MATCHING_PROPERTY_TABLES: LocalTableName[] = [
+  ...PROPERTY_SUMMARY_TABLES,
+  'appointments',
+];
 export const MATCHING_APPLICANT_TABLES: LocalTableName[] = ['people', 'appointments'];
 
 export type MatchingProperty = PropertySummary & MatchDetails;
@@ -67,7 +70,12 @@ export function listMatchingProperties(
     .select({ ...PROPERTY_SUMMARY_COLUMNS, ...matchColumns })
     .from(properties)
     .where(matchesPerson(person))
-    .orderBy(matchColumns.over_budget, desc(properties.listed_at), properties.sort_key, properties.id)
+    .orderBy(
+      matchColumns.over_budget,
+      desc(properties.listed_at),
+      properties.sort_key,
+      properties.id,
+    )
     .limit(range.limit)
     .offset(range.offset);
 }

@@ -68,7 +68,10 @@ async function listOffers(reader: Reader, propertyId: string): Promise<ReportOff
   }));
 }
 
-function listPriceChanges(reader: Reader, propertyId: string): Promise<VendorReport['priceChanges']> {
+function listPriceChanges(
+  reader: Reader,
+  propertyId: string,
+): Promise<VendorReport['priceChanges']> {
   return reader
     .select({
       created_at: activities.created_at,

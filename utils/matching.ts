@@ -47,7 +47,10 @@ export function listRequirementLabels(requirements: Requirements): string[] {
 
 export function listMatchReasons(
   { over_budget: overBudget, district }: MatchDetails,
-  { max_price: maxPrice, min_bedrooms: bedroomCount }: Pick<Requirements, 'max_price' | 'min_bedrooms'>,
+  {
+    max_price: maxPrice,
+    min_bedrooms: bedroomCount,
+  }: Pick<Requirements, 'max_price' | 'min_bedrooms'>,
   kind: PropertyKind,
 ): MatchReason[] {
   const budgetLabel =

@@ -115,7 +115,12 @@ function describeAppointment(
 }
 
 function describeFeedback(feedback: ViewingFeedback): EntryDescription {
-  const { interest, price_opinion: opinion, vendor_comment: comment, private_note: note } = feedback;
+  const {
+    interest,
+    price_opinion: opinion,
+    vendor_comment: comment,
+    private_note: note,
+  } = feedback;
   return {
     ...TABLE_EMBLEMS.viewing_feedback,
     title: t('activity.timeline.feedback'),

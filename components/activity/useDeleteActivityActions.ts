@@ -7,7 +7,10 @@ import { useWrite } from '@/hooks/useWrite';
 import type { Activity } from '@/types/records';
 
 /** Returns the Delete button of a sheet that edits `activity`, or no button for a new one. */
-export function useDeleteActivityActions(activity: Activity | undefined, message: string): Action[] {
+export function useDeleteActivityActions(
+  activity: Activity | undefined,
+  message: string,
+): Action[] {
   const { t } = useTranslation();
   const runWrite = useWrite();
   const closeSheet = useCloseSheet();

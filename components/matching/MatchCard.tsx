@@ -26,8 +26,17 @@ interface MatchCardProps extends PropsWithChildren {
 function ReasonLabel({ label, isMet }: MatchReason) {
   return (
     <View style={styles.reason}>
-      <Icon name={isMet ? 'checkmark-circle' : 'alert-circle'} hue={isMet ? 'green' : 'amber'} size={15} />
-      <Text variant="secondary" color="labelText" hue={isMet ? undefined : 'amber'} style={styles.reasonText}>
+      <Icon
+        name={isMet ? 'checkmark-circle' : 'alert-circle'}
+        hue={isMet ? 'green' : 'amber'}
+        size={15}
+      />
+      <Text
+        variant="secondary"
+        color="labelText"
+        hue={isMet ? undefined : 'amber'}
+        style={styles.reasonText}
+      >
         {label}
       </Text>
     </View>
@@ -35,7 +44,14 @@ function ReasonLabel({ label, isMet }: MatchReason) {
 }
 
 /** `children` is the row of the listed applicant or property. */
-export function MatchCard({ name, match, applicant, property, isMarketingRefused, children }: MatchCardProps) {
+export function MatchCard({
+  name,
+  match,
+  applicant,
+  property,
+  isMarketingRefused,
+  children,
+}: MatchCardProps) {
   const { t } = useTranslation();
   const { viewing_status: viewingStatus } = match;
   const isNearMiss = match.over_budget > 0;

@@ -45,7 +45,11 @@ export function PersonMatches({ person }: PersonMatchesProps) {
       query={query}
       notice={
         person.marketing_consent === 'refused' && (
-          <Notice hue="red" icon="hand-left-outline" message={t('matching.person.marketingRefused')} />
+          <Notice
+            hue="red"
+            icon="hand-left-outline"
+            message={t('matching.person.marketingRefused')}
+          />
         )
       }
       emptyState={
@@ -58,7 +62,12 @@ export function PersonMatches({ person }: PersonMatchesProps) {
         />
       }
       renderMatch={(property) => (
-        <MatchCard name={property.address_line} match={property} applicant={person} property={property}>
+        <MatchCard
+          name={property.address_line}
+          match={property}
+          applicant={person}
+          property={property}
+        >
           <PropertyRow
             property={property}
             subtitle={joinDetails(

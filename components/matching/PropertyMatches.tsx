@@ -52,7 +52,11 @@ export function PropertyMatches({ property }: PropertyMatchesProps) {
       query={query}
       notice={
         (status === 'draft' || status === 'under_offer') && (
-          <Notice hue="slate" icon="information-circle-outline" message={t(`matching.property.notice.${status}`)} />
+          <Notice
+            hue="slate"
+            icon="information-circle-outline"
+            message={t(`matching.property.notice.${status}`)}
+          />
         )
       }
       emptyState={

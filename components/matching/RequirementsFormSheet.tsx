@@ -38,10 +38,22 @@ function RequirementsFields() {
         }))}
       />
       <FieldRow>
-        <MoneyField name="min_price" label={t(`matching.requirements.minPrice.${kind}`)} {...priceProps} />
-        <MoneyField name="max_price" label={t(`matching.requirements.maxPrice.${kind}`)} {...priceProps} />
+        <MoneyField
+          name="min_price"
+          label={t(`matching.requirements.minPrice.${kind}`)}
+          {...priceProps}
+        />
+        <MoneyField
+          name="max_price"
+          label={t(`matching.requirements.maxPrice.${kind}`)}
+          {...priceProps}
+        />
       </FieldRow>
-      <StepperField name="min_bedrooms" label={t('matching.requirements.minBedrooms')} max={MAX_BEDROOMS} />
+      <StepperField
+        name="min_bedrooms"
+        label={t('matching.requirements.minBedrooms')}
+        max={MAX_BEDROOMS}
+      />
       <TextField
         name="postcode_districts"
         label={t('matching.requirements.districts')}
@@ -89,7 +101,9 @@ export function RequirementsFormSheet({ person }: { person: Person }) {
       subtitle={formatPersonName(person)}
       submitLabel={t('matching.requirements.save')}
       secondaryActions={
-        person.requirement_kind ? [{ label: t('matching.requirements.stop'), onPress: handleStop }] : []
+        person.requirement_kind
+          ? [{ label: t('matching.requirements.stop'), onPress: handleStop }]
+          : []
       }
       schema={requirementsSchema}
       buildValues={(record) => buildRequirementsValues(record ?? person)}

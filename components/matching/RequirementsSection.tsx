@@ -28,7 +28,10 @@ export function RequirementsSection({ person }: RequirementsSectionProps) {
       onPress: openForm,
     };
     return (
-      <Section title={t('matching.requirements.title')} action={person.deleted ? undefined : editAction}>
+      <Section
+        title={t('matching.requirements.title')}
+        action={person.deleted ? undefined : editAction}
+      >
         <View style={styles.badges}>
           {listRequirementLabels(person).map((label) => (
             <Badge key={label} label={label} hue="slate" />

@@ -14,20 +14,28 @@ describe('logCall', () => {
     setCurrentTime(DEFAULT_NOW);
     const { reader, runWrite } = await createTestDevice({ tables: { people: [person] } });
 
-    await runWrite((writer) => logCall(writer, LINKS, { call_outcome: 'no_answer', body: '', followUp: 'tomorrow' }));
+    await runWrite((writer) =>
+      logCall(writer, LINKS, { call_outcome: 'no_answer', body: '', followUp: 'tomorrow' }),
+    );
 
     const [call, task] = await reader.select().from(pendingChanges);
     expect(call.payload).toEqual({ ...LINKS, type: 'call', call_outcome: 'no_answer', body: null });
     expect(task).toMatchObject({
       group_id: call.group_id,
-      payload: { title: 'Call Ann Reed again', due_at: '2027-01-15T09:00:00.000Z', link_id: person.id },
+      payload: {
+        title: 'Call Ann Reed again',
+        due_at: '2027-01-15T09:00:00.000Z',
+        link_id: person.id,
+      },
     });
   });
 
   it('creates no task without a follow-up', async () => {
     const { reader, runWrite } = await createTestDevice({ tables: { people: [person] } });
 
-    await runWrite((writer) => logCall(writer, LINKS, { call_outcome: 'spoke', body: '', followUp: null }));
+    await runWrite((writer) =>
+      logCall(writer, LINKS, { call_outcome: 'spoke', body: '', followUp: null }),
+    );
 
     expect(await reader.select().from(pendingChanges)).toMatchObject([{ table: 'activities' }]);
   });
@@ -39,7 +47,9 @@ describe('saveNote', () => {
       tables: { people: [{ ...person, erased_at: '2027-01-05T09:00:00.000Z' }] },
     });
 
-    const write = runWrite((writer) => saveNote(writer, null, { ...LINKS, body: 'Rang the office' }));
+    const write = runWrite((writer) =>
+      saveNote(writer, null, { ...LINKS, body: 'Rang the office' }),
+    );
 
     await expect(write).rejects.toMatchObject({ code: 'person_erased' });
   });
@@ -56,7 +66,11 @@ describe('findLastContactAt', () => {
 
   it.each<[string, RemoteTables, string | null]>([
     ['a call that reached them', { activities: [call] }, '2027-01-08T09:00:00.000Z'],
-    ['a later attended viewing', { activities: [call], appointments: [viewing] }, '2027-01-14T10:00:00.000Z'],
+    [
+      'a later attended viewing',
+      { activities: [call], appointments: [viewing] },
+      '2027-01-14T10:00:00.000Z',
+    ],
     ['a message left', { activities: [{ ...call, call_outcome: 'left_message' }] }, null],
     ['a deleted call', { activities: [{ ...call, deleted: true }] }, null],
     ['a note', { activities: [buildActivity({ person_id: person.id })] }, null],

@@ -35,7 +35,10 @@ async function readBothDirections(
       ...(await listMatchingProperties(reader, person, FIRST_PAGE)),
       ...(await listMatchingApplicants(reader, property, FIRST_PAGE)),
     ],
-    counts: [await countMatchingProperties(reader, person), await countMatchingApplicants(reader, property)],
+    counts: [
+      await countMatchingProperties(reader, person),
+      await countMatchingApplicants(reader, property),
+    ],
   };
 }
 
@@ -54,7 +57,10 @@ describe('matching in both directions', () => {
   ])('matches with %s', async (_name, person, property) => {
     const { matches, counts } = await readBothDirections(person, property);
 
-    expect(matches).toMatchObject([{ id: house.id, over_budget: 0 }, { id: buyer.id, over_budget: 0 }]);
+    expect(matches).toMatchObject([
+      { id: house.id, over_budget: 0 },
+      { id: buyer.id, over_budget: 0 },
+    ]);
     expect(counts).toEqual([1, 1]);
   });
 
@@ -101,7 +107,11 @@ describe('matching in both directions', () => {
     [{ status: 'attended', property_id: null }, null],
     [{ status: 'attended', person_ids: [] }, null],
   ])('gives an appointment with %j the viewing_status %s', async (overrides, expectedStatus) => {
-    const viewing = buildAppointment({ property_id: house.id, person_ids: [buyer.id], ...overrides });
+    const viewing = buildAppointment({
+      property_id: house.id,
+      person_ids: [buyer.id],
+      ...overrides,
+    });
 
     const { matches } = await readBothDirections({}, {}, [viewing]);
 
@@ -132,7 +142,13 @@ describe('listMatchingApplicants', () => {
 
     const matches = await listMatchingApplicants(reader, house, FIRST_PAGE);
 
-    expect(matches.map((match) => match.last_name)).toEqual(['Evans', 'Davis', 'Clark', 'Baker', 'Abbot']);
+    expect(matches.map((match) => match.last_name)).toEqual([
+      'Evans',
+      'Davis',
+      'Clark',
+      'Baker',
+      'Abbot',
+    ]);
   });
 });
 
@@ -142,7 +158,10 @@ describe('saveRequirements', () => {
     const { reader, runWrite } = await createTestDevice({ tables: { people: [vendor] } });
 
     await runWrite((writer) =>
-      saveRequirements(writer, vendor, { ...buildRequirementsValues(vendor), requirement_kind: 'sale' }),
+      saveRequirements(writer, vendor, {
+        ...buildRequirementsValues(vendor),
+        requirement_kind: 'sale',
+      }),
     );
 
     expect((await getRecord(reader, 'people', vendor.id)).roles).toEqual(['vendor', 'applicant']);

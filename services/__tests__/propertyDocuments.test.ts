@@ -37,8 +37,17 @@ const property = buildProperty({
   notes: 'SECRET',
   access_notes: 'SECRET',
 });
-const deal = buildDeal({ property_id: property.id, applicant_id: applicant.id, fall_through_reason: 'SECRET' });
-const viewing = buildAppointment({ status: 'attended', property_id: property.id, person_ids: [applicant.id], notes: 'SECRET' });
+const deal = buildDeal({
+  property_id: property.id,
+  applicant_id: applicant.id,
+  fall_through_reason: 'SECRET',
+});
+const viewing = buildAppointment({
+  status: 'attended',
+  property_id: property.id,
+  person_ids: [applicant.id],
+  notes: 'SECRET',
+});
 const feedback = buildViewingFeedback({
   appointment_id: viewing.id,
   property_id: property.id,
@@ -47,7 +56,11 @@ const feedback = buildViewingFeedback({
   vendor_comment: 'Loved the garden',
   private_note: 'SECRET',
 });
-const offer = buildOffer({ deal_id: deal.id, buyer_position: 'cash_buyer', conditions: 'Subject to survey' });
+const offer = buildOffer({
+  deal_id: deal.id,
+  buyer_position: 'cash_buyer',
+  conditions: 'Subject to survey',
+});
 
 const TABLES: RemoteTables = {
   people: [vendor, applicant],
@@ -93,7 +106,13 @@ describe('particulars', () => {
       ...CONTENT,
       agencyName: MARKUP,
       agent: { display_name: MARKUP, email: MARKUP, phone: MARKUP },
-      property: { ...property, address_line: MARKUP, town: MARKUP, postcode: MARKUP, description: MARKUP },
+      property: {
+        ...property,
+        address_line: MARKUP,
+        town: MARKUP,
+        postcode: MARKUP,
+        description: MARKUP,
+      },
     });
 
     expect(html).not.toContain('<i ');
@@ -109,13 +128,19 @@ describe('particulars', () => {
   });
 
   it('show a draft without a price in the words of an advertisement', () => {
-    const particulars = buildParticulars({ ...CONTENT, property: { ...property, status: 'draft', price: 0 } });
+    const particulars = buildParticulars({
+      ...CONTENT,
+      property: { ...property, status: 'draft', price: 0 },
+    });
 
     expect(extractText(particulars)).toContain('For sale 4 bedrooms Price on application');
   });
 
   it('have a file name without path separators', () => {
-    const { fileName } = buildParticulars({ ...CONTENT, property: { ...property, address_line: 'Flat 2/1, St John’s Café' } });
+    const { fileName } = buildParticulars({
+      ...CONTENT,
+      property: { ...property, address_line: 'Flat 2/1, St John’s Café' },
+    });
 
     expect(fileName).toBe('Particulars - Flat 2 1 St Johns Cafe.pdf');
   });
@@ -147,7 +172,11 @@ describe('vendor report', () => {
   });
 
   it.each<[string, RemoteTables, string]>([
-    ['a cancelled viewing', { appointments: [{ ...viewing, status: 'cancelled' }] }, 'No viewings so far.'],
+    [
+      'a cancelled viewing',
+      { appointments: [{ ...viewing, status: 'cancelled' }] },
+      'No viewings so far.',
+    ],
     ['a deleted viewing', { appointments: [{ ...viewing, deleted: true }] }, 'No viewings so far.'],
     ['a valuation', { appointments: [{ ...viewing, type: 'valuation' }] }, 'No viewings so far.'],
     ['deleted feedback', { viewing_feedback: [{ ...feedback, deleted: true }] }, 'No feedback yet'],
@@ -168,11 +197,18 @@ describe('vendor report', () => {
       ],
     });
 
-    expect(report.html.match(/Applicant \d/g)).toEqual(['Applicant 2', 'Applicant 1', 'Applicant 1']);
+    expect(report.html.match(/Applicant \d/g)).toEqual([
+      'Applicant 2',
+      'Applicant 1',
+      'Applicant 1',
+    ]);
   });
 
   it('is a landlord report for a let', async () => {
-    const { fileName } = await buildReport({}, { ...CONTENT, property: { ...property, kind: 'let' } });
+    const { fileName } = await buildReport(
+      {},
+      { ...CONTENT, property: { ...property, kind: 'let' } },
+    );
 
     expect(fileName).toBe('Landlord report - 14 Alder Crescent.pdf');
   });

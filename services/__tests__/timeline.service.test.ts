@@ -22,8 +22,16 @@ const applicant = buildPerson();
 const rival = buildPerson({ first_name: 'Tom', last_name: 'Ashby' });
 const vendor = buildPerson({ first_name: 'Iris', last_name: 'Calloway' });
 const property = buildProperty({ owner_person_id: vendor.id });
-const deal = buildDeal({ property_id: property.id, applicant_id: applicant.id, created_at: '2027-01-06T09:00:00.000Z' });
-const viewing = buildAppointment({ status: 'attended', property_id: property.id, person_ids: [applicant.id] });
+const deal = buildDeal({
+  property_id: property.id,
+  applicant_id: applicant.id,
+  created_at: '2027-01-06T09:00:00.000Z',
+});
+const viewing = buildAppointment({
+  status: 'attended',
+  property_id: property.id,
+  person_ids: [applicant.id],
+});
 
 const APPLICANT_LINK: RecordLink = { type: 'person', id: applicant.id };
 const PROPERTY_LINK: RecordLink = { type: 'property', id: property.id };
@@ -35,22 +43,55 @@ const SALE: RemoteTables = {
   deals: [deal],
   activities: [
     buildActivity({ person_id: applicant.id, created_at: '2027-01-05T09:00:00.000Z' }),
-    buildActivity({ type: 'price_change', property_id: property.id, from_price: 65_000_000, to_price: 62_500_000, created_at: '2027-01-07T09:00:00.000Z' }),
-    buildActivity({ type: 'call', call_outcome: 'spoke', person_id: applicant.id, property_id: property.id, deal_id: deal.id, created_at: '2027-01-08T09:00:00.000Z' }),
+    buildActivity({
+      type: 'price_change',
+      property_id: property.id,
+      from_price: 65_000_000,
+      to_price: 62_500_000,
+      created_at: '2027-01-07T09:00:00.000Z',
+    }),
+    buildActivity({
+      type: 'call',
+      call_outcome: 'spoke',
+      person_id: applicant.id,
+      property_id: property.id,
+      deal_id: deal.id,
+      created_at: '2027-01-08T09:00:00.000Z',
+    }),
     buildActivity({ person_id: applicant.id, property_id: property.id, deleted: true }),
   ],
   appointments: [
     viewing,
-    buildAppointment({ property_id: property.id, person_ids: [rival.id], created_at: '2027-01-09T09:00:00.000Z' }),
+    buildAppointment({
+      property_id: property.id,
+      person_ids: [rival.id],
+      created_at: '2027-01-09T09:00:00.000Z',
+    }),
   ],
   viewing_feedback: [
-    buildViewingFeedback({ appointment_id: viewing.id, property_id: property.id, person_id: applicant.id, created_at: '2027-01-14T11:00:00.000Z' }),
+    buildViewingFeedback({
+      appointment_id: viewing.id,
+      property_id: property.id,
+      person_id: applicant.id,
+      created_at: '2027-01-14T11:00:00.000Z',
+    }),
   ],
   offers: [
-    buildOffer({ deal_id: deal.id, status: 'accepted', created_at: '2027-01-15T09:00:00.000Z', decided_at: '2027-01-16T09:00:00.000Z', decided_by_id: COLLEAGUE_ID }),
+    buildOffer({
+      deal_id: deal.id,
+      status: 'accepted',
+      created_at: '2027-01-15T09:00:00.000Z',
+      decided_at: '2027-01-16T09:00:00.000Z',
+      decided_by_id: COLLEAGUE_ID,
+    }),
   ],
   stage_changes: [
-    buildStageChange({ deal_id: deal.id, from_stage: 'offer', to_stage: 'accepted', at: '2027-01-16T09:00:00.000Z' }),
+    buildStageChange({
+      deal_id: deal.id,
+      from_stage: 'offer',
+      to_stage: 'accepted',
+      at: '2027-01-16T09:00:00.000Z',
+    }),
   ],
 };
 
@@ -60,49 +101,74 @@ async function readTimeline(tables: RemoteTables, link: RecordLink, range = FIRS
 }
 
 async function readTitles(tables: RemoteTables, link: RecordLink, range = FIRST_PAGE) {
-  return (await readTimeline(tables, link, range)).map((entry) => describeEntry(entry, TODAY).title);
+  return (await readTimeline(tables, link, range)).map(
+    (entry) => describeEntry(entry, TODAY).title,
+  );
 }
 
 describe('listTimeline', () => {
-  const OFFER_TITLES = ['Moved from Offer to Accepted', 'Offer of £612,000 accepted', 'Offer of £612,000'];
+  const OFFER_TITLES = [
+    'Moved from Offer to Accepted',
+    'Offer of £612,000 accepted',
+    'Offer of £612,000',
+  ];
 
   it.each<[string, RecordLink, string[]]>([
     ['an applicant', APPLICANT_LINK, ['Feedback', 'Viewing', 'Call', 'Deal created', 'Note']],
     ['a vendor', { type: 'person', id: vendor.id }, ['Call', 'Price reduced', 'Deal created']],
-    ['a property', PROPERTY_LINK, ['Feedback', 'Viewing', 'Viewing booked', 'Call', 'Price reduced', 'Deal created']],
+    [
+      'a property',
+      PROPERTY_LINK,
+      ['Feedback', 'Viewing', 'Viewing booked', 'Call', 'Price reduced', 'Deal created'],
+    ],
     ['a deal', DEAL_LINK, ['Feedback', 'Viewing', 'Call', 'Price reduced', 'Deal created']],
   ])('lists each event of %s once, latest first', async (_name, link, expectedEarlierTitles) => {
     expect(await readTitles(SALE, link)).toEqual([...OFFER_TITLES, ...expectedEarlierTitles]);
   });
 
   it('pages across tables', async () => {
-    expect(await readTitles(SALE, DEAL_LINK, { offset: 2, limit: 3 })).toEqual(['Offer of £612,000', 'Feedback', 'Viewing']);
+    expect(await readTitles(SALE, DEAL_LINK, { offset: 2, limit: 3 })).toEqual([
+      'Offer of £612,000',
+      'Feedback',
+      'Viewing',
+    ]);
   });
 
   it('attributes an offer decision to the member who decided, at that time', async () => {
     const [, decision] = await readTimeline(SALE, DEAL_LINK);
 
-    expect(decision).toMatchObject({ member_id: COLLEAGUE_ID, occurred_at: '2027-01-16T09:00:00.000Z' });
+    expect(decision).toMatchObject({
+      member_id: COLLEAGUE_ID,
+      occurred_at: '2027-01-16T09:00:00.000Z',
+    });
   });
 
   it('omits the offers and stage moves of a deleted deal', async () => {
     const tables = { ...SALE, deals: [{ ...deal, deleted: true }] };
 
-    expect(await readTitles(tables, APPLICANT_LINK)).toEqual(['Feedback', 'Viewing', 'Call', 'Note']);
+    expect(await readTitles(tables, APPLICANT_LINK)).toEqual([
+      'Feedback',
+      'Viewing',
+      'Call',
+      'Note',
+    ]);
   });
 
   it.each([
     ['applicant', APPLICANT_LINK, '14 Alder Crescent'],
     ['property', PROPERTY_LINK, 'Ann Reed'],
     ['deal', DEAL_LINK, ''],
-  ])('shows a deal note to the %s, with only the other names', async (_name, link, expectedSubject) => {
-    const note = buildActivity({ deal_id: deal.id, created_at: '2027-01-19T09:00:00.000Z' });
+  ])(
+    'shows a deal note to the %s, with only the other names',
+    async (_name, link, expectedSubject) => {
+      const note = buildActivity({ deal_id: deal.id, created_at: '2027-01-19T09:00:00.000Z' });
 
-    const [entry] = await readTimeline({ ...SALE, activities: [note] }, link);
+      const [entry] = await readTimeline({ ...SALE, activities: [note] }, link);
 
-    expect(entry.record.id).toBe(note.id);
-    expect(formatEntrySubject(entry, link)).toBe(expectedSubject);
-  });
+      expect(entry.record.id).toBe(note.id);
+      expect(formatEntrySubject(entry, link)).toBe(expectedSubject);
+    },
+  );
 
   it('lists an event whose person is not on the device yet', async () => {
     const entries = await readTimeline({ appointments: [viewing] }, PROPERTY_LINK);
@@ -115,13 +181,16 @@ describe('listTimeline', () => {
     ['sale', 65_000_000, 62_500_000, 'Price reduced', '£650,000 to £625,000'],
     ['let', 120_000, 125_000, 'Price raised', '£1,200 pcm to £1,250 pcm'],
     ['sale', 62_500_000, 0, 'Asking price removed', 'Was £625,000'],
-  ] as const)('describes an unsynced %s price change from %d to %d as "%s"', async (kind, fromPrice, toPrice, title, body) => {
-    const loaded = { ...property, kind, price: fromPrice };
-    const { reader, runWrite } = await createTestDevice({ tables: { properties: [loaded] } });
+  ] as const)(
+    'describes an unsynced %s price change from %d to %d as "%s"',
+    async (kind, fromPrice, toPrice, title, body) => {
+      const loaded = { ...property, kind, price: fromPrice };
+      const { reader, runWrite } = await createTestDevice({ tables: { properties: [loaded] } });
 
-    await runWrite((writer) => writer.updateRecord('properties', loaded, { price: toPrice }));
+      await runWrite((writer) => writer.updateRecord('properties', loaded, { price: toPrice }));
 
-    const [entry] = await listTimeline(reader, PROPERTY_LINK, FIRST_PAGE);
-    expect(describeEntry(entry, TODAY)).toMatchObject({ title, body });
-  });
+      const [entry] = await listTimeline(reader, PROPERTY_LINK, FIRST_PAGE);
+      expect(describeEntry(entry, TODAY)).toMatchObject({ title, body });
+    },
+  );
 });

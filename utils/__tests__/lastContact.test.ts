@@ -8,6 +8,8 @@ describe('formatLastContact', () => {
     ['2027-05-15T09:00:00Z', 'Last contact 15 May 2027'],
     ['2027-06-16T09:00:00Z', 'Last contact today'],
   ])('formats %s as "%s" on 15 June', (contactedAt, expectedText) => {
-    expect(formatLastContact(contactedAt, new Date('2027-06-15T00:00:00+01:00'))).toBe(expectedText);
+    expect(formatLastContact(contactedAt, new Date('2027-06-15T00:00:00+01:00'))).toBe(
+      expectedText,
+    );
   });
 });

@@ -8,9 +8,12 @@ describe('formatBudget', () => {
     [90_000, null, 'let', 'From £900 pcm'],
     [90_000, 125_000, 'let', '£900 to £1,250 pcm'],
     [null, null, 'sale', null],
-  ] as const)('formats min_price=%s, max_price=%s, kind=%s as %s', (min, max, kind, expectedText) => {
-    expect(formatBudget({ min_price: min, max_price: max }, kind)).toBe(expectedText);
-  });
+  ] as const)(
+    'formats min_price=%s, max_price=%s, kind=%s as %s',
+    (min, max, kind, expectedText) => {
+      expect(formatBudget({ min_price: min, max_price: max }, kind)).toBe(expectedText);
+    },
+  );
 });
 
 describe('listRequirementLabels', () => {

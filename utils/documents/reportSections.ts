@@ -44,7 +44,10 @@ function renderChart(title: string, bars: ChartBar[]): Markup | false {
       </div>
     `,
   );
-  return html`<section><h2>${title}</h2>${rows}</section>`;
+  return html`<section>
+    <h2>${title}</h2>
+    ${rows}
+  </section>`;
 }
 
 export function renderFeedbackCharts(feedback: ReportFeedback[]): Markup {
@@ -68,7 +71,10 @@ export function renderFeedbackCharts(feedback: ReportFeedback[]): Markup {
 }
 
 function renderDatedRow(timestamp: string, cells: Markup): Markup {
-  return html`<tr><td>${formatDate(timestamp, 'ddd D MMM YYYY')}</td>${cells}</tr>`;
+  return html`<tr>
+    <td>${formatDate(timestamp, 'ddd D MMM YYYY')}</td>
+    ${cells}
+  </tr>`;
 }
 
 /** WebKit ignores `break-after`, so the heading shares an unbreakable block with the first row. */
@@ -76,9 +82,17 @@ function renderTable(title: string, [firstRow, ...otherRows]: Markup[], emptyTex
   return html`
     <div class="unbroken">
       <h2>${title}</h2>
-      ${firstRow ? html`<table>${firstRow}</table>` : html`<p class="muted">${emptyText}</p>`}
+      ${
+        firstRow
+          ? html`<table>
+              ${firstRow}
+            </table>`
+          : html`<p class="muted">${emptyText}</p>`
+      }
     </div>
-    <table>${otherRows}</table>
+    <table>
+      ${otherRows}
+    </table>
   `;
 }
 
@@ -104,7 +118,9 @@ function renderOffer(offer: ReportOffer, { price, kind }: DocumentProperty): Mar
 }
 
 export function renderOffers(offers: ReportOffer[], property: DocumentProperty): Markup {
-  const rows = offers.map((offer) => renderDatedRow(offer.created_at, renderOffer(offer, property)));
+  const rows = offers.map((offer) =>
+    renderDatedRow(offer.created_at, renderOffer(offer, property)),
+  );
   return renderTable(t('documents.report.offers'), rows, t('documents.report.noOffers'));
 }
 
@@ -125,7 +141,10 @@ function renderFeedback(feedback: ReportFeedback): Markup {
 export function renderHeldViewings(viewings: ReportViewing[]): Markup {
   const noFeedback = html`<p class="muted">${t('documents.report.noFeedback')}</p>`;
   const rows = viewings.map(({ starts_at: startsAt, feedback }) =>
-    renderDatedRow(startsAt, html`<td>${feedback.length > 0 ? feedback.map(renderFeedback) : noFeedback}</td>`),
+    renderDatedRow(
+      startsAt,
+      html`<td>${feedback.length > 0 ? feedback.map(renderFeedback) : noFeedback}</td>`,
+    ),
   );
   return renderTable(t('documents.report.viewings'), rows, t('documents.report.noViewings'));
 }
@@ -143,11 +162,17 @@ export function renderUpcomingViewings(viewings: ReportViewing[]): Markup {
   `;
 }
 
-export function renderPriceChanges(changes: VendorReport['priceChanges'], kind: PropertyKind): Markup {
+export function renderPriceChanges(
+  changes: VendorReport['priceChanges'],
+  kind: PropertyKind,
+): Markup {
   const rows = changes.map((change) => {
     const from = formatExactAmount(change.from_price ?? 0, kind);
     const to = formatExactAmount(change.to_price ?? 0, kind);
-    return renderDatedRow(change.created_at, html`<td>${t('documents.report.priceChange', { from, to })}</td>`);
+    return renderDatedRow(
+      change.created_at,
+      html`<td>${t('documents.report.priceChange', { from, to })}</td>`,
+    );
   });
   return renderTable(t('documents.report.priceChanges'), rows);
 }

@@ -53,7 +53,10 @@ function renderStat(name: StatName, count: number): Markup {
   `;
 }
 
-export function buildVendorReport(content: DocumentContent, report: VendorReport): PrintableDocument {
+export function buildVendorReport(
+  content: DocumentContent,
+  report: VendorReport,
+): PrintableDocument {
   const { property, now } = content;
   const { ownerName, viewings, offers, priceChanges } = report;
   const dayCount = countDaysListed(property, now);

@@ -14,7 +14,8 @@ const districtsSchema = longTextSchema
   .test('format', (text = '', { createError }) => {
     const invalidWord = parsePostcodeDistricts(text).find((word) => !isPostcodeDistrict(word));
     // A function, because yup would interpolate a "${…}" in a message string.
-    const getMessage = (): string => t('matching.requirements.invalidDistrict', { text: invalidWord });
+    const getMessage = (): string =>
+      t('matching.requirements.invalidDistrict', { text: invalidWord });
     return invalidWord === undefined || createError({ message: getMessage });
   })
   .test(
@@ -24,12 +25,15 @@ const districtsSchema = longTextSchema
   );
 
 export const requirementsSchema = object({
-  requirement_kind: string().required(t('matching.requirements.kindRequired')).oneOf(PROPERTY_KINDS),
+  requirement_kind: string()
+    .required(t('matching.requirements.kindRequired'))
+    .oneOf(PROPERTY_KINDS),
   min_price: poundsSchema,
   max_price: poundsSchema.test(
     'order',
     t('matching.requirements.priceOrder'),
-    (text = '', { parent }) => (parsePounds(parent.min_price) ?? 0) <= (parsePounds(text) || Infinity),
+    (text = '', { parent }) =>
+      (parsePounds(parent.min_price) ?? 0) <= (parsePounds(text) || Infinity),
   ),
   min_bedrooms: shortTextSchema.test(
     'range',

@@ -45,11 +45,15 @@ describe('requirementsSchema', () => {
   });
 
   it('clears the buyer position of a person who wants to rent', () => {
-    expect(parseValues({ requirement_kind: 'let', buyer_position: 'cash_buyer' }).buyer_position).toBeNull();
+    expect(
+      parseValues({ requirement_kind: 'let', buyer_position: 'cash_buyer' }).buyer_position,
+    ).toBeNull();
   });
 
   it('accepts 50 districts', () => {
-    expect(parseValues({ postcode_districts: buildDistrictsText(50) }).postcode_districts).toHaveLength(50);
+    expect(
+      parseValues({ postcode_districts: buildDistrictsText(50) }).postcode_districts,
+    ).toHaveLength(50);
   });
 
   it.each([
