@@ -70,6 +70,13 @@ export function listPeople(
   return selectPeople(reader, matchesFilter(filter), range);
 }
 
+export interface LetterPage {
+  people: ListedPerson[];
+  /** Also true if the page ends exactly at that end of the list. */
+  hasEarlierPeople: boolean;
+  hasLaterPeople: boolean;
+}
+
 /**
  * Lists people in order, with `offset` counted from the start of `letter`. A negative `offset`
  * reaches the people before it. SQLite seeks to the letter, so the cost does not grow with the table.
@@ -79,7 +86,7 @@ export async function listPeopleFromLetter(
   filter: PeopleFilter,
   letter: string,
   { offset, limit }: PageRange,
-): Promise<{ earlier: ListedPerson[]; later: ListedPerson[] }> {
+): Promise<LetterPage> {
   const sortKey = getLetterSortKey(letter);
   const endOffset = offset + limit;
   const isEarlier = and(lt(people.sort_key, sortKey), matchesFilter(filter));
@@ -87,10 +94,12 @@ export async function listPeopleFromLetter(
   const earlierRange = { offset: Math.max(-endOffset, 0), limit: Math.min(-offset, limit) };
   const laterRange = { offset: Math.max(offset, 0), limit: Math.min(endOffset, limit) };
 
+  const earlier = offset < 0 ? await selectPeople(reader, isEarlier, earlierRange, desc) : [];
+  const later = endOffset > 0 ? await selectPeople(reader, isLater, laterRange) : [];
   return {
-    earlier:
-      offset < 0 ? (await selectPeople(reader, isEarlier, earlierRange, desc)).reverse() : [],
-    later: endOffset > 0 ? await selectPeople(reader, isLater, laterRange) : [],
+    people: [...earlier.reverse(), ...later],
+    hasEarlierPeople: earlier.length >= earlierRange.limit,
+    hasLaterPeople: later.length >= laterRange.limit,
   };
 }
 

@@ -7,6 +7,8 @@ const NON_LETTER_INDEX = '#';
 /** In list order. */
 export const INDEX_LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ', NON_LETTER_INDEX];
 
+export const [FIRST_LETTER] = INDEX_LETTERS;
+
 export interface LetterHeading {
   id: string;
   letter: string;

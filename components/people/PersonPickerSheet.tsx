@@ -6,7 +6,7 @@ import { openSheet, useCloseSheet } from '@/hooks/sheetStore';
 import { usePeopleQuery } from '@/hooks/usePeople';
 import { useSearch } from '@/hooks/useSearch';
 import type { PersonRole } from '@/types/records';
-import { joinDetails } from '@/utils/labels';
+import { formatRolesAndPhone } from '@/utils/personLabels';
 
 import { PersonFormSheet } from './PersonFormSheet';
 import { PersonRow } from './PersonRow';
@@ -38,10 +38,7 @@ export function PersonPickerSheet({ title, defaultRole, onSelect }: PersonPicker
       renderRow={(person) => (
         <PersonRow
           person={person}
-          subtitle={joinDetails(
-            ...person.roles.map((role) => t(`records.personRole.${role}`)),
-            person.phones[0],
-          )}
+          subtitle={formatRolesAndPhone(person)}
           control={null}
           trailing={null}
           onPress={() => selectPerson(person.id)}

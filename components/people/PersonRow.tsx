@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/common/Avatar';
-import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
-import { type CallSubject, useContactActions } from '@/hooks/useContactActions';
+import type { CallSubject } from '@/hooks/useContactActions';
 import type { PersonSummary } from '@/services/people.service';
-import { formatPersonName, joinDetails } from '@/utils/labels';
+import { formatPersonName } from '@/utils/labels';
+import { formatRoles } from '@/utils/personLabels';
 import { getRecordPath } from '@/utils/routes';
+
+import { CallButton } from './CallButton';
 
 interface PersonRowProps {
   person: PersonSummary;
@@ -31,24 +32,17 @@ export function PersonRow({
   callTopic,
   onPress,
 }: PersonRowProps) {
-  const { t } = useTranslation();
-  const { startCall } = useContactActions();
   const name = formatPersonName(person);
   const [phone] = person.phones;
 
   const callButton = phone && (
-    <IconButton
-      label={t('common.callName', { name })}
-      icon="call"
-      hue="green"
-      onPress={() => startCall(phone, { ...callTopic, personId: person.id })}
-    />
+    <CallButton name={name} phone={phone} subject={{ ...callTopic, personId: person.id }} />
   );
   return (
     <ListRow
       title={name}
       subtitle={
-        subtitle ?? joinDetails(...person.roles.map((role) => t(`records.personRole.${role}`)))
+        subtitle ?? formatRoles(person)
       }
       leading={<Avatar id={person.id} name={name} size={40} />}
       trailing={trailing}

@@ -1,0 +1,47 @@
+import upperFirst from 'lodash/upperFirst';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/common/Avatar';
+import { Badge } from '@/components/common/Badge';
+import { Text } from '@/components/common/Text';
+import { useLastContactText } from '@/hooks/useLastContact';
+import { useMemberNames } from '@/hooks/useMembers';
+import type { Person } from '@/types/records';
+import { formatPersonName, getFirstName, joinDetails } from '@/utils/labels';
+
+export function PersonSummaryHeader({ person }: { person: Person }) {
+  const { t } = useTranslation();
+  const name = formatPersonName(person);
+  const ownerName = getFirstName(useMemberNames()(person.owner_id));
+  const details = joinDetails(
+    useLastContactText(person.id),
+    ownerName && t('people.detail.lookedAfterBy', { name: ownerName }),
+  );
+
+  return (
+    <View style={styles.summary}>
+      <Avatar id={person.id} name={name} size={56} isSolid />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="title" color="headerText" isCompact style={styles.name}>
+            {name}
+          </Text>
+          {person.roles.map((role) => (
+            <Badge key={role} label={t(`records.personRole.${role}`)} />
+          ))}
+        </View>
+        <Text variant="secondary" color="headerSecondaryText" isCompact>
+          {upperFirst(details)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginBottom: 2, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  text: { flex: 1, gap: 3 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 5 },
+  name: { flexShrink: 1, marginRight: 4 },
+});
