@@ -7,7 +7,11 @@ import { Touchable } from '@/components/common/Touchable';
 import { SIZES } from '@/constants/theme';
 import { copyText } from '@/hooks/useContactActions';
 
-const ICONS = { phone: 'call-outline', email: 'mail-outline', address: 'location-outline' } as const;
+const ICONS = {
+  phone: 'call-outline',
+  email: 'mail-outline',
+  address: 'location-outline',
+} as const;
 
 interface ContactRowProps {
   kind: keyof typeof ICONS;

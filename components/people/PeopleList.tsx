@@ -64,7 +64,9 @@ export function PeopleList({ query, hasRail, emptyState }: PeopleListProps) {
             renderItem={renderItem}
             keyExtractor={(item) => item.id}
             getItemType={(item) => (isLetterHeading(item) ? 'heading' : 'person')}
-            stickyHeaderIndices={items.flatMap((item, index) => (isLetterHeading(item) ? index : []))}
+            stickyHeaderIndices={items.flatMap((item, index) =>
+              isLetterHeading(item) ? index : [],
+            )}
             initialScrollIndex={letter === FIRST_LETTER ? null : findHeadingIndex(items, letter)}
             // It holds the list still as earlier pages load, but would hide a new first row.
             maintainVisibleContentPosition={{ disabled: letter === FIRST_LETTER }}

@@ -42,7 +42,11 @@ export function PeopleScreen() {
 
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.people')} subtitle={t('people.subtitle')} count={peopleCount}>
+      <TabHeader
+        title={t('common.tabs.people')}
+        subtitle={t('people.subtitle')}
+        count={peopleCount}
+      >
         <SearchField label={t('people.search')} search={search} />
       </TabHeader>
       <FilterChips

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
 import { useAgencySession } from '@/context/SessionContext';
+import { useRevealDeal } from '@/hooks/pipelineStore';
 import { useRecordQuery } from '@/hooks/useLocalQuery';
 import { savePerson } from '@/services/people.service';
 import { linkPerson } from '@/services/personLinks.service';
 import type { RecordWriter } from '@/services/records/RecordWriter';
 import type { FormPrefill } from '@/types/quickAdd';
-import type { LinkType, Person, PersonRole } from '@/types/records';
+import type { Deal, LinkType, Person, PersonRole } from '@/types/records';
 import { findPersonLink, getLikelyRole } from '@/utils/personLinks';
 import {
   buildPersonFields,
@@ -28,6 +29,11 @@ interface PersonFormSheetProps {
   onSaved?: (personId: string) => void;
 }
 
+interface SaveResult {
+  personId: string;
+  deal: Deal | null;
+}
+
 function getSourceId(prefill: FormPrefill | undefined, type: LinkType): string | null {
   return prefill?.source?.type === type ? prefill.source.id : null;
 }
@@ -35,6 +41,7 @@ function getSourceId(prefill: FormPrefill | undefined, type: LinkType): string |
 export function PersonFormSheet({ person, prefill, defaultRole, onSaved }: PersonFormSheetProps) {
   const { t } = useTranslation();
   const { memberId } = useAgencySession();
+  const revealDeal = useRevealDeal();
   const propertyQuery = useRecordQuery('properties', getSourceId(prefill, 'property'));
   const appointmentQuery = useRecordQuery('appointments', getSourceId(prefill, 'appointment'));
 
@@ -49,13 +56,18 @@ export function PersonFormSheet({ person, prefill, defaultRole, onSaved }: Perso
     writer: RecordWriter,
     values: PersonValues,
     loaded: Person | null,
-  ): Promise<string> {
+  ): Promise<SaveResult> {
     const personId = await savePerson(writer, loaded, buildPersonFields(values));
     const link = findPersonLink(source, values.roles);
-    if (link && values.isLinked) {
-      await linkPerson(writer, personId, link);
+    const deal = link && values.isLinked ? await linkPerson(writer, personId, link) : null;
+    return { personId, deal };
+  }
+
+  function handleSaved({ personId, deal }: SaveResult): void {
+    if (deal) {
+      revealDeal(deal);
     }
-    return personId;
+    onSaved?.(personId);
   }
 
   return (
@@ -68,7 +80,7 @@ export function PersonFormSheet({ person, prefill, defaultRole, onSaved }: Perso
       buildValues={(record) => buildPersonValues(record ?? defaults)}
       saveValues={saveValues}
       feedback={{ message: t('people.form.saved') }}
-      onSaved={onSaved}
+      onSaved={handleSaved}
     >
       <PersonFormFields
         personId={person?.id}

@@ -41,9 +41,7 @@ export function PersonRow({
   return (
     <ListRow
       title={name}
-      subtitle={
-        subtitle ?? formatRoles(person)
-      }
+      subtitle={subtitle ?? formatRoles(person)}
       leading={<Avatar id={person.id} name={name} size={40} />}
       trailing={trailing}
       control={control === undefined ? callButton : control}
