@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { LocalTableName, Reader } from '@/services/database/database';
 import type { PageRange } from '@/services/database/queries';
 import { DEAL_SUMMARY_TABLES, type DealSummary, searchDeals } from '@/services/deals.service';
-import { type ListedPerson, listPeople } from '@/services/people.service';
+import { listPeople, type PersonSummary } from '@/services/people.service';
 import {
   listProperties,
   PROPERTY_SUMMARY_TABLES,
@@ -22,7 +22,7 @@ import { usePreference } from './usePreference';
 const RESULT_PAGE_SIZE = 15;
 
 interface SearchQueries {
-  people: PagedQuery<ListedPerson>;
+  people: PagedQuery<PersonSummary>;
   properties: PagedQuery<PropertySummary>;
   deals: PagedQuery<DealSummary>;
   tasks: PagedQuery<TaskSummary>;

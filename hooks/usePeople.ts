@@ -12,7 +12,7 @@ import { PROPERTY_SUMMARY_TABLES, type PropertySummary } from '@/services/proper
 import { type PagedQuery, useLocalQuery, usePagedQuery } from './useLocalQuery';
 
 export function usePeopleQuery(filter: PeopleFilter): PagedQuery<PersonSummary> {
-  return usePagedQuery<PersonSummary>({
+  return usePagedQuery({
     key: ['people', 'list', filter],
     tables: ['people'],
     keepsPreviousData: true,

@@ -1,8 +1,8 @@
-import { and, asc, desc, gte, isNull, lt, ne, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, isNull, lt, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Person, PersonRole } from '@/types/records';
 import { getLetterSortKey } from '@/utils/peopleIndex';
-import { type ContactMethodField, getContactMethodTerm } from '@/utils/searchText';
+import { type ContactMethodField, getContactMethodTerm, getSearchTerms } from '@/utils/searchText';
 
 import { isActive, matchesSearch } from './database/conditions';
 import type { Reader } from './database/database';
@@ -37,6 +37,9 @@ export interface PeopleFilter {
   role?: PersonRole | null;
 }
 
+/** Ranking every match of a common term would sort most of the table. */
+const MAX_RANKED_MATCHES = 250;
+
 const IS_LISTED = and(isActive(people), isNull(people.erased_at));
 
 function matchesFilter({ searchText, role }: PeopleFilter): SQL | undefined {
@@ -62,12 +65,35 @@ function selectPeople(
     .offset(range.offset);
 }
 
+/** Alphabetical, but a match at the start of a word ranks first: "ann" lists Ann before Hannah. */
 export function listPeople(
   reader: Reader,
   filter: PeopleFilter,
   range: PageRange,
-): Promise<ListedPerson[]> {
-  return selectPeople(reader, matchesFilter(filter), range);
+): Promise<PersonSummary[]> {
+  const [firstTerm = ''] = getSearchTerms(filter.searchText);
+  const matchesWordStart = sql`instr(${people.search_text}, ${` ${firstTerm}`}) > 0`;
+  const matches = reader
+    .select({
+      id: people.id,
+      position: sql`row_number() OVER (ORDER BY ${people.sort_key})`.as('position'),
+    })
+    .from(people)
+    .where(matchesFilter(filter))
+    .orderBy(people.sort_key)
+    .limit(Math.max(MAX_RANKED_MATCHES, range.offset + range.limit))
+    .as('matches');
+
+  return reader
+    .select(PERSON_SUMMARY_COLUMNS)
+    .from(matches)
+    .innerJoin(people, eq(people.id, matches.id))
+    .orderBy(
+      desc(sql`${matches.position} <= ${MAX_RANKED_MATCHES} AND ${matchesWordStart}`),
+      asc(matches.position),
+    )
+    .limit(range.limit)
+    .offset(range.offset);
 }
 
 export interface LetterPage {

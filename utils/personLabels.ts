@@ -5,6 +5,8 @@ import type { Person } from '@/types/records';
 
 import { formatPersonName, joinDetails } from './labels';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** "Applicant · Vendor" */
 export function formatRoles({ roles }: Pick<Person, 'roles'>): string {
   return joinDetails(...roles.map((role) => t(`records.personRole.${role}`)));
@@ -12,7 +14,7 @@ export function formatRoles({ roles }: Pick<Person, 'roles'>): string {
 
 /** "Applicant · 07700 900123" */
 export function formatRolesAndPhone(person: Pick<Person, 'roles' | 'phones'>): string {
-  return joinDetails(formatRoles(person), person.phones.at(0));
+  return joinDetails(formatRoles(person), person.phones.at(0)?.replaceAll(' ', NO_BREAK_SPACE));
 }
 
 /** "5 Mill Lane, Bath BA1 2AB" */

@@ -52,7 +52,8 @@ export function buildPersonSearchText(
   const phones = person.phones.map(normalizePhone).join(' ');
   const emails = person.emails.join(' ');
   const postcode = removeSpaces(person.postcode ?? '');
-  return `${normalizeSearchText(`${person.first_name} ${person.last_name} ${emails} ${postcode}`)} ${phones} `;
+  // A space on each side of every word lets a query match a word's start, or all of it.
+  return ` ${normalizeSearchText(`${person.first_name} ${person.last_name} ${emails} ${postcode}`)} ${phones} `;
 }
 
 /** Returns a substring of a person's search text that matches only a whole phone or e-mail. */

@@ -27,7 +27,7 @@ export function DuplicateNotice({ field, text, personId, onUseExisting }: Duplic
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const { isClosing } = useSheetEntry();
-  const { isSubmitting } = useFormikContext();
+  const { isSubmitting, dirty: isDirty } = useFormikContext();
   const value = parseContactMethod(field, text);
   // A query that ran after the save would find the new person.
   const isEnabled = value !== '' && !isSubmitting && !isClosing;
@@ -41,7 +41,7 @@ export function DuplicateNotice({ field, text, personId, onUseExisting }: Duplic
     if (onUseExisting) {
       closeSheet();
       onUseExisting(id);
-    } else if (await confirmDiscard()) {
+    } else if (!isDirty || (await confirmDiscard())) {
       closeSheet();
       router.push(getRecordPath({ type: 'person', id }));
     }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Badge } from '@/components/common/Badge';
@@ -15,13 +16,16 @@ import { getRecordPath } from '@/utils/routes';
 
 import { CallButton } from './CallButton';
 
+const MIN_WIDTH_FOR_POSTCODE = 360;
+
 export const PersonCard = memo(function PersonCard({ person }: { person: ListedPerson }) {
   const { t } = useTranslation();
   const name = formatPersonName(person);
   const phone = person.phones.at(0);
   const [role, ...otherRoles] = person.roles;
   const roleSuffix = otherRoles.length > 0 ? ` +${otherRoles.length}` : '';
-  const details = joinDetails(phone ?? person.emails.at(0), person.postcode);
+  const isWide = useSafeAreaFrame().width >= MIN_WIDTH_FOR_POSTCODE;
+  const details = joinDetails(phone ?? person.emails.at(0), isWide && person.postcode);
 
   return (
     <Card style={styles.card}>

@@ -1,10 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
+import { openSheet } from '@/hooks/sheetStore';
 import { ADMIN_ID, buildPerson, buildProperty, COLLEAGUE_ID } from '@/testing/factories';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 import type { RemoteTables } from '@/types/records';
 
+import { PersonFormSheet } from '../PersonFormSheet';
+import { PersonPickerSheet } from '../PersonPickerSheet';
+
+const PROPERTY = buildProperty();
+const PROPERTY_PREFILL = {
+  source: { type: 'property', id: PROPERTY.id, name: '14 Alder Crescent' },
+} as const;
 const CONTACT = {
   first_name: 'Tom',
   last_name: 'Ashby',
@@ -14,10 +22,10 @@ const CONTACT = {
   postcode: 'BA1 2AB',
 };
 
-async function openForm(tables: RemoteTables = {}, path = '/people') {
-  const device = await renderApp(path, { tables });
-  await pressButton('Quick add');
-  await pressButton('Person');
+async function openForm(tables: RemoteTables = {}, sheet = <PersonFormSheet />) {
+  const device = await renderApp('/people', { tables });
+  await screen.findByRole('button', { name: 'Quick add' });
+  openSheet(sheet);
 
   async function saveForm() {
     await pressButton('Save person');
@@ -70,6 +78,18 @@ describe('PersonFormSheet', () => {
     expect(await saveForm()).toHaveLength(2);
   });
 
+  it('lets a picker select the existing person instead of a duplicate', async () => {
+    const person = buildPerson({ emails: ['ann@example.com'] });
+    const onSelect = jest.fn();
+    await openForm({ people: [person] }, <PersonPickerSheet title="Vendor" onSelect={onSelect} />);
+
+    await pressButton('New person');
+    await fillField('E-mail', 'ANN@example.com');
+    await pressButton('Use them');
+
+    expect(onSelect).toHaveBeenCalledWith(person.id);
+  });
+
   it('fills the form from a phone contact', async () => {
     const { dependencies, saveForm } = await openForm();
     dependencies.contactPicker.setResult({ status: 'picked', contact: CONTACT });
@@ -102,10 +122,9 @@ describe('PersonFormSheet', () => {
   });
 
   it('makes a person added from a property without an owner its vendor', async () => {
-    const property = buildProperty();
     const { server, saveForm } = await openForm(
-      { properties: [property] },
-      `/property/${property.id}`,
+      { properties: [PROPERTY] },
+      <PersonFormSheet prefill={PROPERTY_PREFILL} />,
     );
 
     await fillField('First name', 'Iris');
@@ -116,10 +135,9 @@ describe('PersonFormSheet', () => {
   });
 
   it('leaves the property unchanged when the link is unticked', async () => {
-    const property = buildProperty();
     const { server, saveForm } = await openForm(
-      { properties: [property] },
-      `/property/${property.id}`,
+      { properties: [PROPERTY] },
+      <PersonFormSheet prefill={PROPERTY_PREFILL} />,
     );
 
     await fillField('First name', 'Iris');

@@ -176,6 +176,7 @@ CREATE TABLE `people` (
 );
 
 CREATE INDEX `people_list` ON `people` (`sort_key`,`search_text`,`roles`,`erased_at`,`deleted`) WHERE deleted = 0;
+CREATE INDEX `people_requirements` ON `people` (`requirement_kind`,`max_price`,`min_price`,`min_bedrooms`,`postcode_districts`,`marketing_consent`,`buyer_position`,`sort_key`,`id`,`erased_at`,`deleted`) WHERE deleted = 0 AND requirement_kind IS NOT NULL;
 CREATE INDEX `people_deleted` ON `people` (`deleted_at`) WHERE deleted_at IS NOT NULL;
 CREATE TABLE `photo_uploads` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { BuyerPosition, MarketingConsent, PersonRole, PropertyKind } from '@/types/records';
@@ -34,6 +35,22 @@ export const people = sqliteTable(
     index('people_list')
       .on(table.sort_key, table.search_text, table.roles, table.erased_at, table.deleted)
       .where(WHERE_ACTIVE),
+    // Covers matching applicants to a property.
+    index('people_requirements')
+      .on(
+        table.requirement_kind,
+        table.max_price,
+        table.min_price,
+        table.min_bedrooms,
+        table.postcode_districts,
+        table.marketing_consent,
+        table.buyer_position,
+        table.sort_key,
+        table.id,
+        table.erased_at,
+        table.deleted,
+      )
+      .where(sql`deleted = 0 AND requirement_kind IS NOT NULL`),
     index('people_deleted').on(table.deleted_at).where(WHERE_DELETED),
   ],
 );
