@@ -17,7 +17,8 @@ import { getRecordPath } from '@/utils/routes';
 
 import { StageBadge } from './StageBadge';
 
-export const DEAL_ROW_HEIGHT = 72;
+export const DEAL_ROW_PADDING = 10;
+export const DEAL_THUMBNAIL_SIZE = 52;
 
 interface DealRowProps {
   deal: DealSummary;
@@ -49,30 +50,31 @@ export function DealRow({ deal, isPropertyHidden, highlightText, warning, status
       {isPropertyHidden ? (
         <Avatar id={deal.applicant_id} name={applicantName} size={40} />
       ) : (
-        <PhotoThumbnail photoId={deal.cover_photo_id} width={52} />
+        <PhotoThumbnail photoId={deal.cover_photo_id} width={DEAL_THUMBNAIL_SIZE} />
       )}
-      <View style={styles.columns}>
-        <View style={styles.names}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.lineText}>
             {isPropertyHidden ? applicantName : formatDealAddress(deal.property)}
           </Text>
+          <Text variant="section">{formatPrice(deal.value, deal.kind)}</Text>
+        </View>
+        <View style={[styles.line, styles.centered]}>
           <Text
             variant={highlightText ? 'label' : 'secondary'}
             color={highlightText ? 'accentText' : undefined}
             numberOfLines={2}
+            style={styles.lineText}
           >
             {highlightText ?? details}
           </Text>
-          {warning ? (
-            <Text variant="label" hue="red">
-              {warning}
-            </Text>
-          ) : null}
-        </View>
-        <View style={styles.figures}>
-          <Text variant="section">{formatPrice(deal.value, deal.kind)}</Text>
           {status ?? <StageBadge stage={deal.stage} />}
         </View>
+        {warning ? (
+          <Text variant="label" hue="red">
+            {warning}
+          </Text>
+        ) : null}
       </View>
     </Touchable>
   );
@@ -80,16 +82,16 @@ export function DealRow({ deal, isPropertyHidden, highlightText, warning, status
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: DEAL_ROW_HEIGHT,
-    padding: 10,
+    padding: DEAL_ROW_PADDING,
     paddingRight: SIZES.gutter,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 11,
   },
-  withAvatar: { minHeight: SIZES.control, paddingLeft: SIZES.gutter },
-  // With large text, the figures wrap below the names.
-  columns: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  names: { flexGrow: 1, flexBasis: '45%', gap: 2 },
-  figures: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
+  withAvatar: { paddingLeft: SIZES.gutter },
+  lines: { flex: 1, gap: 2 },
+  // With large text, the value and status wrap onto their own lines.
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  centered: { alignItems: 'center' },
+  lineText: { flexGrow: 1, flexBasis: '45%' },
 });

@@ -8,9 +8,11 @@ import type { DealStage } from '@/types/records';
 
 import { StageArrow, type StageStep } from './StageArrow';
 
+const NEXT_STAGE_VISIBLE_WIDTH = 80;
+
 interface StageStripProps {
   steps: StageStep[];
-  /** Kept in the middle of the screen. */
+  /** Kept in view, with the start of the next stage. */
   activeStage: DealStage;
   onSelect: (stage: DealStage) => void;
 }
@@ -25,9 +27,9 @@ export function StageStrip({ steps, activeStage, onSelect }: StageStripProps) {
 
   useEffect(() => {
     if (activeLayout) {
-      const centeredOffset = activeLayout.x - (screenWidth - activeLayout.width) / 2;
+      const visibleEnd = activeLayout.x + activeLayout.width + NEXT_STAGE_VISIBLE_WIDTH;
       scrollViewRef.current?.scrollTo({
-        x: Math.max(centeredOffset, 0),
+        x: Math.max(visibleEnd - screenWidth, 0),
         animated: !isMotionReduced,
       });
     }

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { DEAL_ROW_HEIGHT } from '@/components/deals/DealRow';
+import { DEAL_ROW_PADDING, DEAL_THUMBNAIL_SIZE } from '@/components/deals/DealRow';
+import { RADII } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
 import type { DealHighlights } from '@/hooks/useDealHighlights';
 import { useStageDeal } from '@/hooks/usePipeline';
 import type { StageFilter } from '@/services/pipeline.service';
@@ -20,6 +22,7 @@ interface PipelineDealItemProps {
 /** Loads and shows the deal at `dealIndex` of a stage. */
 export function PipelineDealItem({ filter, dealIndex, highlights }: PipelineDealItemProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { deal, error, refetch } = useStageDeal(filter, dealIndex);
 
   if (error) {
@@ -29,7 +32,7 @@ export function PipelineDealItem({ filter, dealIndex, highlights }: PipelineDeal
   if (!deal) {
     return (
       <Card>
-        <View style={styles.placeholder} />
+        <View style={[styles.thumbnailPlaceholder, { backgroundColor: colors.border }]} />
       </Card>
     );
   }
@@ -37,5 +40,10 @@ export function PipelineDealItem({ filter, dealIndex, highlights }: PipelineDeal
 }
 
 const styles = StyleSheet.create({
-  placeholder: { height: DEAL_ROW_HEIGHT },
+  thumbnailPlaceholder: {
+    width: DEAL_THUMBNAIL_SIZE,
+    height: DEAL_THUMBNAIL_SIZE,
+    margin: DEAL_ROW_PADDING,
+    borderRadius: RADII.input,
+  },
 });

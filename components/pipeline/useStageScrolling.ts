@@ -34,9 +34,15 @@ export function useStageScrolling(
     }
     requestedStageRef.current = scrollTarget;
     usePipelineStore.setState({ scrollTarget: null, activeStage: scrollTarget });
-    void listRef.current?.scrollToIndex({
-      index: items.findIndex((item) => item.group.stage === scrollTarget),
-      animated: !isMotionReduced,
+    const index = items.findIndex((item) => item.group.stage === scrollTarget);
+    const animated = !isMotionReduced;
+    void listRef.current?.scrollToIndex({ index, animated }).then(() => {
+      // `scrollToIndex` ignores the bottom padding, which leaves the last rows behind the tab bar,
+      // and rows above the target can grow as their page loads.
+      const offset = listRef.current?.getLayout(index)?.y;
+      if (offset !== undefined && requestedStageRef.current === scrollTarget) {
+        listRef.current?.scrollToOffset({ offset, animated, skipFirstItemOffset: false });
+      }
     });
   }, [scrollTarget, canScroll, items, isMotionReduced]);
 
