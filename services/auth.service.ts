@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 
 import type { ApiSchemas, Identity } from '@/types/records';
 
-import { ApiError } from './api/ApiError';
+import { hasErrorCode } from './api/ApiError';
 import { createApiClient } from './api/client';
 import type { Runtime } from './runtime';
 import type { AccountSession } from './session/types';
@@ -34,7 +34,7 @@ async function enterAgency(
     await session.api.post(path, body);
   } catch (error) {
     // An earlier attempt whose response was lost, or another device, has already succeeded.
-    if (!(error instanceof ApiError && error.code === 'already_member')) {
+    if (!hasErrorCode(error, 'already_member')) {
       throw error;
     }
   }
@@ -50,6 +50,21 @@ export function createAccount(
   request: ApiSchemas['RegisterRequest'],
 ): Promise<void> {
   return authenticate(runtime, '/auth/register', request);
+}
+
+export async function requestPasswordReset(
+  runtime: Runtime,
+  request: ApiSchemas['PasswordResetRequest'],
+): Promise<void> {
+  await createApiClient(runtime.dependencies).post('/auth/password-reset', request);
+}
+
+/** Sets the password and signs in. */
+export function confirmPasswordReset(
+  runtime: Runtime,
+  request: ApiSchemas['ConfirmPasswordResetRequest'],
+): Promise<void> {
+  return authenticate(runtime, '/auth/password-reset/confirm', request);
 }
 
 export function createAgency(

@@ -1,5 +1,28 @@
 import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { LockScreen } from './LockScreen';
+import { useAppLock } from './useAppLock';
+
+/**
+ * Covers `children` without unmounting them, so that an open form keeps its text. It also covers
+ * them in the background, so that the first frame after a return shows no data.
+ */
 export function AppLockGate({ children }: PropsWithChildren) {
-  return children;
+  const { status, requestUnlock } = useAppLock();
+  const isCovered = status !== 'unlocked';
+
+  return (
+    <>
+      <View aria-hidden={isCovered} style={styles.fill}>
+        {children}
+      </View>
+      {isCovered && <LockScreen isLocked={status === 'locked'} onUnlock={requestUnlock} />}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The stacking context keeps a descendant with its own `zIndex` below the lock screen.
+  fill: { flex: 1, isolation: 'isolate' },
+});

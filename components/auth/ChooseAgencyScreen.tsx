@@ -4,16 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { TextLink } from '@/components/common/TextLink';
 import { TileButton } from '@/components/common/TileButton';
 import { TextField } from '@/components/form/TextField';
+import { DeleteAccountSheet } from '@/components/settings/DeleteAccountSheet';
+import { SheetHost } from '@/components/sheet/SheetHost';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useSessionState } from '@/context/SessionContext';
+import { openSheet } from '@/hooks/sheetStore';
 import { createAgency, joinAgency, signOut } from '@/services/auth.service';
 import type { AccountSession } from '@/services/session/types';
 import { getFirstName } from '@/utils/labels';
 import { createAgencySchema, joinAgencySchema } from '@/utils/validation/account';
 
+import { AuthLinks } from './AuthLinks';
 import { AuthScreen } from './AuthScreen';
 import { useRequestForm } from './useRequestForm';
 
@@ -29,6 +32,7 @@ function AgencyForms({ session }: { session: AccountSession }) {
   const joinForm = useRequestForm({
     initialValues: { invite_code: '' },
     schema: joinAgencySchema,
+    errorFields: { invalid_invite_code: 'invite_code' },
     onSubmit: (values) => joinAgency(runtime, session, values),
   });
 
@@ -85,10 +89,14 @@ function AgencyForms({ session }: { session: AccountSession }) {
           />
         </FormikProvider>
       )}
-      <TextLink
-        label={t('auth.signOut')}
-        variant="bodyStrong"
-        onPress={() => signOut(runtime, session)}
+      <AuthLinks
+        actions={[
+          { label: t('auth.signOut'), onPress: () => signOut(runtime, session) },
+          {
+            label: t('settings.deleteAccount.title'),
+            onPress: () => openSheet(<DeleteAccountSheet session={session} />),
+          },
+        ]}
       />
     </AuthScreen>
   );
@@ -96,7 +104,11 @@ function AgencyForms({ session }: { session: AccountSession }) {
 
 export function ChooseAgencyScreen() {
   const { session } = useSessionState();
-  return session ? <AgencyForms session={session} /> : null;
+  return session ? (
+    <SheetHost>
+      <AgencyForms session={session} />
+    </SheetHost>
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -22,6 +22,7 @@ export function CreateAccountScreen() {
   const form = useRequestForm({
     initialValues: { display_name: '', email: '', password: '' },
     schema: createAccountSchema,
+    errorFields: { email_taken: 'email' },
     onSubmit: (values) => createAccount(runtime, values),
   });
 

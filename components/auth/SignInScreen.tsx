@@ -46,7 +46,9 @@ export function SignInScreen() {
         />
         <TextLink
           label={t('auth.forgottenPassword')}
-          onPress={() => router.navigate('/reset-password')}
+          onPress={() =>
+            router.navigate({ pathname: '/reset-password', params: { email: form.values.email } })
+          }
           style={styles.resetLink}
         />
         <Button label={t('auth.signIn')} isBusy={form.isSubmitting} onPress={form.submitForm} />

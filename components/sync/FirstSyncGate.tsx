@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AuthLinks } from '@/components/auth/AuthLinks';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Button } from '@/components/common/Button';
 import { ErrorState } from '@/components/common/EmptyState';
@@ -8,6 +9,7 @@ import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
 import { useAgencySession } from '@/context/SessionContext';
+import { useSignOut } from '@/hooks/useSignOut';
 import { type FirstSyncProgress, useFirstSyncQuery, useSyncStatus } from '@/hooks/useSync';
 import { getErrorMessage } from '@/utils/errorMessages';
 import { formatCount } from '@/utils/money';
@@ -16,6 +18,7 @@ function FirstSyncScreen({ storedCount, totalCount }: FirstSyncProgress) {
   const { t } = useTranslation();
   const { agency, syncEngine } = useAgencySession();
   const { isOffline, isSyncing, error } = useSyncStatus((status) => status);
+  const requestSignOut = useSignOut();
 
   return (
     <AuthScreen
@@ -47,6 +50,7 @@ function FirstSyncScreen({ storedCount, totalCount }: FirstSyncProgress) {
           />
         </>
       )}
+      <AuthLinks actions={[{ label: t('auth.signOut'), onPress: requestSignOut }]} />
     </AuthScreen>
   );
 }

@@ -1,5 +1,5 @@
 import isByteLength from 'validator/lib/isByteLength';
-import { object, string } from 'yup';
+import { object, ref, string } from 'yup';
 
 import {
   INVITE_CODE_LENGTH,
@@ -10,7 +10,9 @@ import {
 } from '@/constants/limits';
 import { t } from '@/locales';
 
-import { emailSchema, shortTextSchema } from './fields';
+import { emailSchema, phoneSchema, shortTextSchema } from './fields';
+
+const RESET_CODE_LENGTH = 8;
 
 export const accountEmailSchema = emailSchema.required(t('auth.errors.emailRequired'));
 
@@ -31,6 +33,33 @@ export const createAccountSchema = object({
   display_name: displayNameSchema,
   email: accountEmailSchema,
   password: newPasswordSchema,
+});
+
+export const emailRequestSchema = object({ email: accountEmailSchema });
+
+export const confirmResetSchema = object({
+  code: shortTextSchema
+    .transform((code: string) => code.replace(/\D/g, ''))
+    .length(RESET_CODE_LENGTH, t('auth.errors.resetCode', { length: RESET_CODE_LENGTH })),
+  new_password: newPasswordSchema,
+});
+
+export const changePasswordSchema = object({
+  current_password: currentPasswordSchema,
+  new_password: newPasswordSchema.when('current_password', {
+    is: Boolean,
+    then: (schema) =>
+      schema.notOneOf([ref('current_password')], t('auth.errors.passwordUnchanged')),
+  }),
+});
+
+export const profileSchema = object({ display_name: displayNameSchema, phone: phoneSchema });
+
+export const handoverSchema = object({ successor_id: string().required() });
+
+export const deleteAccountSchema = object({
+  password: currentPasswordSchema,
+  successor_id: string(),
 });
 
 const agencyNameMessage = t('auth.errors.agencyName', {

@@ -1,0 +1,67 @@
+import { FormikProvider } from 'formik';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
+import { PasswordField } from '@/components/form/PasswordField';
+import { TextField } from '@/components/form/TextField';
+import { MIN_PASSWORD_LENGTH } from '@/constants/limits';
+import { useRuntime } from '@/context/RuntimeContext';
+import { showToast } from '@/hooks/toast';
+import { confirmPasswordReset, requestPasswordReset } from '@/services/auth.service';
+import { confirmResetSchema, emailRequestSchema } from '@/utils/validation/account';
+
+import { AuthLinks } from './AuthLinks';
+import { useRequestForm } from './useRequestForm';
+
+interface ResetCodeFormProps {
+  email: string;
+  onChangeEmail: () => void;
+}
+
+export function ResetCodeForm({ email, onChangeEmail }: ResetCodeFormProps) {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const form = useRequestForm({
+    initialValues: { code: '', new_password: '' },
+    schema: confirmResetSchema,
+    errorFields: { invalid_reset_code: 'code' },
+    onSubmit: (values) => confirmPasswordReset(runtime, { email, ...values }),
+  });
+  const resendForm = useRequestForm({
+    initialValues: { email },
+    schema: emailRequestSchema,
+    async onSubmit(values) {
+      await requestPasswordReset(runtime, values);
+      showToast({ message: t('auth.reset.codeResent') });
+    },
+  });
+
+  return (
+    <FormikProvider value={form}>
+      <TextField
+        name="code"
+        label={t('auth.reset.code')}
+        hint={t('auth.reset.codeHint')}
+        leading={<Icon name="keypad-outline" size={19} />}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+      />
+      <PasswordField
+        name="new_password"
+        label={t('auth.newPassword')}
+        hint={t('auth.passwordHint', { min: MIN_PASSWORD_LENGTH })}
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={form.submitForm}
+      />
+      <Button label={t('auth.reset.submit')} isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <AuthLinks
+        actions={[
+          { label: t('auth.reset.resendCode'), onPress: resendForm.submitForm },
+          { label: t('auth.reset.changeEmail'), onPress: onChangeEmail },
+        ]}
+      />
+    </FormikProvider>
+  );
+}

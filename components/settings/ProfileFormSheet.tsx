@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/common/Icon';
+import { PhoneField } from '@/components/form/PhoneField';
+import { RecordFormSheet } from '@/components/form/RecordFormSheet';
+import { TextField } from '@/components/form/TextField';
+import type { Member } from '@/types/records';
+import { profileSchema } from '@/utils/validation/account';
+
+export function ProfileFormSheet({ member }: { member: Member }) {
+  const { t } = useTranslation();
+  return (
+    <RecordFormSheet
+      title={t('settings.profile.title')}
+      subtitle={member.email}
+      submitLabel={t('settings.profile.save')}
+      table="members"
+      record={member}
+      schema={profileSchema}
+      buildValues={(record) => ({
+        display_name: record?.display_name ?? '',
+        phone: record?.phone ?? '',
+      })}
+      saveValues={(writer, values, loadedRecord) =>
+        writer.updateRecord('members', loadedRecord ?? member, {
+          display_name: values.display_name,
+          phone: values.phone || null,
+        })
+      }
+      feedback={{ message: t('settings.profile.saved') }}
+    >
+      <TextField
+        name="display_name"
+        label={t('auth.name')}
+        leading={<Icon name="person-outline" size={19} />}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <PhoneField name="phone" label={t('settings.profile.phone')} />
+    </RecordFormSheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/common/Avatar';
+import { RowCard } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { MenuSheet } from '@/components/sheet/MenuSheet';
+import { useAgencySession } from '@/context/SessionContext';
+import { openSheet } from '@/hooks/sheetStore';
+import { useToday } from '@/hooks/useClock';
+import type { Workload } from '@/services/branchSummary.service';
+import type { Member } from '@/types/records';
+import { formatDayAtTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/labels';
+
+import { useMemberMenuItems } from './useMemberMenuItems';
+import { WorkloadStats } from './WorkloadStats';
+
+interface MemberCardProps {
+  member: Member;
+  /** Undefined until the server has answered. */
+  lastSyncedAt: string | null | undefined;
+  workload: Workload;
+}
+
+export function MemberCard({ member, lastSyncedAt, workload }: MemberCardProps) {
+  const { t } = useTranslation();
+  const { memberId } = useAgencySession();
+  const today = useToday();
+  const menuItems = useMemberMenuItems(member);
+  const name = member.display_name;
+  const roleLabel = t(`records.memberRole.${member.role}`);
+  const syncText = lastSyncedAt
+    ? t('team.lastSync', { time: formatDayAtTime(lastSyncedAt, today) })
+    : t('team.noRecentSync');
+
+  return (
+    <RowCard>
+      <ListRow
+        title={member.id === memberId ? t('common.you', { name }) : name}
+        subtitle={joinDetails(roleLabel, lastSyncedAt !== undefined && syncText)}
+        leading={<Avatar id={member.id} name={name} />}
+        trailing={<Icon name="ellipsis-horizontal" />}
+        onPress={() => openSheet(<MenuSheet title={name} subtitle={roleLabel} items={menuItems} />)}
+      />
+      <WorkloadStats workload={workload} />
+    </RowCard>
+  );
+}
