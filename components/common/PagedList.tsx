@@ -17,9 +17,11 @@ function CardSeparator() {
   return <View style={styles.separator} />;
 }
 
-export function loadNextPage(query: PagedQuery<unknown>): void {
-  if (query.hasNextPage && !query.isFetching) {
-    void query.fetchNextPage();
+/** Repeats the request until it takes effect: a refetch absorbs it, and a change cancels it. */
+export async function loadNextPage(query: PagedQuery<unknown>): Promise<void> {
+  let result = query;
+  while (result.hasNextPage && !result.error && result.data?.length === query.data?.length) {
+    result = await query.fetchNextPage({ cancelRefetch: false });
   }
 }
 

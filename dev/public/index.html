@@ -31,6 +31,11 @@
         overflow: clip !important;
         min-height: 0;
       }
+      /* A covered screen keeps its layout, and so its scroll position, as on a phone. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

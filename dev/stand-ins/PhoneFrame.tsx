@@ -3,11 +3,13 @@ import { Text } from '@/components/common/Text';
 import { useNow } from '@/hooks/useClock';
 import { formatTime } from '@/utils/dates';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { SystemBanner } from './SystemBanner';
 
+/** Equals the `max-width` in `public/index.html`. */
+const MAX_PHONE_WIDTH = 430;
 const PHONE_INSETS = { top: 47, bottom: 24, left: 0, right: 0 };
 
 function StatusBar() {
@@ -23,11 +25,14 @@ function StatusBar() {
   );
 }
 
-/** Gives the preview a phone's safe-area insets and status bar. `public/index.html` sets its width. */
+/** Gives the preview a phone's safe-area insets and status bar. */
 export function PhoneFrame({ children }: PropsWithChildren) {
+  const { width, height } = useWindowDimensions();
+  const frame = { x: 0, y: 0, width: Math.min(width, MAX_PHONE_WIDTH), height };
+
   return (
     <SafeAreaInsetsContext value={PHONE_INSETS}>
-      {children}
+      <SafeAreaFrameContext value={frame}>{children}</SafeAreaFrameContext>
       <StatusBar />
       <SystemBanner />
     </SafeAreaInsetsContext>
