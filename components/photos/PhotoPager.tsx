@@ -1,9 +1,9 @@
 import clamp from 'lodash/clamp';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import {
-  FlatList,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
+  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -19,23 +19,26 @@ interface PhotoPagerProps {
   renderPage: (photo: PropertyPhoto, index: number) => ReactElement;
 }
 
-/** Swipes between photos. Only the current page and its neighbours are mounted and downloaded. */
+/** Swipes between photos. Only the current page and its neighbours are rendered and downloaded. */
 export function PhotoPager({ photos, index, onIndexChange, renderPage }: PhotoPagerProps) {
-  const { width: pageWidth } = useSafeAreaFrame();
-  const [pageHeight, setPageHeight] = useState(0);
-  const listRef = useRef<FlatList<PropertyPhoto>>(null);
-  const [initialIndex] = useState(index);
+  const { width } = useSafeAreaFrame();
+  const [height, setHeight] = useState(0);
+  const scrollRef = useRef<ScrollView>(null);
   const visibleIndexRef = useRef(index);
+
+  const scrollToIndex = useCallback(() => {
+    visibleIndexRef.current = index;
+    scrollRef.current?.scrollTo({ x: index * width, animated: false });
+  }, [index, width]);
 
   useEffect(() => {
     if (index !== visibleIndexRef.current) {
-      visibleIndexRef.current = index;
-      listRef.current?.scrollToIndex({ index, animated: false });
+      scrollToIndex();
     }
-  }, [index]);
+  }, [index, scrollToIndex]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const pageIndex = Math.round(nativeEvent.contentOffset.x / pageWidth);
+    const pageIndex = Math.round(nativeEvent.contentOffset.x / width);
     const visibleIndex = clamp(pageIndex, 0, photos.length - 1);
     if (visibleIndex !== visibleIndexRef.current) {
       visibleIndexRef.current = visibleIndex;
@@ -44,36 +47,28 @@ export function PhotoPager({ photos, index, onIndexChange, renderPage }: PhotoPa
   }
 
   return (
-    <FlatList
-      ref={listRef}
+    <ScrollView
+      ref={scrollRef}
       testID="photo-pager"
       horizontal
       pagingEnabled
       showsHorizontalScrollIndicator={false}
-      data={photos}
-      // Pages stay in place when photos are reordered, so the scroll offset changes only once.
-      keyExtractor={(_photo, pageIndex) => String(pageIndex)}
-      renderItem={(page) => (
-        <View aria-hidden={page.index !== index} style={{ width: pageWidth, height: pageHeight }}>
-          {renderPage(page.item, page.index)}
-        </View>
-      )}
-      getItemLayout={(_photos, pageIndex) => ({
-        index: pageIndex,
-        length: pageWidth,
-        offset: pageWidth * pageIndex,
-      })}
-      initialScrollIndex={Math.min(initialIndex, photos.length - 1)}
-      initialNumToRender={1}
-      windowSize={3}
-      onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onContentSizeChange={scrollToIndex}
       onScroll={handleScroll}
       scrollEventThrottle={16}
-      style={styles.list}
-    />
+      style={styles.pager}
+    >
+      {photos.map((photo, pageIndex) => (
+        // Pages stay in place when photos are reordered, so the scroll offset changes only once.
+        <View key={pageIndex} aria-hidden={pageIndex !== index} style={{ width, height }}>
+          {Math.abs(pageIndex - index) <= 1 && renderPage(photo, pageIndex)}
+        </View>
+      ))}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
+  pager: { flex: 1 },
 });
