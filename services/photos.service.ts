@@ -34,7 +34,8 @@ export interface PropertyPhoto {
 
 function getPhotoColumns(table: typeof photos | typeof photoUploads) {
   const { id, property_id, position, created_at } = table;
-  return { id, property_id, position, created_at };
+  const isUploaded = sql`${Number(table === photos)}`.mapWith(Boolean);
+  return { id, property_id, position, created_at, isUploaded };
 }
 
 /** Returns the uploaded and the queued photos, cover first. */
@@ -42,7 +43,7 @@ export async function listPropertyPhotos(
   reader: Reader,
   propertyId: string,
 ): Promise<PropertyPhoto[]> {
-  const queuedPhotos = await reader
+  const queuedPhotos = reader
     .select(getPhotoColumns(photoUploads))
     .from(photoUploads)
     .where(
@@ -52,7 +53,7 @@ export async function listPropertyPhotos(
         isNull(photoUploads.error_code),
       ),
     );
-  const uploadedPhotos = await reader
+  const uploadedPhotos = reader
     .select(getPhotoColumns(photos))
     .from(photos)
     .where(
@@ -64,13 +65,7 @@ export async function listPropertyPhotos(
       ),
     );
 
-  return sortBy(
-    [
-      ...queuedPhotos.map((photo) => ({ ...photo, isUploaded: false })),
-      ...uploadedPhotos.map((photo) => ({ ...photo, isUploaded: true })),
-    ],
-    ['position', 'created_at', 'id'],
-  );
+  return sortBy(await queuedPhotos.unionAll(uploadedPhotos), ['position', 'created_at', 'id']);
 }
 
 // An upload can finish at any moment, so each write checks the queue instead of `isUploaded`.

@@ -20,8 +20,8 @@ export async function readPropertyFigures(
     .from(deals)
     .where(and(eq(deals.property_id, propertyId), isActive(deals)));
 
-  return {
-    viewingCount: await countRows(
+  const [viewingCount, offerCount] = await Promise.all([
+    countRows(
       reader,
       appointments,
       and(
@@ -31,10 +31,7 @@ export async function readPropertyFigures(
         inArray(appointments.status, ['booked', 'attended']),
       ),
     ),
-    offerCount: await countRows(
-      reader,
-      offers,
-      and(inArray(offers.deal_id, dealIds), isActive(offers)),
-    ),
-  };
+    countRows(reader, offers, and(inArray(offers.deal_id, dealIds), isActive(offers))),
+  ]);
+  return { viewingCount, offerCount };
 }

@@ -48,6 +48,10 @@ describe('FailedPhotoCards', () => {
 
     await pressButton('Discard');
 
-    await waitFor(() => expect(screen.queryByText(LIMIT_MESSAGE, { includeHiddenElements: true })).not.toBeOnTheScreen());
+    await waitFor(() =>
+      expect(
+        screen.queryByText(LIMIT_MESSAGE, { includeHiddenElements: true }),
+      ).not.toBeOnTheScreen(),
+    );
   });
 });
