@@ -46,6 +46,29 @@ test('an overlapping viewing shows a warning and still saves', async ({ admin, o
   await expect.poll(() => admin.listRecords('appointments')).toHaveLength(2);
 });
 
+test('a viewing with a property and a person takes six taps from a free slot', async ({
+  admin,
+  openPhone,
+}) => {
+  const { property_id, person_ids } = await insertAppointment(admin);
+  const phone = await openPhone(admin, { now });
+
+  await phone.pressButton('Book 11:00, Thu 14 Jan');
+  await phone.pressButton('Property: Choose');
+  await phone.pressButton(/^14 Alder Crescent/);
+  await phone.pressButton('People: Choose');
+  await phone.pressButton(/^Ann Reed/);
+  await phone.pressButton('Save appointment');
+
+  await expect(phone.getControl('button', /^Viewing · 11:00–11:30/)).toBeVisible();
+  await expect
+    .poll(() => admin.listRecords('appointments'))
+    .toMatchObject([
+      { property_id, person_ids },
+      { property_id, person_ids },
+    ]);
+});
+
 test('an end before the start blocks the save', async ({ admin, openPhone }) => {
   const phone = await openPhone(admin, { now });
 

@@ -8,6 +8,7 @@ import { QuickAddButton } from '@/components/quickAdd/QuickAddButton';
 import { openSheet } from '@/hooks/sheetStore';
 import { useAppointmentLinksQuery } from '@/hooks/useAppointments';
 import type { Appointment } from '@/types/records';
+import { formatAppointmentTitle } from '@/utils/appointments';
 
 import { AppointmentFormSheet } from './AppointmentFormSheet';
 import { AppointmentHeader } from './AppointmentHeader';
@@ -19,7 +20,7 @@ import { useAppointmentMenuItems } from './useAppointmentMenuItems';
 
 function AppointmentDetail(props: LinkedAppointment) {
   const { t } = useTranslation();
-  const { appointment } = props;
+  const { appointment, links } = props;
   const menuItems = useAppointmentMenuItems(props);
   const footer = useAppointmentFooter(props);
 
@@ -30,6 +31,7 @@ function AppointmentDetail(props: LinkedAppointment) {
   return (
     <DetailLayout
       title={t(`records.appointmentType.${appointment.type}`)}
+      scrolledTitle={formatAppointmentTitle(appointment.type, links.property, links.attendees[0])}
       onEdit={appointment.deleted ? undefined : openEditForm}
       menuItems={menuItems}
       header={<AppointmentHeader {...props} />}

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import type { InferType } from 'yup';
 
-import { ChipField } from '@/components/form/ChipField';
 import { MemberField } from '@/components/form/MemberField';
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
 import { PropertyField } from '@/components/properties/PropertyField';
-import { APPOINTMENT_TYPES } from '@/constants/records';
+import { showToast } from '@/hooks/toast';
+import { useOverlapFormatter } from '@/hooks/useAppointments';
 import { useCurrentMember, useMemberNames } from '@/hooks/useMembers';
 import { saveAppointment } from '@/services/appointments.service';
+import { findOverlap, type Overlap } from '@/services/overlaps.service';
+import type { RecordWriter } from '@/services/records/RecordWriter';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Appointment } from '@/types/records';
 import { canManageAppointment } from '@/utils/appointments';
-import { changeType } from '@/utils/appointmentTimes';
 import {
   type AppointmentFormValues,
   appointmentSchema,
@@ -19,34 +21,17 @@ import {
   buildRepeatAppointmentValues,
 } from '@/utils/validation/appointment';
 
+import { AppointmentTypeField } from './AppointmentTypeField';
 import { AttendeesField } from './AttendeesField';
 import { CollapsedTextField } from './CollapsedTextField';
 import { OverlapNotice } from './OverlapNotice';
 import { ScheduleFields } from './ScheduleFields';
-import { useAppointmentForm } from './useAppointmentForm';
 
 interface AppointmentFormSheetProps {
   appointment?: Appointment;
   prefill?: FormPrefill;
   /** An earlier appointment whose type, property and people the new one starts with. */
   template?: Appointment;
-}
-
-function TypeField() {
-  const { t } = useTranslation();
-  const { values, setSchedule } = useAppointmentForm();
-  return (
-    <ChipField
-      name="type"
-      label={t('appointments.form.type')}
-      isLabelHidden
-      options={APPOINTMENT_TYPES.map((value) => ({
-        value,
-        label: t(`records.appointmentType.${value}`),
-      }))}
-      onSelect={(type) => setSchedule(changeType(values, type))}
-    />
-  );
 }
 
 export function AppointmentFormSheet({
@@ -57,6 +42,8 @@ export function AppointmentFormSheet({
   const { t } = useTranslation();
   const member = useCurrentMember();
   const getMemberName = useMemberNames();
+  const formatOverlap = useOverlapFormatter();
+  const isBooked = !appointment || appointment.status === 'booked';
   const isAssigneeLocked = appointment !== undefined && !canManageAppointment(member, appointment);
 
   function buildValues(record: Appointment | null): AppointmentFormValues {
@@ -68,6 +55,26 @@ export function AppointmentFormSheet({
       : buildNewAppointmentValues(prefill, member.id, new Date());
   }
 
+  async function saveValues(
+    writer: RecordWriter,
+    values: InferType<typeof appointmentSchema>,
+    loaded: Appointment | null,
+  ): Promise<Overlap | null> {
+    const id = await saveAppointment(writer, loaded, { ...values, notes: values.notes || null });
+    return isBooked ? findOverlap(writer.transaction, { ...values, id }) : null;
+  }
+
+  /** On a small screen, the form's own warning can be out of view when the user saves. */
+  function showOverlapToast(overlap: Overlap | null): void {
+    if (overlap) {
+      showToast({
+        tone: 'warning',
+        message: t('appointments.form.saved'),
+        detail: formatOverlap(overlap),
+      });
+    }
+  }
+
   return (
     <RecordFormSheet
       table="appointments"
@@ -76,18 +83,15 @@ export function AppointmentFormSheet({
       submitLabel={t('appointments.form.save')}
       schema={appointmentSchema}
       buildValues={buildValues}
-      saveValues={(writer, values, loaded) =>
-        saveAppointment(writer, loaded, { ...values, notes: values.notes || null })
-      }
+      saveValues={saveValues}
+      onSaved={showOverlapToast}
       feedback={{ message: t('appointments.form.saved') }}
     >
-      <TypeField />
+      <AppointmentTypeField />
       <PropertyField name="property_id" label={t('appointments.form.property')} isOptional />
       <AttendeesField />
       <ScheduleFields />
-      {(!appointment || appointment.status === 'booked') && (
-        <OverlapNotice appointmentId={appointment?.id ?? null} />
-      )}
+      {isBooked && <OverlapNotice appointmentId={appointment?.id ?? null} />}
       <MemberField
         name="assignee_id"
         label={t('form.assignedTo')}

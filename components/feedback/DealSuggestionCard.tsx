@@ -1,51 +1,34 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
-import { InfoRow } from '@/components/detail/InfoRow';
 import { useTheme } from '@/context/ThemeContext';
 import { useRevealDeal } from '@/hooks/pipelineStore';
-import { useDealSuggestion } from '@/hooks/useFeedback';
 import { useWrite } from '@/hooks/useWrite';
 import { applyDealSuggestion } from '@/services/feedback.service';
-import type { Deal, ViewingFeedback } from '@/types/records';
-import { getRecordPath } from '@/utils/routes';
+import type { Deal, DealStage, ViewingFeedback } from '@/types/records';
 
 interface DealSuggestionCardProps {
   feedback: ViewingFeedback;
   viewerName: string;
+  deal: Deal | null;
+  suggestedStage: DealStage;
 }
 
-function DealLinkCard({ deal }: { deal: Deal }) {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      <InfoRow
-        icon="funnel-outline"
-        label={t('records.table.deals')}
-        value={t(`records.stage.${deal.stage}`)}
-        onPress={() => router.push(getRecordPath({ type: 'deal', id: deal.id }))}
-      />
-    </Card>
-  );
-}
-
-/** Offers to create or advance the viewer's deal, or else links to it. */
-export function DealSuggestionCard({ feedback, viewerName: name }: DealSuggestionCardProps) {
+/** Offers to create or advance the viewer's deal. */
+export function DealSuggestionCard({
+  feedback,
+  viewerName: name,
+  deal,
+  suggestedStage,
+}: DealSuggestionCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const runWrite = useWrite();
   const revealDeal = useRevealDeal();
-  const suggestion = useDealSuggestion(feedback);
-  const deal = suggestion?.deal;
-
-  if (!suggestion?.stage) {
-    return deal && <DealLinkCard deal={deal} />;
-  }
-  const stage = t(`records.stage.${suggestion.stage}`);
+  const stage = t(`records.stage.${suggestedStage}`);
 
   async function acceptSuggestion(): Promise<void> {
     const write = await runWrite((writer) => applyDealSuggestion(writer, feedback), {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,11 +13,12 @@ import { InfoRow } from '@/components/detail/InfoRow';
 import { SIZES } from '@/constants/theme';
 import { openSheet } from '@/hooks/sheetStore';
 import { useToday } from '@/hooks/useClock';
-import { useMarkVendorTold } from '@/hooks/useFeedback';
+import { useDealSuggestion, useMarkVendorTold } from '@/hooks/useFeedback';
 import { useRecordQuery } from '@/hooks/useLocalQuery';
 import type { PropertyKind, ViewingFeedback } from '@/types/records';
 import { formatDayAndTime } from '@/utils/dates';
 import { formatPersonName } from '@/utils/labels';
+import { getRecordPath } from '@/utils/routes';
 
 import { DealSuggestionCard } from './DealSuggestionCard';
 import { FeedbackSheet } from './FeedbackSheet';
@@ -44,11 +46,14 @@ function VendorToldRow({ feedback, kind }: { feedback: ViewingFeedback; kind: Pr
 
 export function FeedbackCard({
   appointment,
-  links: { property },
+  links: { property, attendees },
   feedback,
 }: LinkedAppointment & { feedback: ViewingFeedback }) {
   const { t } = useTranslation();
-  const viewer = useRecordQuery('people', feedback.person_id).data ?? null;
+  // The viewer may since have been removed from the appointment.
+  const storedViewer = useRecordQuery('people', feedback.person_id).data;
+  const viewer = attendees.find(({ id }) => id === feedback.person_id) ?? storedViewer ?? null;
+  const { deal = null, stage: suggestedStage } = useDealSuggestion(feedback) ?? {};
 
   function openEditForm(): void {
     openSheet(
@@ -63,6 +68,14 @@ export function FeedbackCard({
 
   return (
     <>
+      {viewer && suggestedStage && (
+        <DealSuggestionCard
+          feedback={feedback}
+          viewerName={formatPersonName(viewer)}
+          deal={deal}
+          suggestedStage={suggestedStage}
+        />
+      )}
       <RowCard>
         <FeedbackSummary
           feedback={feedback}
@@ -86,8 +99,15 @@ export function FeedbackCard({
           ) : null}
         </FeedbackSummary>
         {property && <VendorToldRow feedback={feedback} kind={property.kind} />}
+        {deal && (
+          <InfoRow
+            icon="funnel-outline"
+            label={t('records.table.deals')}
+            value={t(`records.stage.${deal.stage}`)}
+            onPress={() => router.push(getRecordPath({ type: 'deal', id: deal.id }))}
+          />
+        )}
       </RowCard>
-      {viewer && <DealSuggestionCard feedback={feedback} viewerName={formatPersonName(viewer)} />}
     </>
   );
 }

@@ -7,7 +7,8 @@ import { ChipField } from '@/components/form/ChipField';
 import { FollowUpField } from '@/components/form/FollowUpField';
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
 import { TextField } from '@/components/form/TextField';
-import { PRICE_OPINIONS } from '@/constants/feedback';
+import { TileField } from '@/components/form/TileField';
+import { INTEREST_EMBLEMS, INTEREST_LEVELS, PRICE_OPINIONS } from '@/constants/feedback';
 import { useCloseSheet } from '@/hooks/sheetStore';
 import { useWrite } from '@/hooks/useWrite';
 import { saveFeedback } from '@/services/feedback.service';
@@ -19,8 +20,6 @@ import type { Appointment, ViewingFeedback } from '@/types/records';
 import { formatFollowUpTitle } from '@/utils/appointments';
 import { formatPersonName, joinDetails } from '@/utils/labels';
 import { feedbackSchema } from '@/utils/validation/feedback';
-
-import { InterestField } from './InterestField';
 
 interface FeedbackSheetProps {
   viewing: Appointment;
@@ -94,7 +93,15 @@ export function FeedbackSheet({ viewing, property, viewers, feedback }: Feedback
           options={viewers.map((viewer) => ({ value: viewer.id, label: formatPersonName(viewer) }))}
         />
       )}
-      <InterestField name="interest" />
+      <TileField
+        name="interest"
+        label={t('feedback.form.interest')}
+        options={INTEREST_LEVELS.map((value) => ({
+          value,
+          label: t(`feedback.interest.${value}`),
+          ...INTEREST_EMBLEMS[value],
+        }))}
+      />
       <ChipField
         name="price_opinion"
         label={t(`feedback.form.priceOpinion.${kind}`)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { RowCard } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { PersonRow } from '@/components/people/PersonRow';
 import { PropertyRow } from '@/components/properties/PropertyRow';
@@ -26,7 +27,7 @@ export function VendorUpdateCard({ update }: { update: VendorUpdate }) {
 
   return (
     <RowCard>
-      <PropertyRow property={update} />
+      <PropertyRow property={update} trailing={<Icon name="chevron-forward" size={18} />} />
       {update.feedback.map((feedback) => (
         <FeedbackSummary
           key={feedback.id}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
@@ -18,22 +19,21 @@ import {
 } from '@/hooks/useValuations';
 import type { AppointmentSummary } from '@/services/appointmentSummaries.service';
 import { formatAppointmentTitle } from '@/utils/appointments';
-import { formatPersonName, joinDetails } from '@/utils/labels';
+import { formatPersonName } from '@/utils/labels';
 import { formatPrice } from '@/utils/money';
 import { getRecordPath } from '@/utils/routes';
 
 function OpenValuationCard({ valuation }: { valuation: AppointmentSummary }) {
   const formatValuation = useValuationFormatter();
   const { id, type, property, person, suggested_price: suggestedPrice } = valuation;
+  // Without a property, the title is the person's name.
+  const contactName = property && person && formatPersonName(person);
 
   return (
     <Card>
       <ListRow
         title={formatAppointmentTitle(type, property, person)}
-        subtitle={joinDetails(
-          property && person && formatPersonName(person),
-          formatValuation(valuation),
-        )}
+        subtitle={compact([contactName, formatValuation(valuation)]).join('\n')}
         leading={<IconTile {...APPOINTMENT_EMBLEMS.valuation} />}
         trailing={
           suggestedPrice ? (

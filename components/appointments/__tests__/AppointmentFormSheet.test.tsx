@@ -73,6 +73,14 @@ describe('AppointmentFormSheet', () => {
     expect(await screen.findByRole('button', { name: 'End: 11:45' })).toBeOnTheScreen();
   });
 
+  it('repeats the overlap warning after the save', async () => {
+    await openNewForm({ appointments: [buildAppointment({ ends_at: '2027-01-14T11:15:00Z' })] });
+
+    await saveForm();
+
+    expect(await screen.findByText('Overlaps your 10:00 viewing.')).toBeOnTheScreen();
+  });
+
   it('books overnight once the user asks for the next day', async () => {
     const { reader } = await openNewForm();
     await pickDateTime(/^Start:/, '2027-01-14T22:00:00Z');

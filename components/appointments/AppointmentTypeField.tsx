@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+// On Android, the sheet's pan gesture cancels the scrolling of React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { Chip } from '@/components/common/Chip';
+import { APPOINTMENT_TYPES } from '@/constants/records';
+import { SIZES } from '@/constants/theme';
+import { changeType } from '@/utils/appointmentTimes';
+
+import { useAppointmentForm } from './useAppointmentForm';
+
+export function AppointmentTypeField() {
+  const { t } = useTranslation();
+  const { values, setSchedule } = useAppointmentForm();
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      <View role="radiogroup" aria-label={t('appointments.form.type')} style={styles.chips}>
+        {APPOINTMENT_TYPES.map((type) => (
+          <Chip
+            key={type}
+            label={t(`records.appointmentType.${type}`)}
+            isSelected={type === values.type}
+            onPress={() => setSchedule(changeType(values, type))}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -SIZES.headerGutter, marginVertical: -4 },
+  chips: { paddingHorizontal: SIZES.headerGutter, flexDirection: 'row', gap: 6 },
+});
