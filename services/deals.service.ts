@@ -1,6 +1,6 @@
 import { and, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 
-import { CLOSED_STAGES, OPEN_STAGES } from '@/constants/records';
+import { OPEN_STAGES } from '@/constants/records';
 import type { Deal, DealStage, Property, RecordLink } from '@/types/records';
 import type { PersonName } from '@/utils/labels';
 
@@ -8,6 +8,7 @@ import { isActive, isOneOf, matchesSearch } from './database/conditions';
 import type { LocalTableName, Reader } from './database/database';
 import { getRecord, type PageRange } from './database/queries';
 import { deals, people, properties } from './database/schema';
+import { IS_DEAL_OPEN } from './database/schema/dealExpressions';
 import { ADDRESS_COLUMNS, NAME_COLUMNS } from './labelColumns';
 import { COVER_PHOTO_ID, PHOTO_TABLES } from './photos.service';
 import type { RecordWriter } from './records/RecordWriter';
@@ -37,7 +38,7 @@ export const DEAL_SUMMARY_TABLES: LocalTableName[] = [
   ...PHOTO_TABLES,
 ];
 
-const OPEN_THEN_RECENT = [inArray(deals.stage, CLOSED_STAGES), desc(deals.stage_entered_at)];
+const OPEN_THEN_RECENT = [desc(IS_DEAL_OPEN), desc(deals.stage_entered_at)];
 
 export function selectDealSummaries(reader: Reader, condition: SQL | undefined) {
   return reader

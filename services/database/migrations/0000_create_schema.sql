@@ -71,6 +71,7 @@ CREATE TABLE `deals` (
 );
 
 CREATE INDEX `deals_pipeline` ON `deals` (`kind`,`stage`,`stage_entered_at`,`assignee_id`,`value`,`deleted`) WHERE deleted = 0;
+CREATE INDEX `deals_search` ON `deals` ((stage <> 'completed' AND stage <> 'fallen_through'),`stage_entered_at`,`property_id`,`applicant_id`,`deleted`) WHERE deleted = 0;
 CREATE INDEX `deals_property` ON `deals` (`property_id`);
 CREATE INDEX `deals_applicant` ON `deals` (`applicant_id`);
 CREATE INDEX `deals_deleted` ON `deals` (`deleted_at`) WHERE deleted_at IS NOT NULL;

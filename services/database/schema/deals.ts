@@ -9,6 +9,7 @@ import {
   WHERE_DELETED,
   WHERE_UNCONFIRMED,
 } from './columns';
+import { IS_DEAL_OPEN } from './dealExpressions';
 
 export const deals = sqliteTable(
   'deals',
@@ -31,6 +32,16 @@ export const deals = sqliteTable(
         table.stage_entered_at,
         table.assignee_id,
         table.value,
+        table.deleted,
+      )
+      .where(WHERE_ACTIVE),
+    // Has the order of search results, so a search stops at its first page of matches.
+    index('deals_search')
+      .on(
+        IS_DEAL_OPEN,
+        table.stage_entered_at,
+        table.property_id,
+        table.applicant_id,
         table.deleted,
       )
       .where(WHERE_ACTIVE),
