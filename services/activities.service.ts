@@ -23,7 +23,7 @@ class PersonErasedError extends Error {
 }
 
 /** Sync discards a change about an erased person without a message, so it must not be queued. */
-async function assertNotErased(reader: Reader, personId: string | null): Promise<void> {
+async function assertNotErased(reader: Reader, personId: string | undefined): Promise<void> {
   if (personId && (await findRecord(reader, 'people', personId))?.erased_at) {
     throw new PersonErasedError(`person_id=${personId} is erased`);
   }
@@ -35,7 +35,10 @@ export async function saveNote(
   loaded: Activity | null,
   values: NoteValues,
 ): Promise<void> {
-  await assertNotErased(writer.transaction, values.person_id);
+  const deal = values.deal_id
+    ? await findRecord(writer.transaction, 'deals', values.deal_id)
+    : null;
+  await assertNotErased(writer.transaction, values.person_id ?? deal?.applicant_id);
   if (loaded) {
     await writer.updateRecord('activities', loaded, values);
   } else {

@@ -22,7 +22,6 @@ import type { RecordWriter } from './records/RecordWriter';
 
 const APPLICANT_COLUMNS = {
   ...PERSON_SUMMARY_COLUMNS,
-  min_price: people.min_price,
   max_price: people.max_price,
   min_bedrooms: people.min_bedrooms,
   buyer_position: people.buyer_position,

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import compact from 'lodash/compact';
 
 import { t } from '@/locales';
@@ -6,6 +7,9 @@ import type { Property, PropertyKind } from '@/types/records';
 
 import { formatExactAmount } from './dealLabels';
 import { formatPounds } from './money';
+
+/** A label has one line, and this many districts fit on the narrowest phone. */
+const DISTRICTS_PER_LABEL = 5;
 
 export interface MatchReason {
   label: string;
@@ -31,7 +35,7 @@ export function formatBudget(
     : t('matching.requirements.upTo', { price });
 }
 
-/** ["To buy", "Up to £650,000", "3+ beds", "BA1", "BA2"], or [] for a person who is not looking. */
+/** ["To buy", "Up to £650,000", "3+ beds", "BA1, BA2"], or [] for a person who is not looking. */
 export function listRequirementLabels(requirements: Requirements): string[] {
   const { requirement_kind: kind, min_bedrooms: bedroomCount } = requirements;
   if (kind === null) {
@@ -41,7 +45,7 @@ export function listRequirementLabels(requirements: Requirements): string[] {
     t(`matching.requirements.kind.${kind}`),
     formatBudget(requirements, kind),
     bedroomCount ? t('matching.requirements.bedrooms', { count: bedroomCount }) : null,
-    ...new Set(requirements.postcode_districts),
+    ...chunk(requirements.postcode_districts, DISTRICTS_PER_LABEL).map((group) => group.join(', ')),
   ]);
 }
 

@@ -100,7 +100,7 @@ function describeAppointment(
     return {
       ...summary,
       title: t(`activity.timeline.booked.${type}`),
-      body: t('activity.timeline.bookedFor', { time }),
+      footnote: t('activity.timeline.bookedFor', { time }),
     };
   }
   return {
@@ -143,7 +143,7 @@ function describeOffer(offer: Offer, kind: PropertyKind): EntryDescription {
       status === 'pending'
         ? { label: t('offers.status.pending'), hue: OFFER_STATUS_HUES.pending }
         : undefined,
-    body: joinDetails(position && t(`records.buyerPosition.${position}`), offer.conditions),
+    footnote: joinDetails(position && t(`records.buyerPosition.${position}`), offer.conditions),
   };
 }
 

@@ -52,7 +52,10 @@ export function CallFormSheet({ subject, call }: CallFormSheetProps) {
       saveValues={(writer, values, loaded) =>
         loaded ? updateCall(writer, loaded, values) : logCall(writer, links, values)
       }
-      feedback={{ message: t('activity.call.saved'), canUndo: true }}
+      feedback={{
+        message: call ? t('activity.call.updated') : t('activity.call.saved'),
+        canUndo: true,
+      }}
     >
       <TileField
         name="call_outcome"

@@ -12,18 +12,21 @@ import type { RecordLink } from '@/types/records';
 import { CallFormSheet } from './CallFormSheet';
 import { NoteFormSheet } from './NoteFormSheet';
 
-/** Renders nothing for a deleted record or an erased person. */
+/** Renders nothing for a deleted record, an erased person or an erased applicant's deal. */
 export function TimelineActions({ link }: { link: RecordLink }) {
   const { t } = useTranslation();
   const table = LINK_TABLES[link.type];
   const record = useRecordQuery(table, link.id).data;
+  const personId = link.type === 'person' ? link.id : null;
+  const subjectId = record && 'applicant_id' in record ? record.applicant_id : personId;
+  const subject = useRecordQuery('people', subjectId).data;
 
-  if (!record || record.deleted || ('erased_at' in record && record.erased_at)) {
+  if (!record || record.deleted || subject?.erased_at) {
     return null;
   }
   const prefill: FormPrefill = {
     source: { ...link, name: t(`records.table.${table}`) },
-    personId: link.type === 'person' ? link.id : null,
+    personId,
     propertyId: link.type === 'property' ? link.id : null,
   };
 
@@ -36,13 +39,13 @@ export function TimelineActions({ link }: { link: RecordLink }) {
         style={styles.button}
         onPress={() => openSheet(<NoteFormSheet prefill={prefill} />)}
       />
-      {link.type === 'person' && (
+      {personId !== null && (
         <Button
           label={t('activity.timeline.logCall')}
           icon="call-outline"
           variant="secondary"
           style={styles.button}
-          onPress={() => openSheet(<CallFormSheet subject={{ personId: link.id }} />)}
+          onPress={() => openSheet(<CallFormSheet subject={{ personId }} />)}
         />
       )}
     </View>

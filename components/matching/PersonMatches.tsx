@@ -73,7 +73,7 @@ export function PersonMatches({ person }: PersonMatchesProps) {
             subtitle={joinDetails(
               formatPrice(property.price, property.kind),
               formatBedrooms(property.bedrooms),
-              property.postcode,
+              property.town,
             )}
             trailing={<Icon name="chevron-forward" size={18} />}
           />

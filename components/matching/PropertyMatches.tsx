@@ -78,7 +78,7 @@ export function PropertyMatches({ property }: PropertyMatchesProps) {
           <PersonRow
             person={applicant}
             subtitle={joinDetails(
-              formatBudget(applicant, property.kind),
+              formatBudget({ min_price: null, max_price: applicant.max_price }, property.kind),
               applicant.buyer_position && t(`records.buyerPosition.${applicant.buyer_position}`),
             )}
             callTopic={{ propertyId: property.id }}

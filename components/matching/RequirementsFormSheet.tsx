@@ -99,7 +99,7 @@ export function RequirementsFormSheet({ person }: { person: Person }) {
       record={person}
       title={t('matching.requirements.title')}
       subtitle={formatPersonName(person)}
-      submitLabel={t('matching.requirements.save')}
+      submitLabel={person.requirement_kind ? t('common.save') : t('matching.requirements.save')}
       secondaryActions={
         person.requirement_kind
           ? [{ label: t('matching.requirements.stop'), onPress: handleStop }]

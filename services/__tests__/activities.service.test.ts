@@ -1,6 +1,6 @@
 import { DEFAULT_NOW, setCurrentTime } from '@/testing/clock';
 import { createTestDevice } from '@/testing/device';
-import { buildActivity, buildAppointment, buildPerson } from '@/testing/factories';
+import { buildActivity, buildAppointment, buildDeal, buildPerson } from '@/testing/factories';
 import type { RemoteTables } from '@/types/records';
 
 import { findLastContactAt, logCall, saveNote } from '../activities.service';
@@ -42,13 +42,18 @@ describe('logCall', () => {
 });
 
 describe('saveNote', () => {
-  it('rejects a note about an erased person', async () => {
+  const deal = buildDeal({ applicant_id: person.id });
+
+  it.each([
+    ['an erased person', LINKS],
+    ['the deal of an erased applicant', { ...LINKS, person_id: null, deal_id: deal.id }],
+  ])('rejects a note about %s', async (_name, links) => {
     const { runWrite } = await createTestDevice({
-      tables: { people: [{ ...person, erased_at: '2027-01-05T09:00:00.000Z' }] },
+      tables: { people: [{ ...person, erased_at: '2027-01-05T09:00:00.000Z' }], deals: [deal] },
     });
 
     const write = runWrite((writer) =>
-      saveNote(writer, null, { ...LINKS, body: 'Rang the office' }),
+      saveNote(writer, null, { ...links, body: 'Rang the office' }),
     );
 
     await expect(write).rejects.toMatchObject({ code: 'person_erased' });

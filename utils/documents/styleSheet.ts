@@ -53,7 +53,7 @@ header { margin-bottom: 14px; }
 .cover { aspect-ratio: 16 / 9; }
 .photos { display: flex; gap: 8px; margin-top: 8px; }
 .photos img { flex: 1; min-width: 0; border-radius: 12px; }
-.strip img { height: 136px; }
+.strip img { height: 152px; }
 .gallery img { max-width: calc(50% - 4px); aspect-ratio: 3 / 2; }
 .description { font-size: 13.5px; line-height: 1.6; }
 
@@ -68,9 +68,9 @@ header { margin-bottom: 14px; }
 .charts > section { flex: 1; }
 .bar { display: grid; grid-template-columns: 92px 1fr 24px; align-items: center; margin-top: 4px; }
 .bar b { text-align: right; }
-.track { height: 9px; border-radius: 5px; overflow: hidden; }
+.track { height: 9px; border-radius: 5px; overflow: hidden; background: ${hues.slate.tint}; }
 .track div { height: 100%; border-radius: 5px; background: currentColor; }
-table { width: 100%; border-collapse: collapse; }
+table { width: 100%; border-spacing: 0; }
 td { padding: 9px 0; border-top: 1px solid ${colors.border}; vertical-align: baseline; }
 td:first-child { width: 132px; color: ${colors.secondaryText}; }
 td.end { width: 100px; }
