@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
   },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

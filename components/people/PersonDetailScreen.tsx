@@ -64,6 +64,7 @@ function PersonDetail({ person }: { person: Person }) {
   return (
     <DetailLayout
       title={t('records.table.people')}
+      scrolledTitle={formatPersonName(person)}
       onEdit={openForm}
       menuItems={isEditable ? [copyItem, deleteItem] : []}
       header={

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   summary: { marginBottom: 2, flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1, gap: 3 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 5 },
-  name: { flexShrink: 1, marginRight: 4 },
+  name: { flexShrink: 1, minWidth: 0, marginRight: 4 },
 });
