@@ -22,7 +22,13 @@ export interface AccountSession {
   agencySession: AgencySession | null;
 }
 
-export type SignOutReason = 'signed_out' | 'token_expired' | 'member_removed' | 'device_revoked';
+export type SignOutReason =
+  | 'signed_out'
+  | 'token_expired'
+  | 'member_removed'
+  | 'device_revoked'
+  | 'left_agency'
+  | 'account_deleted';
 
 export interface SessionState {
   session: AccountSession | null;
