@@ -12,7 +12,8 @@ export interface Preferences {
   taskScope: AssigneeScope;
   pipelineKind: PropertyKind;
   isAppLockEnabled: boolean;
-  hasAskedForNotifications: boolean;
+  /** How far asking for permission has gone: our explanation, then the system's prompt. */
+  notificationPrompt: 'pending' | 'explained' | 'requested';
   /** The most recently opened record is first. */
   recentRecords: RecordLink[];
 }
@@ -24,6 +25,6 @@ export const DEFAULT_PREFERENCES: Preferences = {
   taskScope: 'mine',
   pipelineKind: 'sale',
   isAppLockEnabled: false,
-  hasAskedForNotifications: false,
+  notificationPrompt: 'pending',
   recentRecords: [],
 };

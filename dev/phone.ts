@@ -4,12 +4,15 @@ import type { Dependencies } from '@/types/dependencies';
 import Constants from 'expo-constants';
 
 import { getDevApiUrl } from './apiUrl';
+import { createLoggingPushGateway } from './stand-ins/pushGateway';
 
 /** Registers the background tasks, and returns the phone's real adapters. */
 export function startDevPhone(): Dependencies {
   const [metroHostname] = (Constants.expoConfig?.hostUri ?? 'localhost').split(':');
+  const phoneDependencies = createPhoneDependencies(getDevApiUrl(metroHostname));
   const dependencies = {
-    ...createPhoneDependencies(getDevApiUrl(metroHostname)),
+    ...phoneDependencies,
+    pushGateway: createLoggingPushGateway(phoneDependencies.pushGateway),
     reportError: console.error,
   };
   registerBackgroundTasks(dependencies);
