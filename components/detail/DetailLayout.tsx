@@ -5,6 +5,7 @@ import { ContentColumn, ScreenFooter } from '@/components/common/Screen';
 import { HeaderSurface } from '@/components/header/HeaderSurface';
 import { NavigationBar, type NavigationBarProps } from '@/components/header/NavigationBar';
 import { SyncBanner } from '@/components/sync/SyncBanner';
+import { useBottomLayout } from '@/hooks/useBottomLayout';
 
 const STICKY_CHILD_INDICES = [1];
 const TITLE_SCROLL_OFFSET = 40;
@@ -33,6 +34,7 @@ export function DetailLayout({
   children,
   ...barProps
 }: DetailLayoutProps) {
+  const { bottomInset } = useBottomLayout();
   const [barHeight, setBarHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
 
@@ -63,7 +65,10 @@ export function DetailLayout({
           </View>
           <ContentColumn>{children}</ContentColumn>
         </ScrollView>
-        {floatingButton}
+        {/* A footer already keeps the bottom inset that the button adds. */}
+        <View style={[styles.floatingLayer, { bottom: footer ? -bottomInset : 0 }]}>
+          {floatingButton}
+        </View>
       </View>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </>
@@ -73,6 +78,7 @@ export function DetailLayout({
 const styles = StyleSheet.create({
   bar: { paddingBottom: 6 },
   header: { paddingTop: 4 },
+  floatingLayer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   body: { flex: 1 },
   content: { flexGrow: 1 },
 });
