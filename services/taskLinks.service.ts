@@ -1,16 +1,19 @@
-import { and, desc, eq, gte, inArray, sql } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 
-import { LINK_TABLES, OPEN_STAGES } from '@/constants/records';
+import { LINK_TABLES } from '@/constants/records';
 import { t } from '@/locales';
 import type { Appointment, LinkType, RecordLink } from '@/types/records';
 import { formatDate } from '@/utils/dates';
+import { formatApplicantName, formatDealAddress } from '@/utils/dealLabels';
 import { formatAddressLine, formatPersonName, joinDetails } from '@/utils/labels';
 
+import { selectAppointmentSummaries } from './appointmentSummaries.service';
 import { isActive, isOneOf, matchesSearch } from './database/conditions';
 import type { LocalTableName, Reader } from './database/database';
 import type { PageRange } from './database/queries';
 import { appointments, deals, people, properties } from './database/schema';
-import { ADDRESS_COLUMNS, FIRST_PERSON_ID, NAME_COLUMNS } from './labelColumns';
+import { searchDeals } from './deals.service';
+import { ADDRESS_COLUMNS, NAME_COLUMNS } from './labelColumns';
 
 export const TASK_LINK_TABLES: LocalTableName[] = ['people', 'properties', 'appointments', 'deals'];
 
@@ -38,12 +41,9 @@ const APPOINTMENT_COLUMNS = {
 
 const JOINED_SEARCH_TEXT = sql`coalesce(${properties.search_text}, '') || ' ' || coalesce(${people.search_text}, '')`;
 
-function formatAppointmentLabel(
-  appointment: Pick<Appointment, keyof typeof APPOINTMENT_COLUMNS>,
-): string {
+function formatAppointmentLabel(appointment: Pick<Appointment, 'type' | 'starts_at'>): string {
   const typeLabel = t(`records.appointmentType.${appointment.type}`);
-  const name = `${typeLabel}, ${formatDate(appointment.starts_at, 'D MMM HH:mm')}`;
-  return appointment.deleted ? t('common.deletedName', { name }) : name;
+  return `${typeLabel}, ${formatDate(appointment.starts_at, 'D MMM HH:mm')}`;
 }
 
 const LABEL_READERS: Record<LinkType, (reader: Reader, ids: string[]) => Promise<LinkLabel[]>> = {
@@ -68,7 +68,10 @@ const LABEL_READERS: Record<LinkType, (reader: Reader, ids: string[]) => Promise
       .select(APPOINTMENT_COLUMNS)
       .from(appointments)
       .where(isOneOf(appointments.id, ids));
-    return rows.map((row) => ({ id: row.id, label: formatAppointmentLabel(row) }));
+    return rows.map((row) => {
+      const name = formatAppointmentLabel(row);
+      return { id: row.id, label: row.deleted ? t('common.deletedName', { name }) : name };
+    });
   },
 
   async deal(reader, ids) {
@@ -102,11 +105,7 @@ async function listAppointmentCandidates(
   { searchText, today }: LinkCandidateFilter,
   range: PageRange,
 ): Promise<LinkCandidate[]> {
-  const rows = await reader
-    .select({ appointment: APPOINTMENT_COLUMNS, property: ADDRESS_COLUMNS, person: NAME_COLUMNS })
-    .from(appointments)
-    .leftJoin(properties, eq(properties.id, appointments.property_id))
-    .leftJoin(people, eq(people.id, FIRST_PERSON_ID))
+  const rows = await selectAppointmentSummaries(reader)
     .where(
       and(
         isActive(appointments),
@@ -118,7 +117,7 @@ async function listAppointmentCandidates(
     .limit(range.limit)
     .offset(range.offset);
 
-  return rows.map(({ appointment, property, person }) => ({
+  return rows.map(({ property, person, ...appointment }) => ({
     id: appointment.id,
     label: formatAppointmentLabel(appointment),
     description: joinDetails(
@@ -133,30 +132,16 @@ async function listDealCandidates(
   { searchText }: LinkCandidateFilter,
   range: PageRange,
 ): Promise<LinkCandidate[]> {
-  const rows = await reader
-    .select({ id: deals.id, stage: deals.stage, property: ADDRESS_COLUMNS, person: NAME_COLUMNS })
-    .from(deals)
-    .innerJoin(properties, eq(properties.id, deals.property_id))
-    .leftJoin(people, eq(people.id, deals.applicant_id))
-    .where(
-      and(
-        isActive(deals),
-        inArray(deals.stage, OPEN_STAGES),
-        matchesSearch(JOINED_SEARCH_TEXT, searchText),
-      ),
-    )
-    .orderBy(desc(deals.stage_entered_at))
-    .limit(range.limit)
-    .offset(range.offset);
+  const rows = await searchDeals(reader, searchText, range);
 
-  return rows.map(({ id, stage, property, person }) => ({
+  return rows.map(({ id, stage, property, applicant }) => ({
     id,
-    label: formatAddressLine(property),
-    description: joinDetails(person && formatPersonName(person), t(`records.stage.${stage}`)),
+    label: formatDealAddress(property),
+    description: joinDetails(formatApplicantName(applicant), t(`records.stage.${stage}`)),
   }));
 }
 
-/** Lists the open deals, or the appointments from `filter.today` onwards. */
+/** Lists the deals, or the appointments from `filter.today` onwards. */
 export function listLinkCandidates(
   reader: Reader,
   filter: LinkCandidateFilter,

@@ -44,9 +44,9 @@ export function buildGridLayout(
     : days.map((day) => ({ day, assigneeId }));
 
   const evenWidth = availableWidth / columnKeys.length;
-  const isScrollable = evenWidth < MIN_READABLE_WIDTH;
+  const isScrollable = hasColleagueColumns && evenWidth < MIN_READABLE_WIDTH;
   const columnWidth = isScrollable ? SCROLLING_COLUMN_WIDTH : evenWidth;
-  const readableLaneCount = Math.floor(columnWidth / MIN_READABLE_WIDTH);
+  const readableLaneCount = Math.max(Math.floor(columnWidth / MIN_READABLE_WIDTH), 1);
   // One person's double booking is always side by side, however narrow.
   const personalLaneCount = Math.max(readableLaneCount, MIN_PERSONAL_LANE_COUNT);
 

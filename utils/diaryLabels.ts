@@ -28,7 +28,7 @@ export function getStatusIndicator(
 ): StatusIndicator | null {
   const { status } = appointment;
   if (isFeedbackDue(appointment, appointment.has_feedback, now)) {
-    return { kind: 'feedbackDue', label: t('diary.feedbackDue') };
+    return { kind: 'feedbackDue', label: t('feedback.due') };
   }
   if (status !== 'booked') {
     return { kind: status, label: t(`records.appointmentStatus.${status}`) };

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { SIZES } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { DiaryAppointment } from '@/types/diary';
 import { formatTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/labels';
@@ -11,9 +11,6 @@ import { joinDetails } from '@/utils/labels';
 import { AppointmentSurface } from './AppointmentSurface';
 import { StatusMarker } from './StatusMarker';
 import { useAppointmentPresentation } from './useAppointmentPresentation';
-
-/** On a narrower screen, a status badge would leave too little room for the address. */
-const STATUS_BADGE_MIN_WIDTH = 350;
 
 interface AgendaRowProps {
   appointment: DiaryAppointment;
@@ -27,8 +24,7 @@ export function AgendaRow({ appointment, assigneeName, onOpen }: AgendaRowProps)
   const presentation = useAppointmentPresentation(appointment, assigneeName);
   const { typeLabel, subjects, hue, isCancelled } = presentation;
   const [title, contact] = subjects;
-  const { fontScale } = useWindowDimensions();
-  const isNarrow = useSafeAreaFrame().width / fontScale < STATUS_BADGE_MIN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View style={styles.row}>

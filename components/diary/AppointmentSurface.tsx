@@ -7,6 +7,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { getRecordPath } from '@/utils/routes';
 
 import type { AppointmentPresentation } from './useAppointmentPresentation';
+import { useSwipeGuard } from './useSwipeGuard';
 
 interface AppointmentSurfaceProps extends Pick<TouchableProps, 'style' | 'children'> {
   appointmentId: string;
@@ -28,10 +29,10 @@ export function AppointmentSurface({
     ? [styles.cancelled, { backgroundColor: colors.card, borderColor: colors.strongBorder }]
     : [styles.active, { backgroundColor: hues[hue].tint, borderColor: hues[hue].text }];
 
-  function openAppointment(): void {
+  const openAppointment = useSwipeGuard(() => {
     onOpen?.();
     router.navigate(getRecordPath({ type: 'appointment', id: appointmentId }));
-  }
+  });
 
   return (
     <Touchable

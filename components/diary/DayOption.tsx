@@ -4,6 +4,8 @@ import { Touchable, type TouchableProps } from '@/components/common/Touchable';
 import { playSelectionHaptic } from '@/services/device/haptics';
 import { formatDate } from '@/utils/dates';
 
+import { useSwipeGuard } from './useSwipeGuard';
+
 interface DayOptionProps extends Pick<TouchableProps, 'style' | 'children'> {
   day: Date;
   appointmentCount: number;
@@ -22,10 +24,10 @@ export function DayOption({
   const { t } = useTranslation();
   const countLabel = t('diary.appointmentCount', { count: appointmentCount });
 
-  function handlePress(): void {
+  const handlePress = useSwipeGuard(() => {
     playSelectionHaptic();
     onSelect(day);
-  }
+  });
 
   return (
     <Touchable

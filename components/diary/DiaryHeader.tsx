@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useDatePicker } from '@/components/form/useDatePicker';
 import { SegmentedControl } from '@/components/header/SegmentedControl';
@@ -9,6 +8,7 @@ import type { AssigneeScope, DiaryMode } from '@/constants/preferences';
 import { useToday } from '@/hooks/useClock';
 import { useAppointmentCount } from '@/hooks/useDiary';
 import type { DiarySelection } from '@/hooks/useDiarySelection';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { formatDate } from '@/utils/dates';
 import { formatPeriod } from '@/utils/diaryPeriods';
 import { joinDetails } from '@/utils/labels';
@@ -19,9 +19,6 @@ import { DayStrip } from './DayStrip';
 const MODES: DiaryMode[] = ['day', 'threeDay', 'week'];
 const SCOPES: AssigneeScope[] = ['mine', 'branch'];
 
-/** The narrowest screen that fits "September" beside three header buttons. */
-const FULL_MONTH_MIN_WIDTH = 350;
-
 export function DiaryHeader({ selection }: { selection: DiarySelection }) {
   const { mode, scope, colleagueId, selectedDay, filter } = selection;
   const { t } = useTranslation();
@@ -29,13 +26,14 @@ export function DiaryHeader({ selection }: { selection: DiarySelection }) {
   const openDatePicker = useDatePicker();
   const appointmentCount = useAppointmentCount(filter);
 
-  const isNarrow = useSafeAreaFrame().width < FULL_MONTH_MIN_WIDTH && scope === 'branch';
+  // The Branch scope adds a third button beside the title.
+  const isNarrow = useIsNarrowScreen() && scope === 'branch';
   const monthPattern = isNarrow ? 'MMM' : 'MMMM';
   const isThisYear = selectedDay.getFullYear() === today.getFullYear();
   const month = formatDate(selectedDay, isThisYear ? monthPattern : 'MMM YYYY');
   const subtitle = joinDetails(
     formatPeriod(filter.days, today),
-    appointmentCount > 0 && t('diary.appointmentCount', { count: appointmentCount }),
+    !isNarrow && appointmentCount > 0 && t('diary.appointmentCount', { count: appointmentCount }),
   );
 
   function chooseDate(): void {

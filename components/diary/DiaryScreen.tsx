@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/common/Screen';
 import { QuickAddButton } from '@/components/quickAdd/QuickAddButton';
-import { SIZES } from '@/constants/theme';
 import { useBottomLayout } from '@/hooks/useBottomLayout';
 import { useNow } from '@/hooks/useClock';
 import { useDiarySelection } from '@/hooks/useDiarySelection';
@@ -31,6 +30,7 @@ export function DiaryScreen() {
           label={t('common.today')}
           aria-label={t('diary.goToToday')}
           icon="today-outline"
+          size="regular"
           onPress={() => selection.selectDay(now)}
           style={[styles.todayButton, { bottom: aboveBarOffset }]}
         />
@@ -46,5 +46,5 @@ export function DiaryScreen() {
 }
 
 const styles = StyleSheet.create({
-  todayButton: { left: SIZES.gutter },
+  todayButton: { alignSelf: 'center', marginBottom: 6 },
 });

@@ -4,23 +4,32 @@ import type { Action } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { SHADOWS, SIZES } from '@/constants/theme';
+import { RADII, SHADOWS, SIZES } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import type { IconName } from '@/types/icons';
 
 interface FloatingButtonProps extends Action {
-  'aria-label'?: string;
+  'aria-label': string;
   icon: IconName;
+  /** A small button fits the width of the time axis. */
+  size: 'small' | 'regular';
   /** Sets the absolute position. */
   style: StyleProp<ViewStyle>;
 }
 
-export function FloatingButton({ label, icon, style, ...touchableProps }: FloatingButtonProps) {
+export function FloatingButton({
+  label,
+  icon,
+  size,
+  style,
+  ...touchableProps
+}: FloatingButtonProps) {
   const { colors } = useTheme();
+  const colorStyle = { backgroundColor: colors.accentTint, borderColor: colors.accentText };
   return (
     <Touchable {...touchableProps} style={[styles.target, style]}>
-      <View style={[styles.button, { backgroundColor: colors.card, borderColor: colors.border }]}>
-        <Icon name={icon} size={16} color="accentText" />
+      <View style={[styles.button, styles[size], colorStyle]}>
+        <Icon name={icon} size={size === 'small' ? 13 : 17} color="accentText" />
         <Text variant="label" color="accentText" isCompact>
           {label}
         </Text>
@@ -30,15 +39,19 @@ export function FloatingButton({ label, icon, style, ...touchableProps }: Floati
 }
 
 const styles = StyleSheet.create({
-  target: { position: 'absolute', minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  target: {
+    position: 'absolute',
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+  },
   button: {
-    minHeight: 36,
-    paddingHorizontal: 12,
-    borderRadius: 18,
+    borderRadius: RADII.tabBar,
     borderWidth: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 5,
-    boxShadow: SHADOWS.floating,
+    justifyContent: 'center',
   },
+  small: { minHeight: 28, paddingHorizontal: 5, gap: 1 },
+  regular: { minHeight: 40, paddingHorizontal: 14, gap: 6, boxShadow: SHADOWS.floating },
 });

@@ -8,6 +8,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION } from '@/constants/theme';
 import type { PeriodDirection } from '@/utils/diaryPeriods';
 
+import { IsSwipingContext } from './useSwipeGuard';
+
 const ACTIVATION_DISTANCE = 14;
 const SWIPE_DISTANCE = 70;
 /** A quick flick counts as the distance that it would cover in this time. */
@@ -24,6 +26,7 @@ interface SwipePagerProps extends PropsWithChildren {
 export function SwipePager({ onSwipe, isEnabled = true, style, children }: SwipePagerProps) {
   const { width } = useSafeAreaFrame();
   const translationX = useSharedValue(0);
+  const isSwiping = useSharedValue(false);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: 1 - Math.abs(translationX.get()) / width,
     transform: [{ translateX: translationX.get() }],
@@ -33,6 +36,7 @@ export function SwipePager({ onSwipe, isEnabled = true, style, children }: Swipe
     .enabled(isEnabled)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => isSwiping.set(true))
     .onUpdate((event) => translationX.set(event.translationX))
     .onEnd((event, isCompleted) => {
       const distance = event.translationX + event.velocityX * PROJECTION_SECONDS;
@@ -42,12 +46,15 @@ export function SwipePager({ onSwipe, isEnabled = true, style, children }: Swipe
         translationX.set(direction * width);
       }
       translationX.set(withSpring(0, MOTION.spring));
+      requestAnimationFrame(() => isSwiping.set(false));
     });
 
   return (
     <GestureDetector gesture={panGesture} touchAction={isEnabled ? 'pan-y' : 'auto'}>
       <View collapsable={false} style={style}>
-        <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>
+        <Animated.View style={[style, animatedStyle]}>
+          <IsSwipingContext value={isSwiping}>{children}</IsSwipingContext>
+        </Animated.View>
       </View>
     </GestureDetector>
   );

@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import ReanimatedSwipeable, {
@@ -20,6 +21,7 @@ export function SwipeableTaskCard({ task }: { task: TaskSummary }) {
   const { colors } = useTheme();
   const { toggleTask, deleteTask } = useTaskActions();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [task.id]);
 
   // FlashList recycles this component for other tasks.
   useLayoutEffect(() => swipeableRef.current?.reset(), [task.id]);
@@ -39,6 +41,8 @@ export function SwipeableTaskCard({ task }: { task: TaskSummary }) {
         rightThreshold={SWIPE_THRESHOLD}
         overshootLeft={false}
         overshootRight={false}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
         onSwipeableWillOpen={handleSwipe}
         renderLeftActions={(progress) => (
           <SwipeAction
@@ -52,7 +56,7 @@ export function SwipeableTaskCard({ task }: { task: TaskSummary }) {
           <SwipeAction side="right" label={t('common.delete')} icon="trash" progress={progress} />
         )}
       >
-        <TaskRow task={task} />
+        <TaskRow task={task} isDisabled={isSwiping} />
       </ReanimatedSwipeable>
     </Card>
   );

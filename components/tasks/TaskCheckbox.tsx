@@ -8,7 +8,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { useTaskActions } from '@/hooks/useTasks';
 import type { Task } from '@/types/records';
 
-export function TaskCheckbox({ task }: { task: Task }) {
+export function TaskCheckbox({ task, isDisabled }: { task: Task; isDisabled?: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { toggleTask } = useTaskActions();
@@ -18,6 +18,7 @@ export function TaskCheckbox({ task }: { task: Task }) {
       role="checkbox"
       aria-checked={task.done}
       aria-label={t('tasks.completeTask', { title: task.title })}
+      disabled={isDisabled}
       onPress={() => toggleTask(task)}
       style={styles.target}
     >

@@ -30,10 +30,12 @@ interface TaskRowProps {
   task: TaskSummary;
   /** True on the linked record's own screen. */
   isLinkHidden?: boolean;
+  /** True during a swipe, whose release must not count as a press. */
+  isDisabled?: boolean;
 }
 
 /** A row for a `Card` or `RowCard`. Its checkbox completes the task, and its text edits it. */
-export function TaskRow({ task, isLinkHidden }: TaskRowProps) {
+export function TaskRow({ task, isLinkHidden, isDisabled }: TaskRowProps) {
   const { t } = useTranslation();
   const { memberId } = useAgencySession();
   const now = useNow();
@@ -46,10 +48,11 @@ export function TaskRow({ task, isLinkHidden }: TaskRowProps) {
 
   return (
     <View style={styles.row}>
-      <TaskCheckbox task={task} />
+      <TaskCheckbox task={task} isDisabled={isDisabled} />
       <Touchable
         aria-label={joinDetails(task.title, timing, linkType && task.link_label, colleagueName)}
         accessibilityHint={t('tasks.editHint')}
+        disabled={isDisabled}
         feedback="fade"
         onPress={() => openSheet(<TaskFormSheet task={task} />)}
         style={styles.content}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { FIXED_COLORS, HEADER_HUES, RADII } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { playSelectionHaptic } from '@/services/device/haptics';
 import type { TaskCounts } from '@/services/tasks.service';
 import { formatCount } from '@/utils/money';
@@ -18,6 +19,7 @@ interface TaskTabsProps {
 
 export function TaskTabs({ counts, selectedTab, onSelect }: TaskTabsProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
 
   function selectTab(tab: TaskTab): void {
     playSelectionHaptic();
@@ -38,7 +40,7 @@ export function TaskTabs({ counts, selectedTab, onSelect }: TaskTabsProps) {
             aria-selected={isSelected}
             aria-label={counts ? `${label}, ${count}` : label}
             onPress={() => selectTab(tab)}
-            style={[styles.tile, isSelected && styles.selectedTile]}
+            style={[styles.tile, isNarrow && styles.narrowTile, isSelected && styles.selectedTile]}
           >
             <Text
               variant="sheetTitle"
@@ -68,16 +70,14 @@ export function TaskTabs({ counts, selectedTab, onSelect }: TaskTabsProps) {
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', gap: 7 },
-  // Tiles grow from their content's width, so "Upcoming" and a five-digit count fit at 320 points.
   tile: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '20%',
+    flex: 1,
     paddingHorizontal: 9,
     paddingVertical: 8,
     borderRadius: RADII.input,
     backgroundColor: FIXED_COLORS.headerControl,
   },
+  narrowTile: { paddingHorizontal: 2, alignItems: 'center' },
   selectedTile: { backgroundColor: FIXED_COLORS.headerText },
   warning: { color: HEADER_HUES.red.text },
   selectedWarning: { color: FIXED_COLORS.dangerFill },

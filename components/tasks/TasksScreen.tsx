@@ -7,6 +7,7 @@ import { TabHeader } from '@/components/header/TabHeader';
 import { QuickAddButton } from '@/components/quickAdd/QuickAddButton';
 import { useAgencySession } from '@/context/SessionContext';
 import { useToday } from '@/hooks/useClock';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { usePreference } from '@/hooks/usePreference';
 import { useTaskCountsQuery } from '@/hooks/useTasks';
 import type { TaskCounts } from '@/services/tasks.service';
@@ -20,6 +21,7 @@ export function TasksScreen() {
   const { t } = useTranslation();
   const { memberId } = useAgencySession();
   const today = useToday();
+  const isNarrow = useIsNarrowScreen();
   const [tab, setTab] = useState<TaskTab>('today');
   const [assigneeScope, setAssigneeScope] = usePreference('taskScope');
   const isBranch = assigneeScope === 'branch';
@@ -35,7 +37,10 @@ export function TasksScreen() {
     <Screen>
       <TabHeader
         title={t('tasks.title')}
-        subtitle={joinDetails(t(`common.${assigneeScope}`), counts && formatProgress(counts))}
+        subtitle={joinDetails(
+          !isNarrow && t(`common.${assigneeScope}`),
+          counts && formatProgress(counts),
+        )}
         accessory={
           <HeaderChip
             label={t('common.branch')}

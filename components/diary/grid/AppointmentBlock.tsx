@@ -5,7 +5,8 @@ import { Text } from '@/components/common/Text';
 import { APPOINTMENT_EMBLEMS } from '@/constants/records';
 import { RADII } from '@/constants/theme';
 import type { DiaryAppointment } from '@/types/diary';
-import { formatTime, isSameDay } from '@/utils/dates';
+import { isOvernight } from '@/utils/appointmentTimes';
+import { formatTime } from '@/utils/dates';
 import { getInitials, joinDetails } from '@/utils/labels';
 
 import type { BlockSize } from './metrics';
@@ -65,7 +66,6 @@ function NarrowBlock({ appointment, assigneeName, size, hasInitials }: Appointme
   const presentation = useAppointmentPresentation(appointment, assigneeName);
   const { typeLabel, timeRange, subjects, hue, isCancelled } = presentation;
   const [title = typeLabel, contact] = subjects;
-  const isOvernight = !isSameDay(appointment.starts_at, appointment.ends_at);
   const hasInlineIcons = size.width >= INLINE_ICONS_MIN_WIDTH;
   const statusMarker = <StatusMarker presentation={presentation} isIconOnly />;
 
@@ -80,7 +80,7 @@ function NarrowBlock({ appointment, assigneeName, size, hasInitials }: Appointme
           <Icon name={APPOINTMENT_EMBLEMS[appointment.type].icon} hue={hue} size={12} />
         )}
         <Text variant="badge" hue={hue} isCompact numberOfLines={1} style={styles.fill}>
-          {isOvernight ? timeRange : formatTime(appointment.starts_at)}
+          {isOvernight(appointment) ? timeRange : formatTime(appointment.starts_at)}
         </Text>
         {hasInlineIcons && statusMarker}
       </View>

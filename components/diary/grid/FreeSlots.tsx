@@ -11,6 +11,7 @@ import { listFreeSlots, SLOT_MINUTES } from '@/utils/diaryLayout';
 import { joinDetails } from '@/utils/labels';
 
 import { useGridMetrics } from './metrics';
+import { useSwipeGuard } from '../useSwipeGuard';
 
 interface FreeSlotsProps {
   column: DiaryColumn;
@@ -24,9 +25,9 @@ export function FreeSlots({ column: { day, assigneeId, blocks }, assigneeName }:
   const { minuteHeight } = useGridMetrics();
   const columnLabel = joinDetails(formatDate(day, 'ddd D MMM'), assigneeName);
 
-  function openForm(startsAt: Date): void {
+  const openForm = useSwipeGuard((startsAt: Date) => {
     openSheet(<AppointmentFormSheet prefill={{ startsAt, assigneeId: assigneeId ?? undefined }} />);
-  }
+  });
 
   return listFreeSlots(blocks, day).map(({ slotMinute, startsAt }) => (
     <Pressable

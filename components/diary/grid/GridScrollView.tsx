@@ -94,7 +94,9 @@ export function GridScrollView({ days, columns, includesToday, children }: GridS
       </ScrollView>
       {earlierBlocks.length > 0 && (
         <FloatingButton
-          label={t('diary.earlierCount', { count: countItems(earlierBlocks) })}
+          label={String(countItems(earlierBlocks))}
+          size="small"
+          aria-label={t('diary.earlierCount', { count: countItems(earlierBlocks) })}
           icon="arrow-up"
           onPress={() => revealMinute(Math.max(...listStartMinutes(earlierBlocks)))}
           style={styles.earlierButton}
@@ -102,7 +104,9 @@ export function GridScrollView({ days, columns, includesToday, children }: GridS
       )}
       {isMeasured && laterBlocks.length > 0 && (
         <FloatingButton
-          label={t('diary.laterCount', { count: countItems(laterBlocks) })}
+          label={String(countItems(laterBlocks))}
+          size="small"
+          aria-label={t('diary.laterCount', { count: countItems(laterBlocks) })}
           icon="arrow-down"
           onPress={() => revealMinute(Math.min(...listStartMinutes(laterBlocks)))}
           style={[styles.laterButton, { bottom: aboveBarOffset }]}
@@ -114,6 +118,6 @@ export function GridScrollView({ days, columns, includesToday, children }: GridS
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  earlierButton: { top: 2, alignSelf: 'center' },
-  laterButton: { alignSelf: 'center' },
+  earlierButton: { top: 0, left: 4 },
+  laterButton: { left: 4, marginBottom: -12 },
 });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -22,7 +22,7 @@ import { TimeAxis } from './TimeAxis';
 import { DiaryEmptyState } from '../DiaryEmptyState';
 import { SwipePager } from '../SwipePager';
 
-const RIGHT_MARGIN = 4;
+const RIGHT_MARGINS = { singleColumn: 11, multipleColumns: 4 };
 
 interface TimeGridProps {
   period: DiaryPeriod;
@@ -36,7 +36,9 @@ export function TimeGrid({ period, selection }: TimeGridProps) {
   const today = useToday();
   const { aboveBarOffset } = useBottomLayout();
   const { axisWidth } = useGridMetrics();
-  const availableWidth = useSafeAreaFrame().width - axisWidth - RIGHT_MARGIN;
+  const isSingleColumn = period.days.length === 1 && period.assigneeId !== null;
+  const rightMargin = isSingleColumn ? RIGHT_MARGINS.singleColumn : RIGHT_MARGINS.multipleColumns;
+  const availableWidth = useSafeAreaFrame().width - axisWidth - rightMargin;
 
   const layout = useMemo(
     () => buildGridLayout(period, [memberId, ...members.map(({ id }) => id)], availableWidth),
@@ -45,6 +47,18 @@ export function TimeGrid({ period, selection }: TimeGridProps) {
   const includesToday = period.days.some((day) => isSameDay(day, today));
   const scrollX = useSharedValue(0);
   const handleScrollX = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+  // The scroll view is remounted at offset 0 without a scroll event.
+  useEffect(() => scrollX.set(0), [scrollX, layout.isScrollable]);
+
+  const columns = layout.columns.map((column, columnIndex) => (
+    <GridColumn
+      key={columnIndex}
+      column={column}
+      width={layout.columnWidth}
+      isBranch={period.assigneeId === null}
+      hasDivider={columnIndex > 0}
+    />
+  ));
 
   return (
     <SwipePager
@@ -55,23 +69,18 @@ export function TimeGrid({ period, selection }: TimeGridProps) {
       <ColumnHeadings layout={layout} scrollX={scrollX} selection={selection} />
       <GridScrollView days={period.days} columns={layout.columns} includesToday={includesToday}>
         <TimeAxis hasCurrentTime={includesToday} />
-        <Animated.ScrollView
-          horizontal
-          scrollEnabled={layout.isScrollable}
-          showsHorizontalScrollIndicator={false}
-          onScroll={handleScrollX}
-          style={{ marginLeft: axisWidth }}
-        >
-          {layout.columns.map((column, columnIndex) => (
-            <GridColumn
-              key={columnIndex}
-              column={column}
-              width={layout.columnWidth}
-              isBranch={period.assigneeId === null}
-              hasDivider={columnIndex > 0}
-            />
-          ))}
-        </Animated.ScrollView>
+        {layout.isScrollable ? (
+          <Animated.ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            onScroll={handleScrollX}
+            style={{ marginLeft: axisWidth }}
+          >
+            {columns}
+          </Animated.ScrollView>
+        ) : (
+          <View style={[styles.columns, { marginLeft: axisWidth }]}>{columns}</View>
+        )}
       </GridScrollView>
       {period.appointments.length === 0 && (
         <View style={[styles.emptyOverlay, { left: axisWidth, bottom: aboveBarOffset }]}>
@@ -86,6 +95,7 @@ export function TimeGrid({ period, selection }: TimeGridProps) {
 
 const styles = StyleSheet.create({
   pager: { flex: 1, overflow: 'hidden' },
+  columns: { flexDirection: 'row' },
   // Touches pass through, so the slots of an empty day can still be booked.
   emptyOverlay: {
     position: 'absolute',

@@ -52,7 +52,6 @@ export function Agenda({ selection }: { selection: DiarySelection }) {
     <TextLink
       label={t('diary.earlierThisWeek', { count: earlierCount })}
       onPress={() => selectDay(filter.days[0])}
-      style={styles.earlierLink}
     />
   );
 
@@ -83,6 +82,5 @@ export function Agenda({ selection }: { selection: DiarySelection }) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SIZES.gutter, paddingTop: 2 },
-  earlierLink: { marginBottom: -12 },
   empty: { flexGrow: 1 },
 });

@@ -283,7 +283,7 @@ CREATE TABLE `tasks` (
 	`search_text` text NOT NULL
 );
 
-CREATE INDEX `tasks_list` ON `tasks` (`done_at`,`due_at`,`assignee_id`,`deleted`) WHERE deleted = 0;
+CREATE INDEX `tasks_list` ON `tasks` (`done_at`,`due_at`,`assignee_id`,`deleted`,`search_text`) WHERE deleted = 0;
 CREATE INDEX `tasks_link` ON `tasks` (`link_id`);
 CREATE INDEX `tasks_deleted` ON `tasks` (`deleted_at`) WHERE deleted_at IS NOT NULL;
 CREATE TABLE `viewing_feedback` (

@@ -18,8 +18,9 @@ export const tasks = sqliteTable(
     search_text: text().notNull(),
   },
   (table) => [
+    // Covers the tabs' filters, their counts and search.
     index('tasks_list')
-      .on(table.done_at, table.due_at, table.assignee_id, table.deleted)
+      .on(table.done_at, table.due_at, table.assignee_id, table.deleted, table.search_text)
       .where(WHERE_ACTIVE),
     index('tasks_link').on(table.link_id),
     index('tasks_deleted').on(table.deleted_at).where(WHERE_DELETED),

@@ -1,0 +1,69 @@
+import { ApiAccount } from './support/ApiAccount';
+import { expect, test } from './support/fixtures';
+import { swipeHorizontally } from './support/swipe';
+
+const NOW = new Date('2027-01-07T10:52:00Z');
+
+function insertMeeting(account: ApiAccount, startsAt: string, endsAt: string) {
+  return account.insertRecord('appointments', {
+    type: 'meeting',
+    starts_at: startsAt,
+    ends_at: endsAt,
+    assignee_id: account.memberId,
+  });
+}
+
+test('creating an agency makes the user its admin and opens an empty Diary', async ({
+  apiUrl,
+  openPhone,
+}) => {
+  const account = await new ApiAccount(apiUrl).register('Priya Shah');
+  const phone = await openPhone();
+  await phone.fillField('E-mail', account.email);
+  await phone.fillField('Password', account.password);
+  await phone.pressButton('Sign in');
+
+  await phone.fillField('Agency name', 'Test Lettings');
+  await phone.pressButton('Create agency');
+
+  await expect(phone.getText('No appointments – tap + to add')).toBeVisible();
+  expect((await account.api.get('/me')).data).toMatchObject({
+    agency: { name: 'Test Lettings' },
+    member: { role: 'admin' },
+  });
+});
+
+test('a swipe shows the next day at its first appointment', async ({ admin, openPhone }) => {
+  await insertMeeting(admin, '2027-01-08T06:00:00Z', '2027-01-08T06:30:00Z');
+  const phone = await openPhone(admin, { now: NOW });
+
+  await swipeHorizontally(phone.getControl('button', 'Book 11:00, Thu 7 Jan'), -150);
+
+  await expect(phone.getControl('button', 'Meeting · 06:00–06:30')).toBeInViewport();
+});
+
+test('the grid opens at the current time and points to a late appointment', async ({
+  admin,
+  openPhone,
+}) => {
+  await insertMeeting(admin, '2027-01-07T23:30:00Z', '2027-01-08T00:00:00Z');
+  const phone = await openPhone(admin, { now: NOW });
+  await expect(phone.getControl('button', 'Book 11:00, Thu 7 Jan')).toBeInViewport();
+
+  await phone.pressButton('1 later');
+
+  await expect(phone.getControl('button', 'Meeting · 23:30–00:00')).toBeInViewport();
+});
+
+test("a colleague's booking appears in Branch without a reload", async ({
+  admin,
+  colleague,
+  openPhone,
+}) => {
+  const phone = await openPhone(admin, { now: NOW });
+  await phone.pressControl('radio', 'Branch');
+
+  await insertMeeting(colleague, '2027-01-07T10:00:00Z', '2027-01-07T10:30:00Z');
+
+  await expect(phone.getControl('button', 'Meeting · 10:00–10:30 · Megan Cole')).toBeVisible();
+});

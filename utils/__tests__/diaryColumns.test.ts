@@ -1,0 +1,44 @@
+import times from 'lodash/times';
+
+import { buildDiaryAppointment } from '@/testing/diaryFactories';
+
+import { buildGridLayout } from '../diaryColumns';
+import { getPeriodDays } from '../diaryPeriods';
+
+const DAY = new Date('2027-01-14T00:00');
+const AVAILABLE_WIDTH = 330;
+
+describe('buildGridLayout', () => {
+  const memberIds = times(10, (index) => `member-${index}`);
+  const appointments = memberIds.map((id) => buildDiaryAppointment({ assignee_id: id }));
+
+  it('scrolls a branch day with ten colleagues at a readable column width', () => {
+    const period = { days: [DAY], assigneeId: null, appointments };
+
+    expect(buildGridLayout(period, memberIds, AVAILABLE_WIDTH)).toMatchObject({
+      columns: { length: 10 },
+      columnWidth: 120,
+      isScrollable: true,
+    });
+  });
+
+  it('orders colleague columns by memberIds', () => {
+    const period = { days: [DAY], assigneeId: null, appointments: appointments.slice(0, 2) };
+
+    const { columns } = buildGridLayout(period, ['member-1', 'member-0'], AVAILABLE_WIDTH);
+
+    expect(columns.map((column) => column.assigneeId)).toEqual(['member-1', 'member-0']);
+  });
+
+  it("keeps one member's double booking side by side in the 3-day mode", () => {
+    const period = {
+      days: getPeriodDays('threeDay', DAY),
+      assigneeId: 'member-0',
+      appointments: times(2, () => buildDiaryAppointment({ assignee_id: 'member-0' })),
+    };
+
+    const { columns } = buildGridLayout(period, memberIds, AVAILABLE_WIDTH);
+
+    expect(columns[0].blocks).toMatchObject([{ laneIndex: 0 }, { laneIndex: 1 }]);
+  });
+});
