@@ -64,6 +64,6 @@ test('the only member deletes their account and the agency', async ({ admin, ope
 
   await phone.pressButton('Delete account and agency');
 
-  await expect(phone.getText('New to Fanlight?')).toBeVisible();
+  await expect(phone.getText('Your account has been deleted.')).toBeVisible();
   expect(await getSignInStatus(admin, admin.password)).toBe(401);
 });

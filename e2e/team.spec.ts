@@ -92,7 +92,7 @@ test('a member who leaves hands over their work, and the admin sees a new invite
 
   await colleaguePhone.pressButton('Hand over and leave');
 
-  await expect(colleaguePhone.getText('New to Fanlight?')).toBeVisible();
+  await expect(colleaguePhone.getText(/^You’ve left the agency/)).toBeVisible();
   expect(await admin.listRecords('tasks')).toMatchObject([{ assignee_id: admin.memberId }]);
   const { data: identity } = await admin.api.get('/me');
   expect(identity.agency.invite_code).not.toBe(admin.inviteCode);

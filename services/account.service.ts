@@ -10,7 +10,7 @@ import type { Reader } from './database/database';
 import { countRows } from './database/queries';
 import { failedChanges, pendingChanges, photoUploads } from './database/schema';
 import type { Runtime } from './runtime';
-import type { AccountSession } from './session/types';
+import type { AccountSession, SignOutReason } from './session/types';
 import { countGroups } from './sync/queueCounts';
 
 export type SignedInDevice = ApiSchemas['Device'];
@@ -46,6 +46,7 @@ export async function countUnsentWork(reader: Reader): Promise<UnsentWork> {
 async function endMembership(
   runtime: Runtime,
   token: string,
+  reason: SignOutReason,
   sendRequest: (api: ApiClient) => Promise<unknown>,
 ): Promise<void> {
   try {
@@ -57,7 +58,7 @@ async function endMembership(
     }
     throw error;
   }
-  await runtime.sessionManager.endSession('signed_out');
+  await runtime.sessionManager.endSession(reason);
 }
 
 export function leaveAgency(
@@ -65,7 +66,7 @@ export function leaveAgency(
   { token }: Pick<AccountSession, 'token'>,
   successorId: string,
 ): Promise<void> {
-  return endMembership(runtime, token, (api) =>
+  return endMembership(runtime, token, 'left_agency', (api) =>
     api.delete('/me/membership', { params: { successor_id: successorId } }),
   );
 }
@@ -75,5 +76,7 @@ export function deleteAccount(
   { token }: Pick<AccountSession, 'token'>,
   request: ApiSchemas['DeleteAccountRequest'],
 ): Promise<void> {
-  return endMembership(runtime, token, (api) => api.post('/me/deletion', request));
+  return endMembership(runtime, token, 'account_deleted', (api) =>
+    api.post('/me/deletion', request),
+  );
 }

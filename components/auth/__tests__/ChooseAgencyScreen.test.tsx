@@ -68,6 +68,6 @@ describe('ChooseAgencyScreen', () => {
 
     await pressButton('Delete my account');
 
-    expect(await screen.findByText('New to Fanlight?')).toBeOnTheScreen();
+    expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
   });
 });

@@ -175,7 +175,7 @@ describe('leaving the agency', () => {
 
     await pressButton('Hand over and leave');
 
-    await screen.findByText('New to Fanlight?');
+    await screen.findByText(/^You’ve left the agency/);
     expect(findRequest(server, 'DELETE /me/membership')?.params).toEqual({
       successor_id: ADMIN_ID,
     });
@@ -217,7 +217,7 @@ describe('deleting the account', () => {
 
     await submitAccountDeletion();
 
-    await screen.findByText('New to Fanlight?');
+    await screen.findByText('Your account has been deleted.');
     expect(findRequest(server, 'POST /me/deletion')?.body).toEqual({
       password: 'correct horse battery',
       successor_id: ADMIN_ID,
@@ -231,7 +231,7 @@ describe('deleting the account', () => {
 
     await pressButton('Delete account and agency');
 
-    await screen.findByText('New to Fanlight?');
+    await screen.findByText('Your account has been deleted.');
     expect(findRequest(server, 'POST /me/deletion')?.body.delete_agency).toBe(true);
   });
 
