@@ -42,10 +42,14 @@ export class Phone {
     await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   }
 
-  async signIn({ email, password }: Credentials) {
+  async submitCredentials({ email, password }: Credentials) {
     await this.fillField('E-mail', email);
     await this.fillField('Password', password);
     await this.pressButton('Sign in');
+  }
+
+  async signIn(credentials: Credentials) {
+    await this.submitCredentials(credentials);
     await expect(this.getControl('tab', 'Diary')).toBeVisible();
   }
 
