@@ -105,3 +105,8 @@ export function formatDayAtTime(date: DateInput, now: Date): string {
     time: formatTime(date),
   });
 }
+
+/** "14:30" today, and "Thu 14 Jan, 14:30" on another day. */
+export function formatRecentTime(date: DateInput, now: Date): string {
+  return isSameDay(date, now) ? formatTime(date) : formatDayAndTime(date, now);
+}
