@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 
+import { CollapsedTextField } from '@/components/form/CollapsedTextField';
 import { MemberField } from '@/components/form/MemberField';
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
 import { PropertyField } from '@/components/properties/PropertyField';
@@ -23,7 +24,6 @@ import {
 
 import { AppointmentTypeField } from './AppointmentTypeField';
 import { AttendeesField } from './AttendeesField';
-import { CollapsedTextField } from './CollapsedTextField';
 import { OverlapNotice } from './OverlapNotice';
 import { ScheduleFields } from './ScheduleFields';
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 
 import { AttendanceUndoListener } from '@/components/appointments/AttendanceUndoListener';
-import { CollapsedTextField } from '@/components/appointments/CollapsedTextField';
 import { ChipField } from '@/components/form/ChipField';
+import { CollapsedTextField } from '@/components/form/CollapsedTextField';
 import { FollowUpField } from '@/components/form/FollowUpField';
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
 import { TextField } from '@/components/form/TextField';

@@ -3,10 +3,7 @@ import { object, string } from 'yup';
 import { INTEREST_LEVELS, PRICE_OPINIONS } from '@/constants/feedback';
 import { t } from '@/locales';
 
-import { longTextSchema } from './fields';
-import { FOLLOW_UP_CHOICES } from '../followUps';
-
-export const followUpSchema = string().oneOf(FOLLOW_UP_CHOICES).nullable().defined();
+import { followUpSchema, longTextSchema } from './fields';
 
 export const feedbackSchema = object({
   person_id: string().nullable().defined(),

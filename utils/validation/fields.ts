@@ -10,6 +10,7 @@ import {
 } from '@/constants/limits';
 import { t } from '@/locales';
 
+import { FOLLOW_UP_CHOICES } from '../followUps';
 import { formatCount, formatPounds, parsePounds } from '../money';
 
 /** Zero-width spaces and direction marks, which phones add to copied numbers and addresses. */
@@ -51,7 +52,9 @@ function createTextSchema(maxLength: number): StringSchema<string> {
     );
 }
 
-// Every schema here accepts blank text. Add `.required(message)` to refuse it.
+export const followUpSchema = string().oneOf(FOLLOW_UP_CHOICES).nullable().defined();
+
+// Every schema below accepts blank text. Add `.required(message)` to refuse it.
 
 export const shortTextSchema = createTextSchema(MAX_SHORT_TEXT_LENGTH).transform((text: string) =>
   text.replace(/\s+/g, ' '),

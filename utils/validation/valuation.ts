@@ -2,8 +2,7 @@ import { object, string } from 'yup';
 
 import { t } from '@/locales';
 
-import { followUpSchema } from './feedback';
-import { longTextSchema, poundsSchema, shortTextSchema } from './fields';
+import { followUpSchema, longTextSchema, poundsSchema, shortTextSchema } from './fields';
 import { parsePounds } from '../money';
 
 export const LOSS_REASONS = ['otherAgent', 'fee', 'price', 'notProceeding', 'other'] as const;

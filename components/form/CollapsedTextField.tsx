@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TextLink } from '@/components/common/TextLink';
-import { TextField, type TextFieldProps } from '@/components/form/TextField';
-import { useFormField } from '@/components/form/useFormField';
+
+import { TextField, type TextFieldProps } from './TextField';
+import { useFormField } from './useFormField';
 
 interface CollapsedTextFieldProps extends TextFieldProps {
   expandLabel: string;
