@@ -34,6 +34,9 @@ VIOLATION_QUERIES = {
     "deal value that differs from its offer": """
         SELECT o.id FROM offers o JOIN deals d ON d.id = o.deal_id
         WHERE o.status != 'rejected' AND o.amount != d.value""",
+    "over ten bookings of a property made on one day": """
+        SELECT property_id FROM appointments
+        GROUP BY property_id, created_at::date HAVING count(*) > 10""",
     "duplicate phone number": """
         SELECT phone FROM people, unnest(phones) phone GROUP BY phone HAVING count(*) > 1""",
 }

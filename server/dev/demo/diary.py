@@ -4,7 +4,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from dev.demo.fixtures import BOOKING_LEAD_DAYS, PROPERTIES, Fixture
+from dev.demo.fixtures import PROPERTIES, Fixture, get_latest_booking_day
 from dev.demo.history import History, build_record_id
 from fanlight.models.appointment import AppointmentStatus, AppointmentType
 from fanlight.models.synced import TableName
@@ -30,6 +30,7 @@ class BookingRequest(Fixture):
     person: str
     agent: str
     start_time: str | None = None
+    booked_day: int | None = None
     notes: str | None = None
     # Applies only if the appointment has already ended.
     final_status: AppointmentStatus = AppointmentStatus.ATTENDED
@@ -83,8 +84,8 @@ class Diary:
             "person_ids": [build_record_id(request.person)],
             "notes": request.notes,
         }
-        booked_at = history.choose_time(min(request.day, 0) - BOOKING_LEAD_DAYS)
-        self.write_appointment(request, fields, at=booked_at)
+        booked_day = request.booked_day or get_latest_booking_day(request.day)
+        self.write_appointment(request, fields, at=history.choose_time(booked_day))
         if booking.ends_at <= history.now:
             outcome: Row = {"status": request.final_status}
             if request.type is AppointmentType.VALUATION:

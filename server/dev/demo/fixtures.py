@@ -25,6 +25,10 @@ def load_data(name: str) -> Row:
     return tomllib.loads((DATA_DIRECTORY / f"{name}.toml").read_text(encoding="utf-8"))
 
 
+def get_latest_booking_day(day: int) -> int:
+    return min(day, 0) - BOOKING_LEAD_DAYS
+
+
 class Fixture(BaseModel, extra="forbid"):
     pass
 
@@ -70,7 +74,7 @@ class PropertyFixture(Fixture):
     @property
     def created_day(self) -> int:
         """The day before the valuation was booked."""
-        return min(self.valuation_day or 0, 0) - BOOKING_LEAD_DAYS - 1
+        return get_latest_booking_day(self.valuation_day or 0) - 1
 
     @property
     def resident_fields(self) -> Row:

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from itertools import chain
+from random import Random
 
 from dev.demo.diary import BookingRequest, Diary
 from dev.demo.feedback import add_feedback
@@ -11,6 +12,7 @@ from dev.demo.fixtures import (
     PHRASES,
     PROPERTIES,
     VALUER,
+    get_latest_booking_day,
     load_data,
 )
 from dev.demo.history import History
@@ -41,6 +43,7 @@ OWNER_VISIT_TYPES = {
     ),
 }
 MIN_OWNER_VISIT_GAP_DAYS = 2
+BOOKING_SPREAD_DAYS = 12
 
 
 def add_fixed_appointments(diary: Diary) -> None:
@@ -53,6 +56,7 @@ class RandomScheduler:
         self._history = history
         self._random = history.random
         self._diary = diary
+        self._registered_days = {person.name: person.registered_day for person in applicants}
         pairs = [
             (applicant, listing.address)
             for applicant in applicants
@@ -123,7 +127,19 @@ class RandomScheduler:
         notes: list[str] = PHRASES["appointment_notes"][appointment_type]
         return self._random.choice(notes)
 
+    def _choose_booked_day(self, request: BookingRequest) -> int:
+        latest_day = get_latest_booking_day(request.day)
+        earliest_day = latest_day - BOOKING_SPREAD_DAYS
+        earlier_days = [
+            day
+            for day in range(earliest_day, latest_day)
+            if day > self._registered_days.get(request.person, earliest_day)
+            and is_available(PROPERTIES[request.address], day=day)
+        ]
+        return Random(request.key).choice(earlier_days or [latest_day])
+
     def _book_request(self, request: BookingRequest) -> None:
+        request.booked_day = self._choose_booked_day(request)
         booking = self._diary.book_appointment(request)
         if request.type is not AppointmentType.VIEWING:
             return
