@@ -39,6 +39,18 @@ def create_database_if_missing(database_url: str) -> None:
             ) from None
 
 
+def drop_database(database_url: str) -> None:
+    database_name = str(make_url(database_url).database)
+    with connect_to_server(database_url) as connection:
+        # `WITH (FORCE)` would also signal an autovacuum worker, which needs a superuser.
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+            "WHERE datname = %s AND usename = current_user",
+            [database_name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE {}").format(sql.Identifier(database_name)))
+
+
 def build_alembic_config(database_url: str) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
@@ -54,10 +66,7 @@ def create_empty_database(database_url: str) -> Iterator[str]:
     try:
         yield temporary_url
     finally:
-        with connect_to_server(database_url) as connection:
-            connection.execute(
-                sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(database_name))
-            )
+        drop_database(temporary_url)
 
 
 @contextmanager
