@@ -4,10 +4,9 @@ import pytest
 from psycopg import sql
 
 from dev.databases import connect_to_server
+from fanlight.services import health
 from tests.accounts.helpers import get_error
 from tests.support.sockets import connect_socket, wait_for_close_code
-
-FIRST_REVISION = "b0c954f0fc8e"
 
 
 @pytest.fixture
@@ -32,12 +31,15 @@ async def test_health_needs_no_token(anonymous_client, method):
     assert (await anonymous_client.request(method, "/health")).status_code == 200
 
 
-@pytest.mark.parametrize(
-    "statement",
-    ["DROP TABLE alembic_version", f"UPDATE alembic_version SET version_num = '{FIRST_REVISION}'"],
-)
-async def test_unmigrated_database_is_unhealthy(client, private_connection, statement):
-    private_connection.execute(statement)
+async def test_outdated_database_is_unhealthy(anonymous_client, private_connection, monkeypatch):
+    revisions = private_connection.execute("SELECT version_num FROM alembic_version").fetchone()
+    monkeypatch.setattr(health, "list_outdated_revisions", lambda: revisions)
+
+    assert get_error(await anonymous_client.get("/health")) == (503, "migration_required")
+
+
+async def test_unmigrated_database_is_unhealthy(client, private_connection):
+    private_connection.execute("DROP TABLE alembic_version")
 
     assert get_error(await client.get("/health")) == (503, "migration_required")
 

@@ -5,7 +5,7 @@ import sqlmodel.sql.sqltypes
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-revision: str = "b0c954f0fc8e"
+revision: str = "cfd6fb79b1c9"
 down_revision: str | None = None
 
 
@@ -17,9 +17,35 @@ def upgrade() -> None:
         sa.Column("invite_code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("last_change_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("invite_code"),
     )
+    op.create_table(
+        "attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "sign_in",
+                "confirm_password",
+                "join_agency",
+                "request_reset",
+                "confirm_reset",
+                "send_invitation",
+                name="attemptaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("client_ip", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_attempts_client_ip"), "attempts", ["client_ip"], unique=False)
+    op.create_index(op.f("ix_attempts_email"), "attempts", ["email"], unique=False)
     op.create_table(
         "database_state",
         sa.Column("epoch", sa.Uuid(), nullable=False),
@@ -40,6 +66,46 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("email"),
     )
+    op.create_table(
+        "import_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "table_name",
+            sa.Enum("people", "properties", name="importtable", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("file_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "running",
+                "completed",
+                "interrupted",
+                "undone",
+                name="importstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("processed_count", sa.Integer(), nullable=False),
+        sa.Column("added_count", sa.Integer(), nullable=False),
+        sa.Column("duplicate_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.Column("warning_count", sa.Integer(), nullable=False),
+        sa.Column("removed_count", sa.Integer(), nullable=False),
+        sa.Column("agency_id", sa.Uuid(), nullable=False),
+        sa.Column("heartbeat_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id"],
+            ["agencies.id"],
+        ),
+        sa.PrimaryKeyConstraint("id", "agency_id"),
+    )
+    op.create_index(op.f("ix_import_runs_agency_id"), "import_runs", ["agency_id"], unique=False)
     op.create_table(
         "members",
         sa.Column("deleted", sa.Boolean(), nullable=False),
@@ -95,7 +161,7 @@ def upgrade() -> None:
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
         sa.Column("device_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("last_seen_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
@@ -122,7 +188,17 @@ def upgrade() -> None:
         op.f("ix_auth_sessions_account_id"), "auth_sessions", ["account_id"], unique=False
     )
     op.create_table(
+        "password_reset_codes",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("account_id"),
+    )
+    op.create_table(
         "people",
+        sa.Column("import_id", sa.Uuid(), nullable=True),
+        sa.Column("imported_version", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.Column("agency_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -253,6 +329,8 @@ def upgrade() -> None:
     )
     op.create_table(
         "properties",
+        sa.Column("import_id", sa.Uuid(), nullable=True),
+        sa.Column("imported_version", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.Column("agency_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -380,6 +458,7 @@ def upgrade() -> None:
         ["agency_id", "updated_at"],
         unique=False,
     )
+    op.create_index("ix_appointments_starts_at", "appointments", ["starts_at"], unique=False)
     op.create_table(
         "deals",
         sa.Column("deleted", sa.Boolean(), nullable=False),
@@ -527,6 +606,20 @@ def upgrade() -> None:
         "activities",
         ["agency_id", "updated_at"],
         unique=False,
+    )
+    op.create_table(
+        "known_schedules",
+        sa.Column("agency_id", sa.Uuid(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("schedule_changed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "appointment_id"],
+            ["appointments.agency_id", "appointments.id"],
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("agency_id", "appointment_id", "assignee_id"),
     )
     op.create_table(
         "offers",
@@ -729,6 +822,7 @@ def downgrade() -> None:
     op.drop_table("stage_changes")
     op.drop_index("ix_offers_agency_id_updated_at", table_name="offers")
     op.drop_table("offers")
+    op.drop_table("known_schedules")
     op.drop_index("ix_activities_agency_id_updated_at", table_name="activities")
     op.drop_table("activities")
     op.drop_index(op.f("ix_photos_property_id"), table_name="photos")
@@ -736,6 +830,7 @@ def downgrade() -> None:
     op.drop_table("photos")
     op.drop_index("ix_deals_agency_id_updated_at", table_name="deals")
     op.drop_table("deals")
+    op.drop_index("ix_appointments_starts_at", table_name="appointments")
     op.drop_index("ix_appointments_agency_id_updated_at", table_name="appointments")
     op.drop_table("appointments")
     op.drop_index("ix_properties_agency_id_updated_at", table_name="properties")
@@ -744,11 +839,17 @@ def downgrade() -> None:
     op.drop_table("tasks")
     op.drop_index("ix_people_agency_id_updated_at", table_name="people")
     op.drop_table("people")
+    op.drop_table("password_reset_codes")
     op.drop_index(op.f("ix_auth_sessions_account_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("processed_changes")
     op.drop_index("ix_members_agency_id_updated_at", table_name="members")
     op.drop_table("members")
+    op.drop_index(op.f("ix_import_runs_agency_id"), table_name="import_runs")
+    op.drop_table("import_runs")
     op.drop_table("accounts")
     op.drop_table("database_state")
+    op.drop_index(op.f("ix_attempts_email"), table_name="attempts")
+    op.drop_index(op.f("ix_attempts_client_ip"), table_name="attempts")
+    op.drop_table("attempts")
     op.drop_table("agencies")
