@@ -4,10 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
-import { loadNextPage } from '@/components/common/PagedList';
 import { QueryResult } from '@/components/common/QueryResult';
 import { Section } from '@/components/common/Section';
-import { TextLink } from '@/components/common/TextLink';
+import { ShowMoreLink } from '@/components/common/ShowMoreLink';
 import { useMemberNames } from '@/hooks/useMembers';
 import { useTimelineQuery } from '@/hooks/useTimeline';
 import type { RecordLink } from '@/types/records';
@@ -63,9 +62,7 @@ export function Timeline({ link }: TimelineProps) {
           )
         }
       </QueryResult>
-      {query.hasNextPage && (
-        <TextLink label={t('activity.timeline.showEarlier')} onPress={() => loadNextPage(query)} />
-      )}
+      <ShowMoreLink query={query} label={t('activity.timeline.showEarlier')} />
     </>
   );
 }

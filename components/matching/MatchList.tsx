@@ -2,10 +2,9 @@ import partition from 'lodash/partition';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { loadNextPage } from '@/components/common/PagedList';
 import { QueryResult } from '@/components/common/QueryResult';
 import { Section } from '@/components/common/Section';
-import { TextLink } from '@/components/common/TextLink';
+import { ShowMoreLink } from '@/components/common/ShowMoreLink';
 import { NEAR_MISS_PERCENT } from '@/constants/matching';
 import type { PagedQuery } from '@/hooks/useLocalQuery';
 import type { MatchDetails } from '@/types/matching';
@@ -44,9 +43,7 @@ export function MatchList<Match extends MatchDetails & { id: string }>({
             {renderCards(nearMisses)}
           </Section>
         )}
-        {query.hasNextPage && (
-          <TextLink label={t('common.showMore')} onPress={() => loadNextPage(query)} />
-        )}
+        <ShowMoreLink query={query} />
       </>
     );
   }

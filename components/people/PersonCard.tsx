@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Badge } from '@/components/common/Badge';
@@ -10,13 +9,14 @@ import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { PERSON_ROLE_HUES } from '@/constants/records';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { ListedPerson } from '@/services/people.service';
 import { formatPersonName, joinDetails } from '@/utils/labels';
 import { getRecordPath } from '@/utils/routes';
 
 import { CallButton } from './CallButton';
 
-const MIN_WIDTH_FOR_POSTCODE = 360;
+
 
 export const PersonCard = memo(function PersonCard({ person }: { person: ListedPerson }) {
   const { t } = useTranslation();
@@ -24,8 +24,8 @@ export const PersonCard = memo(function PersonCard({ person }: { person: ListedP
   const phone = person.phones.at(0);
   const [role, ...otherRoles] = person.roles;
   const roleSuffix = otherRoles.length > 0 ? ` +${otherRoles.length}` : '';
-  const isWide = useSafeAreaFrame().width >= MIN_WIDTH_FOR_POSTCODE;
-  const details = joinDetails(phone ?? person.emails.at(0), isWide && person.postcode);
+  const isNarrow = useIsNarrowScreen();
+  const details = joinDetails(phone ?? person.emails.at(0), !isNarrow && person.postcode);
 
   return (
     <Card style={styles.card}>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { QueryResult } from '@/components/common/QueryResult';
 import { Section } from '@/components/common/Section';
+import { ShowMoreLink } from '@/components/common/ShowMoreLink';
 import { FailedPhotoCards } from '@/components/photos/FailedPhotoCards';
 import { useChangeGroupsQuery, useFailedGroupActions } from '@/hooks/useChangeGroups';
 
 import { FailedGroupCard } from './FailedGroupCard';
-import { ShowMoreGroups } from './ShowMoreGroups';
 
 export function AttentionSection() {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function AttentionSection() {
       <QueryResult query={query} skeletonRowCount={1}>
         {(groups) => groups.map((group) => <FailedGroupCard key={group.id} group={group} />)}
       </QueryResult>
-      <ShowMoreGroups query={query} />
+      <ShowMoreLink query={query} />
       <FailedPhotoCards />
     </Section>
   );

@@ -1,21 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/common/Icon';
-import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
-import type { Emblem } from '@/constants/records';
-import { SIZES } from '@/constants/theme';
-import { useTheme } from '@/context/ThemeContext';
+import { Banner, type BannerContent } from '@/components/common/Banner';
 import { useFailedCount, useSyncProblem, useWaitingCount } from '@/hooks/useSync';
 
 import { ATTENTION_EMBLEM, STATUS_EMBLEMS } from './syncEmblems';
 
-interface BannerContent extends Emblem {
-  message: string;
-  note: string;
-}
+
 
 function useBannerContent(): BannerContent | null {
   const { t } = useTranslation();
@@ -39,42 +30,7 @@ function useBannerContent(): BannerContent | null {
 }
 
 export function SyncBanner() {
-  const { hues } = useTheme();
   const content = useBannerContent();
 
-  if (!content) {
-    return null;
-  }
-  const { icon, hue, message, note } = content;
-  return (
-    <Touchable
-      aria-live="polite"
-      feedback="fade"
-      onPress={() => router.navigate('/sync')}
-      style={[styles.banner, { backgroundColor: hues[hue].tint }]}
-    >
-      <Icon name={icon} hue={hue} />
-      <Text variant="label" hue={hue} isCompact style={styles.message}>
-        {message}
-      </Text>
-      {note ? (
-        <Text variant="label" hue={hue} isCompact style={styles.note}>
-          {note}
-        </Text>
-      ) : null}
-    </Touchable>
-  );
+  return content && <Banner {...content} onPress={() => router.navigate('/sync')} />;
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    minHeight: SIZES.touchTarget,
-    paddingHorizontal: SIZES.headerGutter,
-    paddingVertical: 4,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 9,
-  },
-  message: { flex: 1 },
-  note: { textAlign: 'right' },
-});

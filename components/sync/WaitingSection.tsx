@@ -5,29 +5,26 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { QueryResult } from '@/components/common/QueryResult';
 import { Section } from '@/components/common/Section';
+import { ShowMoreLink } from '@/components/common/ShowMoreLink';
 import { WaitingPhotoRows } from '@/components/photos/WaitingPhotoRows';
 import { TABLE_EMBLEMS } from '@/constants/records';
 import { useChangeGroupsQuery } from '@/hooks/useChangeGroups';
 import { useToday } from '@/hooks/useClock';
 import type { ChangeGroup } from '@/types/changeGroups';
 import { describeAction } from '@/utils/changeText';
-import { formatDayAndTime, formatTime, isSameDay } from '@/utils/dates';
+import { formatRecentTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/labels';
 
-import { ShowMoreGroups } from './ShowMoreGroups';
 
 function WaitingGroupRow({ group }: { group: ChangeGroup }) {
   const today = useToday();
-  const { createdAt } = group;
   const [change] = group.changes;
-  const time = isSameDay(createdAt, today)
-    ? formatTime(createdAt)
-    : formatDayAndTime(createdAt, today);
+  
 
   return (
     <ListRow
       title={describeAction(change)}
-      subtitle={joinDetails(change.recordName, time)}
+      subtitle={joinDetails(change.recordName, formatRecentTime(group.createdAt, today))}
       leading={<IconTile {...TABLE_EMBLEMS[change.table]} />}
     />
   );
@@ -48,7 +45,7 @@ export function WaitingSection() {
           </RowCard>
         )}
       </QueryResult>
-      <ShowMoreGroups query={query} />
+      <ShowMoreLink query={query} />
       <WaitingPhotoRows />
     </Section>
   );
