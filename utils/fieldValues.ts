@@ -7,17 +7,17 @@ const MONEY_FIELD_PATTERN = /^(value|amount)$|price$/;
 
 const CHOICE_LABEL_KEYS = {
   type: ['records.appointmentType', 'sync.values.activityType'],
-  status: ['records.propertyStatus', 'records.appointmentStatus', 'sync.values.offerStatus'],
+  status: ['records.propertyStatus', 'records.appointmentStatus', 'offers.status'],
   stage: ['records.stage'],
   kind: ['records.propertyKind'],
   roles: ['records.personRole'],
   buyer_position: ['records.buyerPosition'],
-  requirement_kind: ['sync.values.requirementKind'],
+  requirement_kind: ['matching.requirements.kind'],
   marketing_consent: ['sync.values.marketingConsent'],
-  valuation_outcome: ['sync.values.valuationOutcome'],
-  call_outcome: ['sync.values.callOutcome'],
-  interest: ['sync.values.interest'],
-  price_opinion: ['sync.values.priceOpinion'],
+  valuation_outcome: ['valuations.outcome'],
+  call_outcome: ['activity.call.outcome'],
+  interest: ['feedback.interest'],
+  price_opinion: ['feedback.priceOpinion'],
 } as const;
 
 function isChoiceField(field: string): field is keyof typeof CHOICE_LABEL_KEYS {

@@ -80,7 +80,7 @@ function getAppointmentBadge(appointment: Appointment): EntryDescription['badge'
   const { status, valuation_outcome: outcome } = appointment;
   if (status === 'attended' && outcome) {
     const hue = outcome === 'instructed' ? 'green' : 'red';
-    return { label: t(`activity.timeline.valuationOutcome.${outcome}`), hue };
+    return { label: t(`valuations.outcome.${outcome}`), hue };
   }
   return status === 'booked'
     ? undefined
