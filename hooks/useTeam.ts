@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { readSetupProgress, type SetupProgress } from '@/services/agencySetup.service';
 import { type BranchSummary, readBranchSummary } from '@/services/branchSummary.service';
 import {
   fetchLastSyncTimes,
@@ -61,4 +62,12 @@ export function useInviteCode(): InviteCode {
     read: readInviteCode,
   });
   return { code, isUnverified: isOffline || isError };
+}
+
+export function useSetupProgress(): SetupProgress | undefined {
+  return useLocalQuery({
+    key: ['team', 'setupProgress'],
+    tables: ['people', 'properties'],
+    read: readSetupProgress,
+  }).data;
 }
