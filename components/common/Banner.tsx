@@ -15,7 +15,13 @@ export interface BannerContent extends Emblem {
 }
 
 /** A full-width strip below a screen's header. */
-export function Banner({ icon, hue, message, note, onPress }: BannerContent & { onPress: () => void }) {
+export function Banner({
+  icon,
+  hue,
+  message,
+  note,
+  onPress,
+}: BannerContent & { onPress: () => void }) {
   const { hues } = useTheme();
 
   return (

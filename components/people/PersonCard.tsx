@@ -16,8 +16,6 @@ import { getRecordPath } from '@/utils/routes';
 
 import { CallButton } from './CallButton';
 
-
-
 export const PersonCard = memo(function PersonCard({ person }: { person: ListedPerson }) {
   const { t } = useTranslation();
   const name = formatPersonName(person);

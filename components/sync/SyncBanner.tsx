@@ -6,8 +6,6 @@ import { useFailedCount, useSyncProblem, useWaitingCount } from '@/hooks/useSync
 
 import { ATTENTION_EMBLEM, STATUS_EMBLEMS } from './syncEmblems';
 
-
-
 function useBannerContent(): BannerContent | null {
   const { t } = useTranslation();
   const problem = useSyncProblem();

@@ -15,11 +15,9 @@ import { describeAction } from '@/utils/changeText';
 import { formatRecentTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/labels';
 
-
 function WaitingGroupRow({ group }: { group: ChangeGroup }) {
   const today = useToday();
   const [change] = group.changes;
-  
 
   return (
     <ListRow

@@ -58,7 +58,10 @@ test('global search', async ({ openPhone }) => {
   await expect(phone.getControl('heading', 'Deals')).toBeVisible();
   await captureScreen(phone, 'search');
 
-  await phone.getControl('button', /^14 Alder Crescent/).first().click();
+  await phone
+    .getControl('button', /^14 Alder Crescent/)
+    .first()
+    .click();
   await phone.pressButton(/^Iris Calloway/);
   await phone.pressButton('Back');
   await phone.pressButton('Back');
