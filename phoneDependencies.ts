@@ -16,6 +16,7 @@ import { secureStore } from '@/services/device/secureStore';
 import { openEncryptedConnection } from '@/services/device/sqlite';
 import { createSystemEvents } from '@/services/device/systemEvents';
 import { systemLinks } from '@/services/device/systemLinks';
+import { systemUi } from '@/services/device/systemUi';
 import type { Dependencies } from '@/types/dependencies';
 
 export function createPhoneDependencies(apiUrl: string): Dependencies {
@@ -37,6 +38,7 @@ export function createPhoneDependencies(apiUrl: string): Dependencies {
     appLockDevice: createAppLockDevice(),
     documentSharer: createDocumentSharer(),
     fileTransfer: createFileTransfer(),
+    systemUi,
     DatePicker: NativeDatePicker,
     SafeAreaProvider,
     SheetTextInput: BottomSheetTextInput,

@@ -13,7 +13,12 @@ import { createBrowserFileTransfer } from './stand-ins/fileTransfer';
 import { PhoneFrame } from './stand-ins/PhoneFrame';
 import { createBrowserPhotoDevice } from './stand-ins/photoDevice';
 import { createBrowserPushGateway } from './stand-ins/pushGateway';
-import { browserSecureStore, browserSystemEvents, browserSystemLinks } from './stand-ins/system';
+import {
+  browserSecureStore,
+  browserSystemEvents,
+  browserSystemLinks,
+  browserSystemUi,
+} from './stand-ins/system';
 
 export function createBrowserDependencies(): Dependencies {
   return {
@@ -34,6 +39,7 @@ export function createBrowserDependencies(): Dependencies {
     appLockDevice: createBrowserAppLockDevice(),
     documentSharer: createBrowserDocumentSharer(),
     fileTransfer: createBrowserFileTransfer(),
+    systemUi: browserSystemUi,
     DatePicker: BrowserDatePicker,
     SafeAreaProvider: PhoneFrame,
     SheetTextInput: TextInput,

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 
 import { t } from '@/locales';
 import { getErrorMessage } from '@/utils/errorMessages';
@@ -18,13 +20,27 @@ export interface ToastContent {
   durationMs?: number;
 }
 
+/** The height of the toast at the top of the screen, or 0 without one. */
+export const useTopToastStore = create<{ height: number }>(() => ({ height: 0 }));
+
+/** Returns the space to leave for a top toast. It never shrinks, so nothing moves as one hides. */
+export function useTopToastClearance(): number {
+  const height = useTopToastStore((state) => state.height);
+  const [clearance, setClearance] = useState(height);
+  if (height > clearance) {
+    setClearance(height);
+  }
+  return clearance;
+}
+
 export function showToast(content: ToastContent): void {
   const defaultDurationMs = content.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
   // The caller often opens or closes a sheet next. At the bottom, a toast would cover that sheet.
+  // An error lasts long, and would cover "+" or a form's links.
   setTimeout(() =>
     Toast.show({
       props: content,
-      position: hasOpenSheet() ? 'top' : 'bottom',
+      position: content.tone === 'error' || hasOpenSheet() ? 'top' : 'bottom',
       visibilityTime: content.durationMs ?? defaultDurationMs,
     }),
   );

@@ -21,7 +21,7 @@ export const useStartedCallStore = create<{ startedCall: CallSubject | null }>((
   startedCall: null,
 }));
 
-/** Each action resolves to whether the phone's app opened, and shows an error if it did not. */
+/** Each action resolves to whether the phone's app opened, and shows an error if it could not. */
 interface ContactActions {
   startCall: (phone: string, subject?: CallSubject) => Promise<boolean>;
   composeText: (phone: string, body?: string) => Promise<boolean>;
@@ -31,8 +31,7 @@ interface ContactActions {
 function createContactActions(systemLinks: SystemLinks): ContactActions {
   async function openUrl(url: string): Promise<boolean> {
     try {
-      await systemLinks.openUrl(url);
-      return true;
+      return await systemLinks.openUrl(url);
     } catch {
       showToast({ tone: 'error', message: t('errors.noAppForLink') });
       return false;

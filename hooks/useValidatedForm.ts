@@ -6,8 +6,11 @@ import {
   useFormik,
   yupToFormErrors,
 } from 'formik';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { type Schema, ValidationError } from 'yup';
+
+import { t } from '@/locales';
 
 export interface ValidatedFormOptions<Values, ValidValues> {
   initialValues: Values;
@@ -37,7 +40,7 @@ export function useValidatedForm<Values extends FormikValues, ValidValues>({
   // A second tap can arrive before React renders Formik's `isSubmitting`.
   const isSubmittingRef = useRef(false);
 
-  return useFormik({
+  const form = useFormik({
     initialValues,
     validate: (values) => findErrors(schema, values),
     async onSubmit(values, helpers) {
@@ -52,4 +55,14 @@ export function useValidatedForm<Values extends FormikValues, ValidValues>({
       }
     },
   });
+
+  // VoiceOver has no live regions, so it would not mention the errors that appear.
+  const isRejected = form.submitCount > 0 && !form.isSubmitting && !form.isValid;
+  useEffect(() => {
+    if (isRejected) {
+      AccessibilityInfo.announceForAccessibility(t('form.checkFields'));
+    }
+  }, [isRejected, form.submitCount]);
+
+  return form;
 }

@@ -7,6 +7,7 @@ import { SafeAreaFrameContext } from 'react-native-safe-area-context';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import type { Preferences } from '@/constants/preferences';
+import { systemUi } from '@/services/device/systemUi';
 import type { Dependencies } from '@/types/dependencies';
 
 import { DEFAULT_NOW, setCurrentTime } from './clock';
@@ -36,6 +37,7 @@ function createPhone(options: RenderOptions) {
   const server = options.server ?? new InMemoryServer(options.tables);
   const dependencies = {
     ...createFakeDependencies(server),
+    systemUi,
     DatePicker: options.DatePicker ?? FakeDatePicker,
     SafeAreaProvider: FakeSafeAreaProvider,
     SheetTextInput: BottomSheetTextInput,

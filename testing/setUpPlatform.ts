@@ -14,6 +14,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
+// jest-expo's mock of the native module lacks the Android function.
+jest.mock('expo-haptics');
+
 // FlashList renders no rows until it has measured itself, and its own Jest set-up is broken.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -10,6 +10,7 @@ import type { PushGateway } from './device/notifications';
 import type { PhotoDevice } from './device/photos';
 import type { SecureStore, SqliteConnection } from './device/storage';
 import type { SystemEvents, SystemLinks } from './device/system';
+import type { SystemUi } from './device/systemUi';
 import type { RealtimeConnection, RealtimeOptions } from './sync';
 
 export interface DatePickerProps {
@@ -42,6 +43,7 @@ export interface ServiceDependencies {
 
 /** Everything that an entry point passes to `Root`. */
 export interface Dependencies extends ServiceDependencies {
+  systemUi: SystemUi;
   DatePicker: ComponentType<DatePickerProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   SheetTextInput: ComponentType<TextInputProps>;

@@ -1,5 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+
+import { CoverableView } from '@/components/common/CoverableView';
 
 import { LockScreen } from './LockScreen';
 import { useAppLock } from './useAppLock';
@@ -14,9 +16,9 @@ export function AppLockGate({ children }: PropsWithChildren) {
 
   return (
     <>
-      <View aria-hidden={isCovered} style={styles.fill}>
+      <CoverableView isCovered={isCovered} style={styles.content}>
         {children}
-      </View>
+      </CoverableView>
       {isCovered && <LockScreen isLocked={status === 'locked'} onUnlock={requestUnlock} />}
     </>
   );
@@ -24,5 +26,5 @@ export function AppLockGate({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   // The stacking context keeps a descendant with its own `zIndex` below the lock screen.
-  fill: { flex: 1, isolation: 'isolate' },
+  content: { isolation: 'isolate' },
 });

@@ -1,7 +1,6 @@
-import noop from 'lodash/noop';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '@/components/auth/BrandMark';
 import { Button } from '@/components/common/Button';
@@ -22,7 +21,7 @@ export function LockScreen({ isLocked, onUnlock }: LockScreenProps) {
   const { bottomInset } = useBottomLayout();
 
   // Neither the back button nor the keyboard may act on the covered screen.
-  useBackButton(noop, isLocked);
+  useBackButton(BackHandler.exitApp, isLocked);
   useEffect(() => {
     if (isLocked) {
       Keyboard.dismiss();

@@ -24,6 +24,8 @@ export function FilterChips<Value>({
   return (
     <ScrollView
       horizontal
+      // iOS ignores a tap on the status bar if two scroll views accept it.
+      scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}

@@ -21,16 +21,18 @@ export function Notice({ message, hue = 'amber', icon = 'warning-outline', actio
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: hues[hue].tint }]}>
       <Icon name={icon} hue={hue} size={19} />
-      <Text variant="label" hue={hue} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable feedback="fade" onPress={action.onPress} style={styles.action}>
-          <Text variant="label" hue={hue} style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={styles.body}>
+        <Text variant="label" hue={hue} style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable feedback="fade" onPress={action.onPress} style={styles.action}>
+            <Text variant="label" hue={hue} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -43,12 +45,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
   },
-  message: { flex: 1, paddingVertical: 11, fontWeight: '600' },
+  // A long action moves below the message instead of narrowing it.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  message: { flexGrow: 1, flexBasis: 165, paddingVertical: 11, fontWeight: '600' },
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
-    maxWidth: '35%',
+    maxWidth: '100%',
     justifyContent: 'center',
   },
-  actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
+  actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, COMPACT_FONT_SCALE, type Hue, TYPOGRAPHY } from '@/constants/theme';
@@ -6,6 +7,7 @@ import { useTheme } from '@/context/ThemeContext';
 const MAX_FONT_SCALE = 2;
 
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: keyof typeof TYPOGRAPHY;
   color?: ColorName;
   /** Takes precedence over `color`. */

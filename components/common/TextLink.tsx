@@ -4,10 +4,13 @@ import { SIZES } from '@/constants/theme';
 
 import type { Action } from './Button';
 import { Text, type TextProps } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface TextLinkProps
-  extends Action, Pick<TextProps, 'variant' | 'color' | 'hue' | 'aria-label'> {
+  extends
+    Action,
+    Pick<TextProps, 'variant' | 'color' | 'hue' | 'aria-label'>,
+    Pick<TouchableProps, 'cancelable'> {
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,15 +21,10 @@ export function TextLink({
   color = 'accentText',
   hue,
   style,
-  'aria-label': accessibleLabel,
+  ...touchableProps
 }: TextLinkProps) {
   return (
-    <Touchable
-      aria-label={accessibleLabel}
-      feedback="fade"
-      onPress={onPress}
-      style={[styles.link, style]}
-    >
+    <Touchable {...touchableProps} feedback="fade" onPress={onPress} style={[styles.link, style]}>
       <Text variant={variant} color={color} hue={hue}>
         {label}
       </Text>

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
@@ -17,15 +17,16 @@ export interface FieldProps {
 
 /** Puts a label above a control, and its error or hint below. */
 export function Field({
+  ref,
   label,
   isLabelHidden,
   hint,
   error,
   flex,
   children,
-}: PropsWithChildren<FieldProps>) {
+}: PropsWithChildren<FieldProps> & { ref?: Ref<View> }) {
   return (
-    <View style={[styles.field, { flex }]}>
+    <View ref={ref} style={[styles.field, { flex }]}>
       {!isLabelHidden && (
         <Text variant="label" color="labelText">
           {label}

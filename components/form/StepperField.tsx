@@ -7,6 +7,7 @@ import { Input } from '@/components/common/Input';
 import { playSelectionHaptic } from '@/services/device/haptics';
 
 import { Field, FieldBox, type FieldProps } from './Field';
+import { useFieldFocus } from './useFieldFocus';
 import { useFormField } from './useFormField';
 
 interface StepperFieldProps extends Omit<FieldProps, 'error'> {
@@ -18,6 +19,7 @@ interface StepperFieldProps extends Omit<FieldProps, 'error'> {
 export function StepperField({ name, max, ...fieldProps }: StepperFieldProps) {
   const { t } = useTranslation();
   const { value, setValue, error } = useFormField<string>(name);
+  const { fieldRef, isFocused, setIsFocused } = useFieldFocus(value);
   const count = Number.parseInt(value, 10) || 0;
 
   function changeCount(difference: number): void {
@@ -26,8 +28,8 @@ export function StepperField({ name, max, ...fieldProps }: StepperFieldProps) {
   }
 
   return (
-    <Field {...fieldProps} error={error}>
-      <FieldBox hasError={Boolean(error)}>
+    <Field {...fieldProps} ref={fieldRef} error={error}>
+      <FieldBox hasError={Boolean(error)} isFocused={isFocused}>
         <IconButton
           label={t('form.decrease', { name: fieldProps.label })}
           icon="remove"
@@ -39,6 +41,8 @@ export function StepperField({ name, max, ...fieldProps }: StepperFieldProps) {
           aria-label={fieldProps.label}
           value={value}
           onChangeText={setValue}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           inputMode="numeric"
           selectTextOnFocus
           style={styles.input}

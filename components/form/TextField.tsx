@@ -1,9 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 
 import { Input } from '@/components/common/Input';
 
 import { Field, FieldBox, type FieldProps } from './Field';
+import { useFieldFocus } from './useFieldFocus';
 import { useFormField } from './useFormField';
 
 export interface TextFieldProps
@@ -27,7 +28,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { value, setValue, error } = useFormField<string>(name);
-  const [isFocused, setIsFocused] = useState(false);
+  const { fieldRef, isFocused, setIsFocused } = useFieldFocus(value);
 
   function handleBlur(): void {
     setIsFocused(false);
@@ -37,11 +38,19 @@ export function TextField({
   }
 
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} flex={flex}>
+    <Field
+      ref={fieldRef}
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={error}
+      flex={flex}
+    >
       <FieldBox hasError={Boolean(error)} isFocused={isFocused}>
         {leading ? <View style={styles.leading}>{leading}</View> : null}
         <Input
           aria-label={label}
+          accessibilityHint={error ?? hint}
           value={value}
           onChangeText={setValue}
           onFocus={() => setIsFocused(true)}

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import {
   type PropsWithChildren,
   type ReactNode,
@@ -7,19 +7,27 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, type Text, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CoverableView } from '@/components/common/CoverableView';
 import { FIXED_COLORS, MOTION, RADII, SIZES } from '@/constants/theme';
+import { useDependencies } from '@/context/DependenciesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { removeSheet, useDismissSheet, useSheetEntry, useTopSheetId } from '@/hooks/sheetStore';
+import { useTopToastClearance } from '@/hooks/toast';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useBottomLayout } from '@/hooks/useBottomLayout';
 
 import { SheetHeader } from './SheetHeader';
+import { SheetScrollView } from './SheetScrollView';
 
 const TOP_GAP = 8;
+const FOOTER_PADDING = 8;
+/** Only a vertical drag moves the sheet, which leaves a horizontal one to a row of chips. */
+const DRAG_ACTIVATION_OFFSETS: [number, number] = [-10, 10];
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -48,10 +56,13 @@ export function Sheet({
   children,
 }: SheetProps) {
   const { colors } = useTheme();
+  const { systemUi } = useDependencies();
   const { id, isClosing } = useSheetEntry();
   const isTopSheet = useTopSheetId() === id;
   const requestClose = useDismissSheet(hasUnsavedChanges);
   const sheetRef = useRef<BottomSheet>(null);
+  const titleRef = useRef<Text>(null);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
   // The library's dynamic sizing measures only the scrolling content, not a header or footer.
   const [headerHeight, setHeaderHeight] = useState(SIZES.control);
@@ -59,10 +70,10 @@ export function Sheet({
   const [footerHeight, setFooterHeight] = useState(0);
   const { bottomInset } = useBottomLayout();
   const topInset = useSafeAreaInsets().top + TOP_GAP;
-  const maxHeight = useSafeAreaFrame().height - topInset;
+  const maxHeight = useSafeAreaFrame().height - topInset - useTopToastClearance();
   const height = isFullHeight
     ? maxHeight
-    : Math.min(Math.ceil(headerHeight + contentHeight + footerHeight), maxHeight);
+    : Math.min(Math.ceil(headerHeight + contentHeight + footerHeight + bottomInset), maxHeight);
   const snapPoints = useMemo(() => [height], [height]);
 
   const animatedIndex = useSharedValue(-1);
@@ -76,8 +87,17 @@ export function Sheet({
     }
   }, [isClosing]);
 
+  function handleIndexChange(index: number): void {
+    if (index === 0) {
+      systemUi.moveScreenReaderFocus(titleRef.current);
+    }
+  }
+
   return (
-    <View aria-hidden={!isTopSheet} style={[StyleSheet.absoluteFill, isClosing && styles.closing]}>
+    <CoverableView
+      isCovered={!isTopSheet}
+      style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
         {!isClosing && (
           <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.fill} />
@@ -88,16 +108,17 @@ export function Sheet({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
+        activeOffsetY={DRAG_ACTIVATION_OFFSETS}
         animatedIndex={animatedIndex}
         animationConfigs={MOTION.spring}
         backgroundComponent={null}
-        enableBlurKeyboardOnGesture
         enableContentPanningGesture={isDraggable}
         enableDynamicSizing={false}
         enableOverDrag={false}
         enablePanDownToClose={!hasUnsavedChanges}
         handleComponent={null}
         keyboardBlurBehavior="restore"
+        onChange={handleIndexChange}
         onClose={() => removeSheet(id)}
         snapPoints={snapPoints}
         style={[styles.sheet, { backgroundColor: colors.card }]}
@@ -114,26 +135,27 @@ export function Sheet({
             style={styles.header}
             onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
           >
-            <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />
+            <SheetHeader
+              titleRef={titleRef}
+              title={title}
+              subtitle={subtitle}
+              onClose={requestClose}
+            />
             {header}
           </View>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.fill}>
-            <View
-              style={styles.content}
-              onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
-            >
-              {children}
-            </View>
-          </BottomSheetScrollView>
+          <SheetScrollView onContentHeightChange={setContentHeight}>{children}</SheetScrollView>
           <View
-            style={[styles.footer, { paddingBottom: bottomInset }]}
+            style={[
+              styles.footer,
+              { marginBottom: isKeyboardVisible ? FOOTER_PADDING : bottomInset },
+            ]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
           </View>
         </View>
       </BottomSheet>
-    </View>
+    </CoverableView>
   );
 }
 
@@ -143,6 +165,5 @@ const styles = StyleSheet.create({
   backdrop: { backgroundColor: FIXED_COLORS.backdrop },
   sheet: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   header: { paddingHorizontal: SIZES.headerGutter, paddingBottom: 8, gap: 8 },
-  content: { paddingHorizontal: SIZES.headerGutter, paddingTop: 2, paddingBottom: 6, gap: 12 },
-  footer: { paddingHorizontal: SIZES.headerGutter, paddingTop: 8, gap: 8 },
+  footer: { paddingHorizontal: SIZES.headerGutter, paddingTop: FOOTER_PADDING, gap: 8 },
 });

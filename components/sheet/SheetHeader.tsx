@@ -2,16 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
-import { Text } from '@/components/common/Text';
+import { Text, type TextProps } from '@/components/common/Text';
 import { useTheme } from '@/context/ThemeContext';
 
 interface SheetHeaderProps {
+  titleRef: TextProps['ref'];
   title: string;
   subtitle?: string;
   onClose: () => void;
 }
 
-export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps) {
+export function SheetHeader({ titleRef, title, subtitle, onClose }: SheetHeaderProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -19,7 +20,7 @@ export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps) {
       <View style={[styles.handle, { backgroundColor: colors.strongBorder }]} />
       <View style={styles.row}>
         <View style={styles.titles}>
-          <Text role="heading" variant="sheetTitle" isCompact numberOfLines={2}>
+          <Text ref={titleRef} role="heading" variant="sheetTitle" isCompact numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (

@@ -1,6 +1,7 @@
 import { type PropsWithChildren, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CoverableView } from '@/components/common/CoverableView';
 import {
   removeAllSheets,
   SheetEntryContext,
@@ -17,9 +18,7 @@ export function SheetHost({ children }: PropsWithChildren) {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={hasOpenSheet} style={styles.fill}>
-        {children}
-      </View>
+      <CoverableView isCovered={hasOpenSheet}>{children}</CoverableView>
       {sheets.map((sheet) => (
         <SheetEntryContext key={sheet.id} value={sheet}>
           {sheet.element}

@@ -6,21 +6,24 @@ import { PhotoUploadCoordinator } from '@/components/photos/PhotoUploadCoordinat
 import { SheetHost } from '@/components/sheet/SheetHost';
 import { FailedChangeToasts } from '@/components/sync/FailedChangeToasts';
 import { FirstSyncGate } from '@/components/sync/FirstSyncGate';
-import { useTheme } from '@/context/ThemeContext';
+
+import { useStackOptions } from './useStackOptions';
 
 export function AgencyNavigator() {
-  const { colors } = useTheme();
+  const stackOptions = useStackOptions();
   return (
     <SheetHost>
       <FailedChangeToasts />
       <PhotoUploadCoordinator />
       <FirstSyncGate>
-        <Stack
-          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
-        >
+        <Stack screenOptions={stackOptions}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="search" options={{ animation: 'fade' }} />
-          <Stack.Screen name="photo-viewer" options={{ animation: 'fade' }} />
+          {/* From iOS 26, a back swipe can start anywhere, and would take a zoomed photo's drag. */}
+          <Stack.Screen
+            name="photo-viewer"
+            options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+          />
         </Stack>
         <NotificationCoordinator />
         <CallLogPrompt />

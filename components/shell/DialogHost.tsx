@@ -1,10 +1,12 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, type Text as NativeText, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { CoverableView } from '@/components/common/CoverableView';
 import { Text } from '@/components/common/Text';
 import { FIXED_COLORS, RADII } from '@/constants/theme';
+import { useDependencies } from '@/context/DependenciesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { dismissDialog, type OpenDialog, useDialogStore } from '@/hooks/dialogStore';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -19,10 +21,13 @@ function Dialog({
 }: OpenDialog) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { systemUi } = useDependencies();
+  const titleRef = useRef<NativeText>(null);
   useBackButton(dismissDialog);
 
   return (
     <ScrollView
+      alwaysBounceVertical={false}
       style={[StyleSheet.absoluteFill, styles.backdrop]}
       contentContainerStyle={styles.centered}
     >
@@ -31,9 +36,10 @@ function Dialog({
         aria-modal
         aria-label={title}
         onAccessibilityEscape={dismissDialog}
-        style={[styles.dialog, { backgroundColor: colors.card }]}
+        onLayout={() => systemUi.moveScreenReaderFocus(titleRef.current)}
+        style={[styles.dialog, { backgroundColor: colors.card, borderColor: colors.border }]}
       >
-        <Text role="heading" variant="sheetTitle">
+        <Text ref={titleRef} role="heading" variant="sheetTitle">
           {title}
         </Text>
         <Text color="secondaryText" style={styles.message}>
@@ -59,18 +65,15 @@ export function DialogHost({ children }: PropsWithChildren) {
   const dialog = useDialogStore((state) => state.dialog);
   return (
     <>
-      <View aria-hidden={dialog !== null} style={styles.fill}>
-        {children}
-      </View>
+      <CoverableView isCovered={dialog !== null}>{children}</CoverableView>
       {dialog && <Dialog {...dialog} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   backdrop: { backgroundColor: FIXED_COLORS.backdrop },
   centered: { flexGrow: 1, paddingHorizontal: 28, paddingVertical: 60, justifyContent: 'center' },
-  dialog: { padding: 20, borderRadius: RADII.sheet, gap: 8 },
+  dialog: { padding: 20, borderRadius: RADII.sheet, borderWidth: 1, gap: 8 },
   message: { marginBottom: 10 },
 });

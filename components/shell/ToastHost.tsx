@@ -1,6 +1,9 @@
+import { type PropsWithChildren, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastAnimationConfig, type ToastConfig } from 'react-native-toast-message';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
@@ -8,7 +11,7 @@ import { TextLink } from '@/components/common/TextLink';
 import type { Emblem } from '@/constants/records';
 import { RADII, SHADOWS, SIZES } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { hideToast, type ToastContent } from '@/hooks/toast';
+import { hideToast, type ToastContent, useTopToastStore } from '@/hooks/toast';
 import { useBottomLayout } from '@/hooks/useBottomLayout';
 
 const TONE_EMBLEMS: Record<NonNullable<ToastContent['tone']>, Emblem> = {
@@ -16,6 +19,8 @@ const TONE_EMBLEMS: Record<NonNullable<ToastContent['tone']>, Emblem> = {
   warning: { icon: 'warning', hue: 'amber' },
   error: { icon: 'alert-circle', hue: 'red' },
 };
+
+const NO_ANIMATION: ToastAnimationConfig = { type: 'timing', duration: 0 };
 
 function ToastCard({
   tone = 'success',
@@ -59,6 +64,8 @@ function ToastCard({
           label={action.label}
           variant="bodyStrong"
           color="toastAction"
+          // The toast's swipe would otherwise take over a tap that moves by two points.
+          cancelable={false}
           onPress={runAction}
         />
       )}
@@ -66,22 +73,59 @@ function ToastCard({
   );
 }
 
+function TopToastFrame({ children }: PropsWithChildren) {
+  useEffect(() => () => useTopToastStore.setState({ height: 0 }), []);
+  return (
+    <View
+      onLayout={(event) => useTopToastStore.setState({ height: event.nativeEvent.layout.height })}
+      style={styles.frame}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Stays above the keyboard, which the library does only on iOS. */
+function BottomToastFrame({ children }: PropsWithChildren) {
+  const { aboveBarOffset } = useBottomLayout();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const paddingBottom = Math.max(keyboardHeight + SIZES.cardGap - aboveBarOffset, 0);
+  return <View style={[styles.frame, { paddingBottom }]}>{children}</View>;
+}
+
 // The library keeps a hidden toast mounted, where its button would stay focusable.
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ isVisible, position, props }) =>
-    isVisible && <ToastCard {...props} isAtBottom={position === 'bottom'} />,
+  success: ({ isVisible, position, props }) => {
+    const Frame = position === 'bottom' ? BottomToastFrame : TopToastFrame;
+    return (
+      isVisible && (
+        <Frame>
+          <ToastCard {...props} isAtBottom={position === 'bottom'} />
+        </Frame>
+      )
+    );
+  },
 };
 
 export function ToastHost() {
   const { aboveBarOffset } = useBottomLayout();
   const { top } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={top} bottomOffset={aboveBarOffset} />;
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      avoidKeyboard={false}
+      topOffset={top}
+      bottomOffset={aboveBarOffset}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   // Taps pass through to the screen or sheet below, except on the action.
+  frame: { alignSelf: 'stretch', pointerEvents: 'box-none' },
   card: {
-    alignSelf: 'stretch',
     minHeight: SIZES.addButton - 2,
     marginHorizontal: SIZES.gutter,
     paddingHorizontal: SIZES.gutter,

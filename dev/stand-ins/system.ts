@@ -1,5 +1,7 @@
 import type { SecureStore } from '@/types/device/storage';
 import type { SystemEvents, SystemLinks } from '@/types/device/system';
+import type { SystemUi } from '@/types/device/systemUi';
+import noop from 'lodash/noop';
 
 import { showSystemBanner } from './SystemBanner';
 
@@ -26,10 +28,15 @@ export const browserSystemEvents: SystemEvents = {
   },
 };
 
+/** React Native for Web has neither function. */
+export const browserSystemUi: SystemUi = { setAppearance: noop, moveScreenReaderFocus: noop };
+
 /** A browser has no dialler or share sheet, so a banner shows what a phone would open. */
 export const browserSystemLinks: SystemLinks = {
-  openUrl: async (url) =>
-    showSystemBanner({ title: 'A phone would open', body: decodeURIComponent(url) }),
+  async openUrl(url) {
+    showSystemBanner({ title: 'A phone would open', body: decodeURIComponent(url) });
+    return true;
+  },
   openAppSettings: async () =>
     showSystemBanner({ title: 'A phone would open', body: 'System settings for Fanlight' }),
   shareText: async (text) => showSystemBanner({ title: 'A phone would share', body: text }),

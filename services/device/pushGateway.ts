@@ -118,6 +118,10 @@ export function createPushGateway(): PushGateway {
 
     async registerToken(deviceId) {
       await createChannels();
+      // On Android, a request pauses the app even if it is granted, and each resume registers again.
+      if ((await getPermission()).isGranted) {
+        return deviceId;
+      }
       return convertSettings(await notifee.requestPermission()).isGranted ? deviceId : null;
     },
 

@@ -27,7 +27,10 @@ export function createFakeSystemLinks() {
   return {
     openedUrls,
     sharedTexts,
-    openUrl: async (url: string) => void openedUrls.push(url),
+    async openUrl(url: string) {
+      openedUrls.push(url);
+      return true;
+    },
     openAppSettings: async () => void openedUrls.push('app-settings:'),
     shareText: async (text: string) => void sharedTexts.push(text),
   };

@@ -6,8 +6,8 @@ export interface SystemEvents {
 }
 
 export interface SystemLinks {
-  /** Opens a `tel:`, `sms:` or `mailto:` URL. Rejects if no app handles it. */
-  openUrl: (url: string) => Promise<void>;
+  /** Resolves to false if the user cancels the system's prompt. Rejects if no app handles `url`. */
+  openUrl: (url: string) => Promise<boolean>;
   openAppSettings: () => Promise<void>;
   shareText: (text: string) => Promise<void>;
 }

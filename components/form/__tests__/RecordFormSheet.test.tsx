@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
 import { fillField, pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
@@ -9,6 +10,12 @@ async function startNewPerson() {
   await pressButton('Person');
   await fillField('First name', 'Ann');
   return device;
+}
+
+function resizeSheet(height: number) {
+  return fireEventAsync(screen.getByTestId('sheet-scroll-view'), 'layout', {
+    nativeEvent: { layout: { height } },
+  });
 }
 
 describe('RecordFormSheet', () => {
@@ -22,6 +29,32 @@ describe('RecordFormSheet', () => {
     await runSync();
 
     expect(server.store.listRecords('people')).toHaveLength(1);
+  });
+
+  it('scrolls to the focused field when the keyboard shrinks the sheet', async () => {
+    await startNewPerson();
+    jest
+      .mocked(View.prototype.measureLayout)
+      .mockImplementation((_ancestor, onSuccess) => onSuccess(0, 500, 358, 70));
+    await resizeSheet(640);
+    await fireEventAsync(screen.getByLabelText('Last name'), 'focus');
+
+    await resizeSheet(300);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 278, animated: false });
+  });
+
+  it('announces a rejected save to screen readers', async () => {
+    await startNewPerson();
+    await fillField('First name', '');
+
+    await pressButton('Save person');
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        'Not saved. Check the fields marked above.',
+      ),
+    );
   });
 
   it('keeps the typed text when the user declines to discard it', async () => {

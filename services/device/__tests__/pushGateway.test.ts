@@ -49,7 +49,15 @@ describe('createPushGateway', () => {
     },
   );
 
+  it('does not request a permission that is already granted', async () => {
+    await createPushGateway().registerToken('device-1');
+
+    expect(notifee.requestPermission).not.toHaveBeenCalled();
+  });
+
   it('creates the channels before it requests permission', async () => {
+    mockSettings({ authorizationStatus: AuthorizationStatus.NOT_DETERMINED });
+
     await createPushGateway().registerToken('device-1');
 
     expect(notifee.createChannels.mock.invocationCallOrder[0]).toBeLessThan(
