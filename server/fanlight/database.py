@@ -1,3 +1,5 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import TypedDict
 
 from sqlalchemy import URL, exc, make_url
@@ -63,3 +65,14 @@ def create_database_engine(database_url: str) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def open_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
+    """Run one transaction on its own engine, for a command that runs without the server."""
+    engine = create_database_engine(database_url)
+    try:
+        async with create_session_factory(engine).begin() as session:
+            yield session
+    finally:
+        await engine.dispose()

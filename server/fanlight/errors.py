@@ -24,6 +24,11 @@ class DeviceRevokedError(DomainError):
     code = "device_revoked"
 
 
+class ServerRestoredError(DomainError):
+    status_code = HTTPStatus.UNAUTHORIZED
+    code = "server_restored"
+
+
 class InvalidCredentialsError(DomainError):
     status_code = HTTPStatus.UNAUTHORIZED
     code = "invalid_credentials"
@@ -162,6 +167,31 @@ class InvalidInputError(DomainError):
 class InvalidReferenceError(DomainError):
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "invalid_reference"
+
+
+class OpenDealError(DomainError):
+    status_code = HTTPStatus.CONFLICT
+    code = "open_deal"
+
+
+class InvalidImageError(DomainError):
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "invalid_image"
+
+
+class PhotoTooLargeError(DomainError):
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = "photo_too_large"
+
+
+class StorageUnavailableError(DomainError):
+    status_code = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "storage_unavailable"
+
+
+class MigrationRequiredError(DomainError):
+    status_code = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "migration_required"
 
 
 def describe_validation_errors(errors: Iterable[Mapping[str, Any]]) -> str:

@@ -4,6 +4,7 @@ import json
 import logging
 import time
 import traceback
+import warnings
 from datetime import UTC, datetime
 from http import HTTPStatus
 
@@ -54,6 +55,8 @@ def configure_logging() -> None:
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.getLogger("fanlight").setLevel(logging.INFO)
+    # A library's warning can quote its input: openpyxl's include cell values.
+    warnings.simplefilter("ignore")
 
     uvicorn_logger = logging.getLogger("uvicorn")
     uvicorn_logger.handlers.clear()

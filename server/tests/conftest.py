@@ -3,8 +3,10 @@
 from contextlib import AsyncExitStack
 from ipaddress import ip_network
 
+import hypothesis
 import psycopg
 import pytest
+from sqlalchemy import text
 
 from dev.databases import create_temporary_database
 from dev.mail import InMemoryMailGateway
@@ -14,8 +16,21 @@ from fanlight.gateways import Gateways
 from fanlight.gateways.photo_storage import DiskPhotoStorage
 from tests.support.api_client import ApiClient
 from tests.support.live_server import serve_app
+from tests.support.records import populate_every_table
 
 DOCUMENTATION_ADDRESSES = ip_network("2001:db8::/64").hosts()
+
+# The examples of one test share its agency, which only makes the stored records more varied.
+hypothesis.settings.register_profile(
+    "fanlight",
+    deadline=None,
+    derandomize=True,
+    suppress_health_check=[
+        hypothesis.HealthCheck.function_scoped_fixture,
+        hypothesis.HealthCheck.too_slow,
+    ],
+)
+hypothesis.settings.load_profile("fanlight")
 
 
 @pytest.fixture(scope="session")
@@ -50,6 +65,15 @@ async def base_url(app):
 @pytest.fixture
 def session_factory(app):
     return app.state.resources.session_factory
+
+
+@pytest.fixture
+def execute_sql(session_factory):
+    async def execute_statement(statement, **parameters):
+        async with session_factory.begin() as session:
+            return await session.exec(text(statement), params=parameters)
+
+    return execute_statement
 
 
 @pytest.fixture
@@ -110,3 +134,8 @@ async def other_agency_client(create_client):
     await client.register_account("Rhys Morgan")
     await client.create_agency("Other Estates")
     return client
+
+
+@pytest.fixture
+async def records(admin_client):
+    return await populate_every_table(admin_client)

@@ -8,7 +8,7 @@ import pytest
 from dev.databases import create_temporary_database
 from dev.demo.seed import build_history, seed_database
 from dev.settings import DevSettings
-from fanlight.gateways.photo_storage import StorageUnavailableError
+from fanlight.errors import StorageUnavailableError
 
 # A Sunday on which the clocks change.
 NOW = datetime.fromisoformat("2026-03-29T10:52:00+01:00")
@@ -107,14 +107,13 @@ async def test_second_run_adds_nothing(demo_settings):
     assert fetch_rows(demo_settings, "SELECT count(*) FROM people") == [(151,)]
 
 
-async def test_interrupted_run_leaves_no_records(tmp_path):
-    with create_temporary_database(DevSettings().database_url) as database_url:
-        settings = DevSettings(database_url=database_url, photo_directory=tmp_path)
+async def test_interrupted_run_leaves_no_records(private_database_url, tmp_path):
+    settings = DevSettings(database_url=private_database_url, photo_directory=tmp_path)
 
-        with patch("os.fsync", side_effect=OSError), pytest.raises(StorageUnavailableError):
-            await seed_database(settings, now=NOW)
+    with patch("os.fsync", side_effect=OSError), pytest.raises(StorageUnavailableError):
+        await seed_database(settings, now=NOW)
 
-        assert fetch_rows(settings, "SELECT id FROM accounts UNION SELECT id FROM agencies") == []
+    assert fetch_rows(settings, "SELECT id FROM accounts UNION SELECT id FROM agencies") == []
 
 
 def test_history_is_deterministic():

@@ -8,10 +8,10 @@ from zipfile import ZipFile
 
 import pytest
 
-from tests.photos.uploads import build_image, get_error
-from tests.support.api_client import PASSWORD, build_update, generate_id
+from tests.support.api_client import PASSWORD, build_update, generate_id, get_error
 from tests.support.files import build_people_csv, import_file
-from tests.support.records import get_outcome, populate_every_table
+from tests.support.photos import build_image
+from tests.support.records import get_outcome
 
 
 class Access(Enum):
@@ -106,11 +106,6 @@ def find_ids(response, ids):
         archive = ZipFile(BytesIO(content))
         content = b"".join(name.encode() + archive.read(name) for name in archive.namelist())
     return [key for key, value in ids.items() if value.encode() in content]
-
-
-@pytest.fixture
-async def records(admin_client):
-    return await populate_every_table(admin_client)
 
 
 @pytest.fixture

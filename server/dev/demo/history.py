@@ -4,15 +4,14 @@ from collections import Counter, defaultdict
 from datetime import date, datetime, time, timedelta
 from random import Random
 from uuid import UUID, uuid5
-from zoneinfo import ZoneInfo
 
 from pydantic_core import to_jsonable_python
 
+from fanlight.models.field_types import UK_TIME_ZONE
 from fanlight.models.sync import Change, Operation
 from fanlight.models.synced import TableName
 from fanlight.services.rows import Row
 
-TIME_ZONE = ZoneInfo("Europe/London")
 RANDOM_SEED = 1767
 ID_NAMESPACE = UUID("7d1c3a52-0f0b-4c0e-9a57-5b6f1c2e8d44")
 DEVICE_ID = uuid5(ID_NAMESPACE, "device")
@@ -40,13 +39,13 @@ class History:
 
     def get_time(self, day: int, local_time: str) -> datetime:
         """Return `local_time` on `day`. Day 0 is today, even if that is not a business day."""
-        local_date = self.now.astimezone(TIME_ZONE).date()
+        local_date = self.now.astimezone(UK_TIME_ZONE).date()
         step = timedelta(days=1 if day > 0 else -1)
         for _ in range(abs(day)):
             local_date += step
             while not is_business_day(local_date):
                 local_date += step
-        return datetime.combine(local_date, time.fromisoformat(local_time), TIME_ZONE)
+        return datetime.combine(local_date, time.fromisoformat(local_time), UK_TIME_ZONE)
 
     def choose_time(self, day: int) -> datetime:
         """Return a random time from 09:00 to 16:00 on `day`."""

@@ -18,7 +18,7 @@ from dev.demo.properties import add_properties
 from dev.demo.schedule import RandomScheduler, add_fixed_appointments
 from dev.demo.tasks import add_tasks
 from fanlight.config import Settings
-from fanlight.database import create_database_engine, create_session_factory
+from fanlight.database import open_transaction
 from fanlight.gateways.photo_storage import DiskPhotoStorage
 from fanlight.models.account import Account
 from fanlight.models.field_types import get_current_time
@@ -38,13 +38,9 @@ def prepare_demo_agency(settings: Settings) -> None:
 
 async def seed_database(settings: Settings, *, now: datetime) -> None:
     """Use one transaction, so that an interrupted run leaves no records."""
-    engine = create_database_engine(settings.database_url)
-    try:
-        async with create_session_factory(engine).begin() as session:
-            if not await has_demo_accounts(session):
-                await seed_agency(session, settings, now=now)
-    finally:
-        await engine.dispose()
+    async with open_transaction(settings.database_url) as session:
+        if not await has_demo_accounts(session):
+            await seed_agency(session, settings, now=now)
 
 
 async def has_demo_accounts(session: AsyncSession) -> bool:

@@ -1,7 +1,6 @@
 import asyncio
 import os
 from contextlib import suppress
-from http import HTTPStatus
 from pathlib import Path
 from typing import Protocol
 from uuid import uuid4
@@ -9,12 +8,7 @@ from uuid import uuid4
 import aiofiles
 import aiofiles.os
 
-from fanlight.errors import DomainError
-
-
-class StorageUnavailableError(DomainError):
-    status_code = HTTPStatus.SERVICE_UNAVAILABLE
-    code = "storage_unavailable"
+from fanlight.errors import StorageUnavailableError
 
 
 class PhotoStorage(Protocol):

@@ -4,6 +4,7 @@ import re
 from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Annotated
+from zoneinfo import ZoneInfo
 
 import sqlalchemy
 from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field
@@ -15,6 +16,7 @@ UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 PHONE_SYMBOLS = re.compile(r"[\W_]")
 PHONE_DIGITS = re.compile(rf"[0-9]{{{limits.MIN_PHONE_DIGITS},{limits.MAX_PHONE_DIGITS}}}")
 EMAIL_PATTERN = re.compile(r"[^@]+@[^@]+\.[^@]+")
+UK_TIME_ZONE = ZoneInfo("Europe/London")
 MIN_TIMESTAMP = datetime.min.replace(year=limits.MIN_YEAR, tzinfo=UTC)
 MAX_TIMESTAMP = datetime.max.replace(year=limits.MAX_YEAR, tzinfo=UTC)
 

@@ -2,7 +2,6 @@ from http import HTTPStatus
 
 from fastapi import APIRouter, BackgroundTasks
 
-from fanlight.gateways.mail import MailGateway
 from fanlight.models.account import Account, LoginRequest, RegisterRequest, TokenResponse
 from fanlight.models.attempt import AttemptAction
 from fanlight.models.password_reset import ConfirmPasswordResetRequest, PasswordResetRequest
@@ -15,8 +14,10 @@ from fanlight.routers.dependencies import (
 )
 from fanlight.services.accounts import create_account, set_password, verify_credentials
 from fanlight.services.auth_sessions import issue_token, sign_out_caller
-from fanlight.services.mails import deliver_mail
-from fanlight.services.password_resets import build_reset_mail, issue_reset_code, redeem_reset_code
+from fanlight.services.password_resets import (
+    redeem_reset_code,
+    send_reset_code,
+)
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -25,7 +26,7 @@ async def commit_sign_in(
     session: DatabaseSession, resources: AppResources, *, account: Account, device_name: str | None
 ) -> TokenResponse:
     jwt_secret = resources.settings.jwt_secret.get_secret_value()
-    token = issue_token(
+    token = await issue_token(
         session, account_id=account.id, device_name=device_name, jwt_secret=jwt_secret
     )
     await session.commit()
@@ -68,14 +69,6 @@ async def sign_out(session: DatabaseSession, caller: CurrentCaller) -> None:
     await session.commit()
 
 
-async def send_reset_code(resources: AppResources, mail_gateway: MailGateway, email: str) -> None:
-    secret = resources.settings.jwt_secret.get_secret_value()
-    async with resources.session_factory.begin() as session:
-        code = await issue_reset_code(session, email=email, secret=secret)
-    if code:
-        await deliver_mail(mail_gateway, build_reset_mail(email=email, code=code))
-
-
 @router.post("/password-reset", status_code=HTTPStatus.NO_CONTENT)
 async def request_password_reset(
     body: PasswordResetRequest,
@@ -90,7 +83,13 @@ async def request_password_reset(
     """
     await limiter.count_attempt(AttemptAction.REQUEST_RESET, email=body.email)
     # The account is looked up after the response, so the response time does not reveal it.
-    background_tasks.add_task(send_reset_code, resources, mail_gateway, body.email)
+    background_tasks.add_task(
+        send_reset_code,
+        resources.session_factory,
+        mail_gateway,
+        email=body.email,
+        secret=resources.settings.jwt_secret.get_secret_value(),
+    )
 
 
 @router.post("/password-reset/confirm")

@@ -13,12 +13,7 @@ from fanlight.errors import InvalidTokenError, MailNotConfiguredError
 from fanlight.gateways import Gateways
 from fanlight.gateways.mail import MailGateway
 from fanlight.models.member import Member
-from fanlight.services.auth_sessions import (
-    Caller,
-    decode_auth_session_id,
-    load_caller,
-    renew_auth_session,
-)
+from fanlight.services.auth_sessions import Caller, renew_auth_session, verify_token
 from fanlight.services.members import check_admin_role
 from fanlight.services.realtime.hub import RealtimeHub
 
@@ -55,8 +50,7 @@ BearerCredentials = Annotated[
 
 async def authenticate_token(session: AsyncSession, *, token: str, settings: Settings) -> Caller:
     jwt_secret = settings.jwt_secret.get_secret_value()
-    auth_session_id = decode_auth_session_id(token, jwt_secret=jwt_secret)
-    caller = await load_caller(session, auth_session_id=auth_session_id)
+    caller = await verify_token(session, token=token, jwt_secret=jwt_secret)
     if renew_auth_session(caller.auth_session):
         await session.commit()
     return caller

@@ -2,9 +2,8 @@
 
 from typing import Any
 
-from fanlight.models.field_types import get_current_time
+from fanlight.models.field_types import UK_TIME_ZONE, get_current_time
 from fanlight.models.sync import ErrorBody
-from fanlight.services.spreadsheet_values import UK_TIME_ZONE
 
 
 def describe_download(media_type: str) -> dict[int | str, dict[str, Any]]:

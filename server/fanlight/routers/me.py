@@ -103,7 +103,6 @@ async def delete_account(
     body: DeleteAccountRequest,
     session: DatabaseSession,
     caller: CurrentCaller,
-    resources: AppResources,
     limiter: RequestLimiter,
 ) -> None:
     """Leave the agency and delete the account. Its tokens then give `member_removed`.

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Form, Request, Response, UploadFile
 from fastapi.routing import APIRoute
 from starlette.exceptions import HTTPException
 
-from fanlight.gateways.photo_storage import StorageUnavailableError
+from fanlight.errors import StorageUnavailableError
 from fanlight.models.photo import MAX_POSITION, Photo, PhotoRecord, PhotoSize
 from fanlight.routers.dependencies import AppResources, CurrentMember, DatabaseSession
 from fanlight.services.photo_encoding import encode_photo

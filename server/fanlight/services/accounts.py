@@ -2,7 +2,12 @@ from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanlight.errors import EmailTakenError, InvalidCredentialsError, WrongPasswordError
+from fanlight.errors import (
+    EmailTakenError,
+    InvalidCredentialsError,
+    NotFoundError,
+    WrongPasswordError,
+)
 from fanlight.models.account import Account, AccountPublic, Identity
 from fanlight.models.agency import Agency, AgencyPublic
 from fanlight.models.auth_session import AuthSession, RevocationReason
@@ -40,6 +45,14 @@ async def lock_account(session: AsyncSession, *, email: str) -> Account | None:
         .execution_options(populate_existing=True)
     )
     return (await session.exec(statement)).first()
+
+
+async def require_account(session: AsyncSession, *, email: str) -> Account:
+    """Lock the account that an operator names. The error quotes `email`, so no route calls this."""
+    account = await lock_account(session, email=email.strip().lower())
+    if account is None:
+        raise NotFoundError(f"No account has email={email}")
+    return account
 
 
 async def verify_credentials(

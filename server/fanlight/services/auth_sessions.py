@@ -16,9 +16,11 @@ from fanlight.errors import (
     DeviceRevokedError,
     InvalidTokenError,
     MemberRemovedError,
+    ServerRestoredError,
 )
 from fanlight.models.account import Account
 from fanlight.models.auth_session import AuthSession, RevocationReason
+from fanlight.models.database_state import DatabaseState
 from fanlight.models.field_types import get_current_time
 from fanlight.models.member import Member
 from fanlight.services.realtime.notifications import publish_revocation
@@ -41,23 +43,38 @@ class Caller:
         return self.member
 
 
-def issue_token(
+async def get_database_epoch(session: AsyncSession) -> UUID:
+    return (await session.exec(select(DatabaseState.epoch))).one()
+
+
+async def issue_token(
     session: AsyncSession, *, account_id: UUID, device_name: str | None, jwt_secret: str
 ) -> str:
     auth_session = AuthSession(account_id=account_id, device_name=device_name)
     session.add(auth_session)
-    claims = {"sub": str(account_id), "sid": str(auth_session.id)}
+    epoch = await get_database_epoch(session)
+    claims = {"sub": str(account_id), "sid": str(auth_session.id), "epoch": str(epoch)}
     return jwt.encode(claims, jwt_secret, algorithm=JWT_ALGORITHM)
 
 
-def decode_auth_session_id(token: str, *, jwt_secret: str) -> UUID:
+def decode_claims(token: str, *, jwt_secret: str) -> dict[str, str]:
     try:
-        claims = jwt.decode(
-            token, jwt_secret, algorithms=[JWT_ALGORITHM], options={"require": ["sid"]}
+        return jwt.decode(
+            token, jwt_secret, algorithms=[JWT_ALGORITHM], options={"require": ["sid", "epoch"]}
         )
     except jwt.InvalidTokenError:
         raise InvalidTokenError("token is malformed or has an invalid signature") from None
-    return UUID(claims["sid"])
+
+
+async def verify_token(session: AsyncSession, *, token: str, jwt_secret: str) -> Caller:
+    claims = decode_claims(token, jwt_secret=jwt_secret)
+    try:
+        return await load_caller(session, auth_session_id=UUID(claims["sid"]))
+    except InvalidTokenError:
+        # `invalid_token` makes a device clear its records, including those that the backup lacks.
+        if UUID(claims["epoch"]) != await get_database_epoch(session):
+            raise ServerRestoredError(f"epoch={claims['epoch']} predates a restore") from None
+        raise
 
 
 async def load_caller(session: AsyncSession, *, auth_session_id: UUID) -> Caller:

@@ -1,15 +1,8 @@
-from http import HTTPStatus
-
 from sqlalchemy.exc import ProgrammingError
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanlight.errors import DomainError
+from fanlight.errors import MigrationRequiredError
 from fanlight.schema import list_outdated_revisions
-
-
-class MigrationRequiredError(DomainError):
-    status_code = HTTPStatus.SERVICE_UNAVAILABLE
-    code = "migration_required"
 
 
 async def check_schema_revision(session: AsyncSession) -> None:

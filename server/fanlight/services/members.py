@@ -33,6 +33,14 @@ async def get_member(session: AsyncSession, *, agency_id: UUID, member_id: UUID)
     return member
 
 
+async def reload_author(session: AsyncSession, *, agency_id: UUID, author_id: UUID) -> Member:
+    """Call this under the agency lock, since a removal can commit after authentication."""
+    author = await find_member(session, agency_id=agency_id, member_id=author_id)
+    if author is None:
+        raise MemberRemovedError(f"member_id={author_id} was removed from agency_id={agency_id}")
+    return author
+
+
 async def list_team_members(session: AsyncSession, *, agency_id: UUID) -> list[TeamMember]:
     statement = (
         select(Member, select_last_seen_at(col(Member.id)))
@@ -53,10 +61,7 @@ def check_admin_role(member: Member) -> None:
 async def lock_agency_as_admin(session: AsyncSession, *, agency_id: UUID, admin_id: UUID) -> None:
     """Take the agency lock, and refuse an admin who was demoted or removed while waiting for it."""
     await lock_agency(session, agency_id=agency_id)
-    admin = await find_member(session, agency_id=agency_id, member_id=admin_id)
-    if admin is None:
-        raise MemberRemovedError(f"member_id={admin_id} left agency_id={agency_id}")
-    check_admin_role(admin)
+    check_admin_role(await reload_author(session, agency_id=agency_id, author_id=admin_id))
 
 
 async def require_other_admin(session: AsyncSession, *, member: Member) -> Member:

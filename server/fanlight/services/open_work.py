@@ -5,12 +5,13 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, DateTime, Table, Uuid, bindparam
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlmodel import and_, col, func, select, true, update
+from sqlmodel import and_, col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanlight.models.appointment import Appointment, AppointmentStatus
 from fanlight.models.deal import CLOSED_STAGES, Deal
 from fanlight.models.member import Member, OpenWorkCounts
+from fanlight.models.person import Person
 from fanlight.models.synced import TableName
 from fanlight.models.task import Task
 from fanlight.services.rows import get_table
@@ -33,7 +34,7 @@ ASSIGNABLE_TABLES = (
         get_table(TableName.DEALS), "assignee_id", col(Deal.stage).not_in(CLOSED_STAGES)
     ),
     AssignableTable(get_table(TableName.TASKS), "assignee_id", col(Task.done).is_(False)),
-    AssignableTable(get_table(TableName.PEOPLE), "owner_id", true()),
+    AssignableTable(get_table(TableName.PEOPLE), "owner_id", col(Person.erased_at).is_(None)),
 )
 
 

@@ -6,13 +6,14 @@ from datetime import timedelta
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fanlight.database import SessionFactory
 from fanlight.errors import InvalidResetCodeError
-from fanlight.gateways.mail import Mail
+from fanlight.gateways.mail import MailGateway
 from fanlight.models.account import Account
 from fanlight.models.field_types import get_current_time
 from fanlight.models.password_reset import RESET_CODE_LENGTH, PasswordResetCode
 from fanlight.services.accounts import lock_account
-from fanlight.services.mails import render_mail
+from fanlight.services.mails import deliver_mail, render_mail
 
 RESET_CODE_LIFETIME_MINUTES = 30
 
@@ -40,14 +41,20 @@ async def issue_reset_code(session: AsyncSession, *, email: str, secret: str) ->
     return code
 
 
-def build_reset_mail(*, email: str, code: str) -> Mail:
-    return render_mail(
-        "password_reset",
-        recipient=email,
-        subject="Reset your Fanlight password",
-        code=code,
-        lifetime_minutes=RESET_CODE_LIFETIME_MINUTES,
-    )
+async def send_reset_code(
+    session_factory: SessionFactory, mail_gateway: MailGateway, *, email: str, secret: str
+) -> None:
+    async with session_factory.begin() as session:
+        code = await issue_reset_code(session, email=email, secret=secret)
+    if code:
+        mail = render_mail(
+            "password_reset",
+            recipient=email,
+            subject="Reset your Fanlight password",
+            code=code,
+            lifetime_minutes=RESET_CODE_LIFETIME_MINUTES,
+        )
+        await deliver_mail(mail_gateway, mail)
 
 
 async def redeem_reset_code(

@@ -2,12 +2,11 @@
 
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
-from http import HTTPStatus
 from io import BytesIO
 
 from PIL import Image, ImageOps
 
-from fanlight.errors import DomainError
+from fanlight.errors import InvalidImageError, PhotoTooLargeError
 from fanlight.limits import MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS
 from fanlight.models.photo import PhotoSize
 
@@ -20,16 +19,6 @@ JPEG_QUALITY = 85
 ENCODER_POOL = ThreadPoolExecutor(max_workers=2, thread_name_prefix="photo-encoder")
 
 EncodedPhoto = dict[PhotoSize, bytes]
-
-
-class InvalidImageError(DomainError):
-    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
-    code = "invalid_image"
-
-
-class PhotoTooLargeError(DomainError):
-    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
-    code = "photo_too_large"
 
 
 async def encode_photo(content: bytes) -> EncodedPhoto:

@@ -1,9 +1,6 @@
 """The cell conventions that export writes and import reads."""
 
 import re
-from zoneinfo import ZoneInfo
-
-UK_TIME_ZONE = ZoneInfo("Europe/London")
 
 # A spreadsheet evaluates the first form, drops the second's leading zero and rounds the third.
 # Text that already starts with apostrophes is escaped too, which makes unescaping exact.

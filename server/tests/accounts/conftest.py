@@ -2,11 +2,11 @@ from contextlib import AsyncExitStack
 from dataclasses import replace
 
 import pytest
-from sqlalchemy import text
 
 from fanlight.application import create_app
-from tests.accounts.helpers import extract_reset_code, get_relative_time, set_role, wait_for_mail
+from tests.support.accounts import extract_reset_code, set_role, wait_for_mail
 from tests.support.live_server import serve_app
+from tests.support.records import get_relative_time
 
 
 @pytest.fixture
@@ -37,17 +37,8 @@ def sign_in_device(create_client):
 
 
 @pytest.fixture
-def execute_sql(session_factory):
-    async def execute(statement, **parameters):
-        async with session_factory.begin() as session:
-            return await session.exec(text(statement), params=parameters)
-
-    return execute
-
-
-@pytest.fixture
 def backdate_last_seen(execute_sql):
-    async def backdate(client, *, days):
+    async def update_rows(client, *, days):
         await execute_sql(
             """UPDATE auth_sessions SET last_seen_at = :last_seen_at
                WHERE account_id = (SELECT id FROM accounts WHERE email = :email)""",
@@ -55,12 +46,12 @@ def backdate_last_seen(execute_sql):
             email=client.email,
         )
 
-    return backdate
+    return update_rows
 
 
 @pytest.fixture
 def backdate_reset_code(execute_sql):
-    async def backdate(email, *, minutes):
+    async def update_rows(email, *, minutes):
         await execute_sql(
             """UPDATE password_reset_codes
                SET expires_at = expires_at - :minutes * interval '1 minute'
@@ -69,19 +60,19 @@ def backdate_reset_code(execute_sql):
             email=email,
         )
 
-    return backdate
+    return update_rows
 
 
 @pytest.fixture
 def backdate_attempts(execute_sql):
-    async def backdate(email, *, minutes):
+    async def update_rows(email, *, minutes):
         await execute_sql(
             "UPDATE attempts SET created_at = :created_at WHERE email = :email",
             created_at=get_relative_time(minutes=-minutes),
             email=email,
         )
 
-    return backdate
+    return update_rows
 
 
 @pytest.fixture

@@ -1,13 +1,8 @@
 from fanlight.services.agency_deletion import purge_deleted_agencies
-from tests.accounts.helpers import (
-    get_error,
-    get_record,
-    get_relative_time,
-    insert_appointment,
-    post_login,
-)
-from tests.photos.uploads import Gallery
-from tests.support.api_client import PASSWORD, build_update
+from tests.support.accounts import post_login
+from tests.support.api_client import PASSWORD, build_update, get_error
+from tests.support.photos import Gallery
+from tests.support.records import get_record, get_relative_time, insert_appointment
 
 
 async def post_deletion(client, **overrides):

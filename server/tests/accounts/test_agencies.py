@@ -3,8 +3,8 @@ import re
 
 import pytest
 
-from tests.accounts.helpers import get_error, wait_for_mail
-from tests.support.api_client import build_update
+from tests.support.accounts import wait_for_mail
+from tests.support.api_client import build_update, get_error
 
 
 async def post_join(client, invite_code):

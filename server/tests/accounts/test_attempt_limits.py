@@ -1,13 +1,12 @@
 import pytest
 
-from tests.accounts.helpers import (
+from tests.support.accounts import (
     NEW_PASSWORD,
     count_concurrent_statuses,
-    get_error,
     post_login,
     post_reset_confirmation,
 )
-from tests.support.api_client import generate_id
+from tests.support.api_client import generate_id, get_error
 
 
 async def fail_sign_ins(client, attempt_count):

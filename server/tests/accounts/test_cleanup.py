@@ -4,7 +4,8 @@ import pytest
 
 from fanlight.scheduler import create_scheduler
 from fanlight.services.cleanup import delete_expired_rows
-from tests.accounts.helpers import get_error, post_login, revoke_other_device
+from tests.support.accounts import post_login, revoke_other_device
+from tests.support.api_client import get_error
 
 
 @pytest.fixture

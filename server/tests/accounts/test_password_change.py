@@ -1,26 +1,13 @@
 import asyncio
-import os
-import subprocess
-import sys
 
-from dev.settings import SERVER_DIRECTORY
-from tests.accounts.helpers import (
+from tests.support.accounts import (
     NEW_PASSWORD,
-    get_error,
     post_login,
     post_password_change,
     post_reset_confirmation,
 )
-
-
-def run_reset_command(settings, email):
-    return subprocess.run(
-        [sys.executable, "-m", "fanlight.commands.reset_password", email],
-        cwd=SERVER_DIRECTORY,
-        env={**os.environ, "DATABASE_URL": settings.database_url},
-        capture_output=True,
-        text=True,
-    )
+from tests.support.api_client import get_error
+from tests.support.processes import run_command
 
 
 async def test_change_replaces_the_password(account_client):
@@ -73,14 +60,18 @@ async def test_one_of_two_concurrent_changes_succeeds(account_client, sign_in_de
 
 
 async def test_operator_command_prints_a_working_password(settings, account_client):
-    result = run_reset_command(settings, f" {account_client.email.upper()}")
+    result = await run_command(
+        "reset_password", f" {account_client.email.upper()}", database_url=settings.database_url
+    )
 
     password = result.stdout.split()[-1]
     assert (await post_login(account_client, account_client.email, password)).status_code == 200
     assert get_error(await account_client.get("/me")) == (401, "invalid_token")
 
 
-def test_operator_command_reports_an_unknown_email(settings):
-    result = run_reset_command(settings, "nobody@example.com")
+async def test_operator_command_reports_an_unknown_email(settings):
+    result = await run_command(
+        "reset_password", "nobody@example.com", database_url=settings.database_url, check=False
+    )
 
     assert (result.returncode, result.stderr) == (1, "No account has email=nobody@example.com\n")

@@ -3,13 +3,13 @@ import pytest
 from fastapi import FastAPI
 
 from dev.mail import create_mail_router
-from tests.accounts.helpers import (
+from tests.support.accounts import (
     NEW_PASSWORD,
     count_concurrent_statuses,
-    get_error,
     post_login,
     post_reset_confirmation,
 )
+from tests.support.api_client import get_error
 
 
 @pytest.fixture

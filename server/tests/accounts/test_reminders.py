@@ -6,8 +6,14 @@ import pytest
 from fanlight.database import create_database_engine, create_session_factory
 from fanlight.gateways.mail import MailDeliveryError
 from fanlight.services.reminders.dispatch import dispatch_reminders
-from tests.accounts.helpers import build_times, get_record, get_relative_time, insert_appointment
 from tests.support.api_client import build_update
+from tests.support.records import (
+    build_times,
+    get_record,
+    get_relative_time,
+    insert_appointment,
+    update_record,
+)
 
 
 class FailingMailGateway:
@@ -42,9 +48,18 @@ def run_dispatch(session_factory, mail_gateway, negotiator_client):
 
 
 @pytest.fixture
-async def synced_viewing(viewing, negotiator_client, backdate_last_seen, run_dispatch):
-    await backdate_last_seen(negotiator_client, days=1)
-    await negotiator_client.get("/sync")
+def sync_negotiator(negotiator_client, backdate_last_seen):
+    async def request_page():
+        # A recent `last_seen_at` is not advanced.
+        await backdate_last_seen(negotiator_client, days=1)
+        await negotiator_client.get("/sync")
+
+    return request_page
+
+
+@pytest.fixture
+async def synced_viewing(viewing, sync_negotiator, run_dispatch):
+    await sync_negotiator()
     await run_dispatch("09:00")
     return viewing
 
@@ -160,6 +175,38 @@ async def test_unsynced_schedule_change_is_described(
     await update_viewing(payload)
 
     assert await run_dispatch("13:30") == expected_subjects
+
+
+@pytest.mark.parametrize(
+    ("time_of_day", "expected_subjects"),
+    [("13:29", []), ("13:30", ["Viewing at 14:00 reassigned"]), ("14:00", [])],
+)
+async def test_previous_assignee_is_told_once_of_an_imminent_reassignment(
+    synced_viewing, update_viewing, admin_client, run_dispatch, time_of_day, expected_subjects
+):
+    await update_viewing({"assignee_id": admin_client.member_id})
+
+    await run_dispatch(time_of_day)
+
+    assert await run_dispatch(time_of_day) == expected_subjects
+
+
+async def test_synced_reassignment_sends_nothing(
+    synced_viewing, update_viewing, admin_client, sync_negotiator, run_dispatch
+):
+    await update_viewing({"assignee_id": admin_client.member_id})
+    await sync_negotiator()
+
+    assert await run_dispatch("13:30") == []
+
+
+async def test_own_reassignment_sends_nothing(
+    synced_viewing, admin_client, negotiator_client, run_dispatch
+):
+    payload = {"assignee_id": admin_client.member_id}
+    await update_record(negotiator_client, "appointments", synced_viewing, payload)
+
+    assert await run_dispatch("13:30") == []
 
 
 async def test_change_after_a_reminder_sends_another(update_viewing, run_dispatch):

@@ -2,8 +2,8 @@ import json
 
 import pytest
 
-from tests.accounts.helpers import count_concurrent_statuses, get_error, post_login
-from tests.support.api_client import PASSWORD
+from tests.support.accounts import count_concurrent_statuses, post_login
+from tests.support.api_client import PASSWORD, get_error
 
 
 async def post_registration(client, **overrides):

@@ -11,7 +11,8 @@ from pydantic import ValidationError
 from dev.settings import DevSettings
 from fanlight.gateways.mail import Mail, MailDeliveryError, create_mail_gateway
 from fanlight.services.mails import deliver_mail
-from tests.accounts.helpers import TIMEOUT_SECONDS, extract_reset_code, post_reset_confirmation
+from tests.support.accounts import extract_reset_code, post_reset_confirmation
+from tests.support.waiting import TIMEOUT_SECONDS
 
 RELAY_SCRIPT = Path(__file__).with_name("smtp-relay.mjs")
 CERTIFICATE_COMMAND = (

@@ -2,10 +2,10 @@ from io import BytesIO
 from zipfile import ZipFile
 
 import pytest
-from PIL import Image
 
-from tests.support.api_client import generate_id
 from tests.support.files import export_table, parse_csv
+from tests.support.photos import Gallery
+from tests.support.records import PROPERTY
 
 TABLE_FILE_NAMES = [
     "members.csv",
@@ -24,17 +24,8 @@ TABLE_FILE_NAMES = [
 
 @pytest.fixture
 async def photo(admin_client):
-    record = await admin_client.insert_record(
-        "properties", {"address_line": "9 Prior Lane", "postcode": "BA2 8QG"}
-    )
-    buffer = BytesIO()
-    Image.new("RGB", (8, 8)).save(buffer, "JPEG")
-    response = await admin_client.post(
-        f"/properties/{record['id']}/photos",
-        data={"photo_id": generate_id(), "device_id": admin_client.device_id},
-        files={"file": ("photo.jpg", buffer.getvalue())},
-    )
-    return response.raise_for_status().json()
+    record = await admin_client.insert_record("properties", PROPERTY)
+    return await Gallery(admin_client, record["id"]).add_photo()
 
 
 async def download_archive(client):

@@ -5,7 +5,7 @@ from psycopg import sql
 
 from dev.databases import connect_to_server
 from fanlight.services import health
-from tests.accounts.helpers import get_error
+from tests.support.api_client import get_error
 from tests.support.sockets import connect_socket, wait_for_close_code
 
 

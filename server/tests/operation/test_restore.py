@@ -6,11 +6,11 @@ from datetime import datetime
 import pytest
 
 from dev.databases import create_empty_database
-from tests.accounts.helpers import get_error, post_login
-from tests.support.api_client import ApiClient, build_insert
+from tests.support.accounts import post_login
+from tests.support.api_client import ApiClient, build_insert, get_error
+from tests.support.pages import get_page
 from tests.support.processes import run_command, run_program, start_server_process
 from tests.support.records import TASK, list_outcomes, list_values, populate_every_table
-from tests.sync.pages import get_page
 
 
 @pytest.fixture

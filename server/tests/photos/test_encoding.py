@@ -1,10 +1,9 @@
 import pytest
-from hypothesis import HealthCheck, given, settings
-from hypothesis import strategies as st
+from hypothesis import given, strategies
 from PIL import ExifTags, Image
 
-from tests.photos.uploads import build_image, build_png, encode_image, get_error
-from tests.support.api_client import generate_id
+from tests.support.api_client import generate_id, get_error
+from tests.support.photos import build_image, build_png, encode_image
 
 MEGABYTE = 1024 * 1024
 ROTATE_CLOCKWISE = 6
@@ -102,35 +101,30 @@ async def test_image_is_limited_to_50_megapixels(gallery, height, expected_statu
     assert response.status_code == expected_status
 
 
-@st.composite
+@strategies.composite
 def generate_corrupt_image(draw):
-    image_format = draw(st.sampled_from(["JPEG", "PNG", "WEBP"]))
+    image_format = draw(strategies.sampled_from(["JPEG", "PNG", "WEBP"]))
     content = build_image(image_format=image_format, exif=build_exif())
-    start = draw(st.integers(0, len(content)))
-    replacement = draw(st.binary(max_size=8))
-    end = draw(st.sampled_from([start, start + len(replacement), len(content)]))
+    start = draw(strategies.integers(0, len(content)))
+    replacement = draw(strategies.binary(max_size=8))
+    end = draw(strategies.sampled_from([start, start + len(replacement), len(content)]))
     return content[:start] + replacement + content[end:]
 
 
 # Every example reuses one `photo_id`, so the shared gallery never reaches the photo limit.
 FUZZ_PHOTO_ID = generate_id()
-fuzz_settings = settings(
-    deadline=None, suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow]
-)
 
 
-@fuzz_settings
-@given(content=generate_corrupt_image() | st.binary())
+@given(content=generate_corrupt_image() | strategies.binary())
 async def test_no_file_causes_a_server_error(gallery, content):
     response = await gallery.post_photo(content, photo_id=FUZZ_PHOTO_ID)
 
     assert response.status_code in {200, 413, 422}
 
 
-@fuzz_settings
 @given(
-    name=st.sampled_from(["photo_id", "device_id", "position", "file"]),
-    value=st.text() | st.integers(),
+    name=strategies.sampled_from(["photo_id", "device_id", "position", "file"]),
+    value=strategies.text() | strategies.integers(),
 )
 async def test_no_form_field_causes_a_server_error(gallery, name, value):
     response = await gallery.post_photo(**{"photo_id": FUZZ_PHOTO_ID, name: value})
@@ -138,8 +132,7 @@ async def test_no_form_field_causes_a_server_error(gallery, name, value):
     assert response.status_code in {200, 422}
 
 
-@fuzz_settings
-@given(part=st.binary())
+@given(part=strategies.binary())
 async def test_no_multipart_body_causes_a_server_error(gallery, part):
     response = await gallery.client.post(
         f"/properties/{gallery.property_id}/photos",

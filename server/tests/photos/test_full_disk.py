@@ -3,9 +3,10 @@ from unittest.mock import patch
 
 import pytest
 
-from fanlight.gateways.photo_storage import DiskPhotoStorage, StorageUnavailableError
-from tests.photos.uploads import build_image, get_error
-from tests.support.api_client import generate_id
+from fanlight.errors import StorageUnavailableError
+from fanlight.gateways.photo_storage import DiskPhotoStorage
+from tests.support.api_client import generate_id, get_error
+from tests.support.photos import build_image
 
 DISK_FULL_ERROR = OSError(errno.ENOSPC, "No space left on device")
 

@@ -1,8 +1,7 @@
 import pytest
 
-from tests.privacy.test_erasure import erase_person, reload_record
 from tests.support.api_client import build_insert
-from tests.support.records import get_outcome, send_update
+from tests.support.records import erase_person, get_outcome, get_record, send_update
 
 ERASED = ("rejected", "person_erased")
 APPLIED = ("applied", None)
@@ -35,7 +34,7 @@ async def test_text_written_after_erasure_is_rejected(
     admin_client, person, records, table, payload
 ):
     await erase_person(admin_client, person)
-    record = await reload_record(admin_client, table, records[table])
+    record = await get_record(admin_client, table, records[table]["id"])
 
     assert get_outcome(await send_update(admin_client, table, record, payload)) == ERASED
 
@@ -45,7 +44,7 @@ async def test_later_text_on_a_shared_record_is_applied(
     admin_client, person, records, table, payload
 ):
     await erase_person(admin_client, person)
-    record = await reload_record(admin_client, table, records[table])
+    record = await get_record(admin_client, table, records[table]["id"])
 
     assert get_outcome(await send_update(admin_client, table, record, payload)) == APPLIED
 

@@ -8,9 +8,9 @@ from fanlight.models.synced import TableName
 from fanlight.models.task import Task
 from fanlight.services.sync.versions import reserve_timestamps
 from tests.support.api_client import build_insert
+from tests.support.pages import get_page, insert_tasks
 from tests.support.records import PERSON, TASK, populate_every_table, update_record
 from tests.support.sockets import open_socket, receive_event, receive_events
-from tests.sync.pages import get_page, insert_tasks
 
 
 async def receive_next_title(client, socket):

@@ -11,6 +11,10 @@ def generate_id():
     return str(uuid4())
 
 
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
 def build_change(table, op, *, record_id=None, payload=None, **overrides):
     return {
         "id": generate_id(),

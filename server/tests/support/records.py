@@ -1,5 +1,7 @@
-from tests.photos.uploads import Gallery
+from datetime import UTC, datetime, timedelta
+
 from tests.support.api_client import build_update
+from tests.support.photos import Gallery
 
 PERSON = {"first_name": "Ann", "last_name": "Reed"}
 PROPERTY = {"address_line": "9 Prior Lane", "postcode": "BA2 8QG", "price": 300_000_00}
@@ -47,6 +49,28 @@ async def update_record(client, table, record, payload, **overrides):
     result = await send_update(client, table, record, payload, **overrides)
     assert result["status"] == "applied", result["error"]
     return result["record"]
+
+
+async def get_record(client, table, record_id):
+    return {record["id"]: record for record in await client.list_records(table)}[record_id]
+
+
+async def insert_appointment(client, starts_at, **fields):
+    times = build_times(starts_at)
+    return await client.insert_record("appointments", {"type": "viewing", **times, **fields})
+
+
+def build_times(starts_at):
+    ends_at = starts_at + timedelta(minutes=30)
+    return {"starts_at": starts_at.isoformat(), "ends_at": ends_at.isoformat()}
+
+
+def get_relative_time(**offset):
+    return datetime.now(UTC) + timedelta(**offset)
+
+
+async def erase_person(client, person):
+    return (await client.post(f"/people/{person['id']}/erase")).raise_for_status().json()
 
 
 async def list_values(client, table, column):

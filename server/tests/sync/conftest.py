@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.records import PERSON, PROPERTY, TASK, populate_every_table
+from tests.support.records import PERSON, PROPERTY, TASK
 
 
 @pytest.fixture
@@ -32,8 +32,3 @@ async def offer(admin_client, deal):
 @pytest.fixture
 async def admin_member(admin_client):
     return (await admin_client.get("/me")).json()["member"]
-
-
-@pytest.fixture
-async def records(admin_client):
-    return await populate_every_table(admin_client)

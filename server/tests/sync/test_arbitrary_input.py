@@ -3,25 +3,24 @@
 import json
 
 import pytest
-from hypothesis import HealthCheck, given, settings, strategies
+from hypothesis import given, settings, strategies
 
 from fanlight.models.sync import SyncPage
 from fanlight.services.sync.tables import SYNCED_TABLES
-from tests.support.api_client import build_change, build_insert, build_update, generate_id
+from tests.support.api_client import (
+    build_change,
+    build_insert,
+    build_update,
+    generate_id,
+    get_error,
+)
+from tests.support.pages import get_page
 from tests.support.records import TASK, list_outcomes
-from tests.sync.pages import get_page
 from tests.sync.strategies import (
     BOUNDARY_VALUES,
     ENVELOPE_OVERRIDES,
     JSON_VALUES,
     generate_change_fields,
-)
-
-# The examples of one test share an agency, which only makes its stored records more varied.
-share_fixtures = settings(
-    max_examples=200,
-    deadline=None,
-    suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
 
 
@@ -32,7 +31,7 @@ async def send_before_valid_change(client, changes):
     return list_outcomes(response)[len(changes)]
 
 
-@share_fixtures
+@settings(max_examples=200)
 @given(data=strategies.data())
 async def test_arbitrary_payloads_do_not_fail_their_batch(admin_client, records, data):
     drawn_fields = data.draw(strategies.lists(generate_change_fields(records), max_size=12))
@@ -41,7 +40,7 @@ async def test_arbitrary_payloads_do_not_fail_their_batch(admin_client, records,
     assert await send_before_valid_change(admin_client, changes) == ("applied", None)
 
 
-@share_fixtures
+@settings(max_examples=200)
 @given(overrides=ENVELOPE_OVERRIDES)
 async def test_arbitrary_envelope_does_not_fail_its_batch(admin_client, task, overrides):
     change = build_update("tasks", task, {"done": True}) | overrides | {"id": generate_id()}
@@ -49,7 +48,7 @@ async def test_arbitrary_envelope_does_not_fail_its_batch(admin_client, task, ov
     assert await send_before_valid_change(admin_client, [change]) == ("applied", None)
 
 
-@share_fixtures
+@settings(max_examples=200)
 @given(
     body=JSON_VALUES
     | strategies.fixed_dictionaries({"device_id": JSON_VALUES, "changes": JSON_VALUES})
@@ -57,7 +56,7 @@ async def test_arbitrary_envelope_does_not_fail_its_batch(admin_client, task, ov
 async def test_arbitrary_body_is_refused_as_invalid_input(admin_client, body):
     response = await admin_client.post_changes_body(json.dumps(body))
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_input")
+    assert get_error(response) == (422, "invalid_input")
 
 
 @pytest.mark.parametrize("value", BOUNDARY_VALUES, ids=lambda value: f"{value!a:.30}")

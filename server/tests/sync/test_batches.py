@@ -3,8 +3,7 @@ import json
 import pytest
 
 from fanlight.models.sync import ChangesResponse
-from tests.accounts.helpers import get_error
-from tests.support.api_client import build_change, build_insert, build_update
+from tests.support.api_client import build_change, build_insert, build_update, get_error
 from tests.support.records import PERSON, PROPERTY, TASK, get_outcome, list_outcomes, list_values
 
 MAX_BODY_BYTES = 2 * 1024 * 1024

@@ -10,11 +10,10 @@ from fanlight.models.member import Member
 from fanlight.models.person import Person
 from fanlight.services.members import remove_member
 from fanlight.services.sync.versions import lock_agency, reserve_timestamps
-from tests.accounts.helpers import get_error
-from tests.support.api_client import build_insert, build_update, generate_id
+from tests.support.api_client import build_insert, build_update, generate_id, get_error
+from tests.support.pages import get_page, insert_tasks, list_page_values, pull_pages
 from tests.support.records import TASK, list_outcomes, list_values, update_record
 from tests.support.waiting import wait_for_blocked_transaction
-from tests.sync.pages import get_page, insert_tasks, list_page_values, pull_pages
 
 
 @pytest.fixture

@@ -6,8 +6,8 @@ from fanlight.models.sync import SyncPage
 from fanlight.models.synced import TableName
 from fanlight.services.sync.tables import SYNCED_TABLES
 from tests.support.api_client import build_delete, build_insert
+from tests.support.pages import count_records, get_page, insert_tasks, list_page_values, pull_pages
 from tests.support.records import PERSON, list_values, update_record
-from tests.sync.pages import count_records, get_page, insert_tasks, list_page_values, pull_pages
 
 
 async def test_page_matches_its_response_model(admin_client, records):

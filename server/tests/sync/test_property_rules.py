@@ -1,7 +1,7 @@
 import pytest
 
-from tests.photos.uploads import Gallery
 from tests.support.api_client import build_delete, build_insert, build_update
+from tests.support.photos import Gallery
 from tests.support.records import (
     PAST_TIME,
     get_outcome,

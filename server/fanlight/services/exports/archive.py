@@ -8,11 +8,10 @@ from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
 from fanlight.database import SessionFactory
 from fanlight.gateways.photo_storage import PhotoStorage
-from fanlight.models.field_types import get_current_time
+from fanlight.models.field_types import UK_TIME_ZONE, get_current_time
 from fanlight.models.synced import TableName
 from fanlight.services.exports.formatting import format_photo_path
 from fanlight.services.exports.tables import stream_csv, stream_rows
-from fanlight.services.spreadsheet_values import UK_TIME_ZONE
 
 MISSING_PHOTOS_FILE_NAME = "missing-photos.txt"
 

@@ -3,8 +3,8 @@
 from datetime import datetime
 from enum import StrEnum
 
+from fanlight.models.field_types import UK_TIME_ZONE
 from fanlight.services.rows import Row
-from fanlight.services.spreadsheet_values import UK_TIME_ZONE
 
 ERASED_PERSON_NAME = "Erased contact"
 

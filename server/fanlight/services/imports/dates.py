@@ -4,10 +4,9 @@ from datetime import UTC, date, datetime, time
 
 from openpyxl.utils.datetime import from_excel
 
-from fanlight.models.field_types import normalize_timestamp
+from fanlight.models.field_types import UK_TIME_ZONE, normalize_timestamp
 from fanlight.models.import_report import WarningCode
 from fanlight.services.imports.errors import UnusableValueError
-from fanlight.services.spreadsheet_values import UK_TIME_ZONE
 
 MONTH_COUNT = 12
 NUMERIC_DATE = re.compile(r"([0-9]{1,2})[/.-]([0-9]{1,2})[/.-][0-9]{2}")

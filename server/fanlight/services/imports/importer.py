@@ -19,8 +19,8 @@ from fanlight.services.imports.properties import read_property
 from fanlight.services.imports.records import CHUNK_ROW_COUNT, insert_records, scan_records
 from fanlight.services.imports.report import ReportBuilder
 from fanlight.services.imports.source import ImportSource
+from fanlight.services.members import lock_agency_as_admin
 from fanlight.services.sync.pull import OLDEST_CURSOR
-from fanlight.services.sync.versions import lock_agency
 
 
 class Importer:
@@ -68,7 +68,9 @@ class Importer:
         return self._builder.report
 
     async def _commit_chunk(self, run: ImportRun, chunk: list[ParsedRow | SkippedRow]) -> None:
-        await lock_agency(self._session, agency_id=self._agency_id)
+        await lock_agency_as_admin(
+            self._session, agency_id=self._agency_id, admin_id=self._author_id
+        )
         # A concurrent import, such as a retry after a timeout, can have added the same rows.
         await self._refresh_duplicates()
         if records := self._builder.add_rows(chunk, self._duplicates):

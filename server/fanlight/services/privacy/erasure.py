@@ -1,11 +1,10 @@
 from datetime import datetime
-from http import HTTPStatus
 from uuid import UUID
 
 from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanlight.errors import DomainError
+from fanlight.errors import OpenDealError
 from fanlight.models.deal import CLOSED_STAGES, Deal
 from fanlight.models.field_types import get_current_time
 from fanlight.models.property import Property
@@ -14,11 +13,6 @@ from fanlight.services.privacy.erased_values import ERASED_VALUES
 from fanlight.services.privacy.person_records import load_person_records
 from fanlight.services.server_writes import update_rows
 from fanlight.services.sync.versions import lock_agency
-
-
-class OpenDealError(DomainError):
-    status_code = HTTPStatus.CONFLICT
-    code = "open_deal"
 
 
 async def erase_person(

@@ -26,10 +26,11 @@ DIFFERS_FROM_KNOWN_SCHEDULE = or_(
     col(Appointment.starts_at).is_distinct_from(KnownSchedule.starts_at),
     col(Appointment.schedule_changed_at).is_distinct_from(KnownSchedule.schedule_changed_at),
 )
+IS_SAME_APPOINTMENT = and_(
+    KnownSchedule.agency_id == Appointment.agency_id, KnownSchedule.appointment_id == Appointment.id
+)
 KNOWN_SCHEDULE_JOIN = and_(
-    KnownSchedule.agency_id == Appointment.agency_id,
-    KnownSchedule.appointment_id == Appointment.id,
-    KnownSchedule.assignee_id == Appointment.assignee_id,
+    IS_SAME_APPOINTMENT, KnownSchedule.assignee_id == Appointment.assignee_id
 )
 ASSIGNEE_JOIN = and_(
     Member.agency_id == Appointment.agency_id, Member.id == Appointment.assignee_id
@@ -38,13 +39,19 @@ PROPERTY_JOIN = and_(
     Property.agency_id == Appointment.agency_id, Property.id == Appointment.property_id
 )
 
+ACCEPTS_REMINDERS = and_(col(Member.notify_appointments), ~col(Member.deleted))
+
 
 @dataclass(frozen=True)
 class Reminder:
     appointment: Appointment
-    assignee_email: str
+    recipient: Member
     linked_property: Property | None
     known_starts_at: datetime | None
+
+    @property
+    def is_reassigned(self) -> bool:
+        return self.recipient.id != self.appointment.assignee_id
 
 
 async def record_synced_schedules(session: AsyncSession, *, now: datetime) -> None:
@@ -82,7 +89,7 @@ async def list_due_reminders(session: AsyncSession, *, now: datetime) -> list[Re
     """Return the unreceived changes whose new or previous start is within the lead time."""
     due_until = now + REMINDER_LEAD_TIME
     statement = (
-        select(Appointment, Member.email, Property, KnownSchedule.starts_at)
+        select(Appointment, Member, Property, KnownSchedule.starts_at)
         .select_from(Appointment)
         .join(Member, ASSIGNEE_JOIN)
         .outerjoin(Property, PROPERTY_JOIN)
@@ -95,8 +102,7 @@ async def list_due_reminders(session: AsyncSession, *, now: datetime) -> list[Re
             DIFFERS_FROM_KNOWN_SCHEDULE,
             # The condition is NULL for an assignee with no `auth_sessions`.
             IS_SYNCED.is_not(True),
-            col(Member.notify_appointments).is_(True),
-            col(Member.deleted).is_(False),
+            ACCEPTS_REMINDERS,
         )
         .order_by(col(Appointment.starts_at))
     )

@@ -1,20 +1,11 @@
 import asyncio
-import json
 import re
 from collections import Counter
-from contextlib import asynccontextmanager
-from datetime import UTC, datetime, timedelta
-
-from websockets.asyncio.client import connect
 
 from tests.support.api_client import PASSWORD
+from tests.support.waiting import wait_until
 
 NEW_PASSWORD = "a different password"
-TIMEOUT_SECONDS = 30
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 async def post_login(client, email, password=PASSWORD):
@@ -40,24 +31,6 @@ async def revoke_other_device(client):
     return await client.delete(f"/me/devices/{other_device['id']}")
 
 
-async def get_record(client, table, record_id):
-    return {record["id"]: record for record in await client.list_records(table)}[record_id]
-
-
-async def insert_appointment(client, starts_at, **fields):
-    times = build_times(starts_at)
-    return await client.insert_record("appointments", {"type": "viewing", **times, **fields})
-
-
-def build_times(starts_at):
-    ends_at = starts_at + timedelta(minutes=30)
-    return {"starts_at": starts_at.isoformat(), "ends_at": ends_at.isoformat()}
-
-
-def get_relative_time(**offset):
-    return datetime.now(UTC) + timedelta(**offset)
-
-
 async def count_concurrent_statuses(send_request, request_count):
     responses = await asyncio.gather(*(send_request() for _ in range(request_count)))
     return Counter(response.status_code for response in responses)
@@ -65,22 +38,9 @@ async def count_concurrent_statuses(send_request, request_count):
 
 async def wait_for_mail(mail_gateway, recipient, index=0):
     """Poll for a mail, since a route sends it after its response."""
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while True:
-            mails = mail_gateway.list_mails(recipient)
-            if len(mails) > index:
-                return mails[index]
-            await asyncio.sleep(0.005)
+    mails = await wait_until(lambda: mail_gateway.list_mails(recipient)[index:])
+    return mails[0]
 
 
 def extract_reset_code(text):
     return re.search(r"\b\d{8}\b", text).group()
-
-
-@asynccontextmanager
-async def open_socket(client):
-    url = client.base_url.copy_with(scheme="ws", path="/realtime")
-    async with asyncio.timeout(TIMEOUT_SECONDS), connect(str(url), proxy=None) as socket:
-        await socket.send(json.dumps({"token": client.token}))
-        await socket.recv()
-        yield socket

@@ -42,7 +42,3 @@ class Gallery:
     async def download_image(self, photo, size="full"):
         response = await self.client.get(f"/photos/{photo['id']}", params={"size": size})
         return Image.open(BytesIO(response.raise_for_status().content))
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
