@@ -115,5 +115,5 @@ async def test_sign_out_all_revokes_a_token_that_the_backup_restored(
     await client.post("/auth/logout")
 
     async with restore_backup("--sign-out-all") as restored_client:
-        assert get_error(await restored_client.get("/sync")) == (401, "invalid_token")
+        assert get_error(await restored_client.get("/sync")) == (401, "server_restored")
         assert (await post_login(restored_client, client.email)).status_code == 200

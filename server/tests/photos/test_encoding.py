@@ -115,6 +115,7 @@ def generate_corrupt_image(draw):
 FUZZ_PHOTO_ID = generate_id()
 
 
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
 @given(content=generate_corrupt_image() | strategies.binary())
 async def test_no_file_causes_a_server_error(gallery, content):
     response = await gallery.post_photo(content, photo_id=FUZZ_PHOTO_ID)
