@@ -1,5 +1,6 @@
 import asyncio
 from typing import Annotated
+from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import APIRouter, Form, UploadFile
@@ -32,7 +33,8 @@ async def import_file(
     importer = Importer(session, agency_id=admin.agency_id, author_id=admin.id, source=source)
     if dry_run:
         return await importer.preview_rows()
-    return await importer.import_rows(file_name=form.file.filename or "")
+    # React Native percent-encodes the `filename` of a multipart file.
+    return await importer.import_rows(file_name=unquote(form.file.filename or ""))
 
 
 @router.get("")

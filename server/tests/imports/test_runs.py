@@ -139,6 +139,14 @@ async def test_imports_are_listed_newest_first(admin_client):
     ]
 
 
+async def test_percent_encoded_file_name_is_decoded(admin_client):
+    await admin_client.post("/imports/people", files={"file": ("My%20list.csv", b"Name\nAnn\n")})
+
+    [summary] = (await admin_client.get("/imports")).json()
+
+    assert summary["file_name"] == "My list.csv"
+
+
 async def test_import_is_found_by_the_id_that_the_caller_chose(admin_client):
     import_id = generate_id()
     await import_file(admin_client, "people", "Name\nAnn\n", import_id=import_id)
