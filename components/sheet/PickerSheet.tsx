@@ -1,13 +1,11 @@
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type Action, Button } from '@/components/common/Button';
 import { RowCard } from '@/components/common/Card';
 import { NoResultsState } from '@/components/common/EmptyState';
-import { loadNextPage } from '@/components/common/PagedList';
 import { QueryResult } from '@/components/common/QueryResult';
 import { SearchField } from '@/components/common/SearchField';
-import { TextLink } from '@/components/common/TextLink';
+import { ShowMoreLink } from '@/components/common/ShowMoreLink';
 import type { PagedQuery } from '@/hooks/useLocalQuery';
 import type { Search } from '@/hooks/useSearch';
 
@@ -34,7 +32,6 @@ export function PickerSheet<Item extends { id: string }>({
   emptyState,
   createAction,
 }: PickerSheetProps<Item>) {
-  const { t } = useTranslation();
   const noRowsState = search.text ? <NoResultsState onClear={search.clearText} /> : emptyState;
 
   return (
@@ -57,9 +54,7 @@ export function PickerSheet<Item extends { id: string }>({
           )
         }
       </QueryResult>
-      {query.hasNextPage && (
-        <TextLink label={t('common.showMore')} onPress={() => loadNextPage(query)} />
-      )}
+      <ShowMoreLink query={query} />
     </Sheet>
   );
 }

@@ -24,31 +24,41 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const overdueCount = useOverdueTaskCount();
 
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        { bottom: bottomInset, backgroundColor: colors.card, borderColor: colors.border },
-      ]}
-    >
-      {TABS.map(({ routeName, name, icon }) => {
-        const isSelected = state.routes[state.index].name === routeName;
-        return (
-          <TabBarItem
-            key={routeName}
-            label={t(`common.tabs.${name}`)}
-            icon={isSelected ? icon : `${icon}-outline`}
-            isSelected={isSelected}
-            overdueCount={name === 'tasks' ? overdueCount : 0}
-            onPress={() => navigation.navigate(routeName)}
-          />
-        );
-      })}
-    </View>
+    <>
+      <View
+        style={[
+          styles.underlay,
+          { height: bottomInset + SIZES.tabBar / 2, backgroundColor: colors.page },
+        ]}
+      />
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          { bottom: bottomInset, backgroundColor: colors.card, borderColor: colors.border },
+        ]}
+      >
+        {TABS.map(({ routeName, name, icon }) => {
+          const isSelected = state.routes[state.index].name === routeName;
+          return (
+            <TabBarItem
+              key={routeName}
+              label={t(`common.tabs.${name}`)}
+              icon={isSelected ? icon : `${icon}-outline`}
+              isSelected={isSelected}
+              overdueCount={name === 'tasks' ? overdueCount : 0}
+              onPress={() => navigation.navigate(routeName)}
+            />
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  // Hides the rows that scroll past the bar, and takes the taps that would reach them.
+  underlay: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   bar: {
     position: 'absolute',
     left: SIZES.tabBarMargin,

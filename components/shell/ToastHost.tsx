@@ -42,7 +42,7 @@ function ToastCard({
       role="status"
       style={[
         styles.card,
-        { backgroundColor: colors.toast },
+        { backgroundColor: colors.toast, borderColor: colors.headerControlBorder },
         isAtBottom && tone === 'success' && styles.besideAddButton,
       ]}
     >
@@ -130,6 +130,7 @@ const styles = StyleSheet.create({
     marginHorizontal: SIZES.gutter,
     paddingHorizontal: SIZES.gutter,
     borderRadius: RADII.button,
+    borderWidth: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

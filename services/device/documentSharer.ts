@@ -5,6 +5,8 @@ import { shareAsync } from 'expo-sharing';
 import { PAGE_HEIGHT, PAGE_MARGIN, PAGE_WIDTH } from '@/constants/documents';
 import type { DocumentSharer } from '@/types/device/documents';
 
+import { deleteIfExists } from './files';
+
 const PRINT_OPTIONS = {
   width: PAGE_WIDTH,
   height: PAGE_HEIGHT,
@@ -31,11 +33,6 @@ export function createDocumentSharer(): DocumentSharer {
       await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
     },
 
-    async clearCache() {
-      const directory = getCacheDirectory();
-      if (directory.exists) {
-        directory.delete();
-      }
-    },
+    clearCache: async () => deleteIfExists(getCacheDirectory()),
   };
 }

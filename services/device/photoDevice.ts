@@ -4,6 +4,7 @@ import { getPendingResultAsync, requestCameraPermissionsAsync } from 'expo-image
 
 import type { PhotoDevice, PhotoVariant } from '@/types/device/photos';
 
+import { deleteIfExists } from './files';
 import { buildSelection, encodeJpeg, launchPicker } from './imagePicker';
 
 // Paths are derived on each use, because the iOS container moves between updates.
@@ -23,12 +24,6 @@ function getPhotoFile(photoId: string, variant: PhotoVariant): File {
 /** Holds the id of the property that the open picker is for. */
 function getPickerStateFile(): File {
   return new File(getUploadDirectory(), 'picker-property-id.txt');
-}
-
-function deleteIfExists(entry: File | Directory): void {
-  if (entry.exists) {
-    entry.delete();
-  }
 }
 
 export function createPhotoDevice(): PhotoDevice {
