@@ -109,6 +109,10 @@ export class SessionManager {
   /** The order of the steps tells `restoreSession` which of the two to finish after a crash. */
   private async clearLocalData(reason: SignOutReason): Promise<void> {
     const { dependencies, database } = this;
+    if (reason === 'server_restored') {
+      // The records are the only copy of the work that the server's backup lacks.
+      return;
+    }
     if (reason === 'token_expired') {
       await dependencies.secureStore.deleteValue(TOKEN_KEY);
       await clearAgencyData(database, dependencies);

@@ -18,7 +18,11 @@ interface SessionOptions {
 }
 
 function getSignOutReason(error: ApiError): SignOutReason | null {
-  if (error.code === 'member_removed' || error.code === 'device_revoked') {
+  if (
+    error.code === 'member_removed' ||
+    error.code === 'device_revoked' ||
+    error.code === 'server_restored'
+  ) {
     return error.code;
   }
   return error.status === 401 ? 'token_expired' : null;

@@ -25,6 +25,7 @@ export interface AccountSession {
 export type SignOutReason =
   | 'signed_out'
   | 'token_expired'
+  | 'server_restored'
   | 'member_removed'
   | 'device_revoked'
   | 'left_agency'

@@ -6,7 +6,6 @@ from datetime import datetime
 import pytest
 
 from dev.databases import create_empty_database
-from tests.support.accounts import post_login
 from tests.support.api_client import ApiClient, build_insert, get_error
 from tests.support.pages import get_page
 from tests.support.processes import run_command, run_program, start_server_process
@@ -30,7 +29,7 @@ def create_backup(private_database_url, tmp_path):
 def restore_backup(private_database_url, tmp_path, client):
     @asynccontextmanager
     async def serve_restored_backup(*arguments):
-        """Yield the device of `client`, connected to a server that has the restored backup."""
+        """Yield the device of `client`, signed in to a server that has the restored backup."""
         photo_directory = tmp_path / "restored_photos"
         photo_directory.mkdir()
         options = {"cwd": tmp_path, "check": True}
@@ -47,7 +46,7 @@ def restore_backup(private_database_url, tmp_path, client):
                 start_server_process(database_url, photo_directory) as server,
                 ApiClient(server.base_url) as restored_client,
             ):
-                restored_client.headers = client.headers
+                await restored_client.sign_in(client.email)
                 restored_client.device_id = client.device_id
                 yield restored_client
 
@@ -108,12 +107,40 @@ async def test_restore_replaces_the_invite_code(client, create_backup, restore_b
     assert identity["agency"]["invite_code"] != client.invite_code
 
 
-async def test_sign_out_all_revokes_a_token_that_the_backup_restored(
+async def test_token_that_was_revoked_after_the_backup_stays_invalid(
     client, create_backup, restore_backup
 ):
     await create_backup()
     await client.post("/auth/logout")
 
-    async with restore_backup("--sign-out-all") as restored_client:
-        assert get_error(await restored_client.get("/sync")) == (401, "server_restored")
-        assert (await post_login(restored_client, client.email)).status_code == 200
+    async with restore_backup() as restored_client:
+        response = await restored_client.get("/sync", headers=client.headers)
+
+    assert get_error(response) == (401, "server_restored")
+
+
+async def test_token_that_the_backup_lacks_gives_server_restored(
+    client, create_backup, restore_backup
+):
+    await create_backup()
+    await client.sign_in(client.email)
+
+    async with restore_backup() as restored_client:
+        response = await restored_client.get("/sync", headers=client.headers)
+
+    assert get_error(response) == (401, "server_restored")
+
+
+async def test_remove_member_option_ends_a_restored_membership(
+    server, client, create_backup, restore_backup
+):
+    async with ApiClient(server.base_url) as leaver_client:
+        await leaver_client.register_account("Megan Cole")
+        await leaver_client.join_agency(client.invite_code)
+    await create_backup()
+
+    async with restore_backup("--remove-member", leaver_client.email) as restored_client:
+        await restored_client.sign_in(leaver_client.email)
+        response = await restored_client.get("/sync")
+
+    assert get_error(response) == (403, "agency_required")

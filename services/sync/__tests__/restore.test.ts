@@ -1,6 +1,6 @@
 import { findRecord } from '@/services/database/queries';
 import { stageChanges } from '@/services/database/schema';
-import { createTestDevice } from '@/testing/device';
+import { createTestDevice, signInDevice } from '@/testing/device';
 import { ADMIN_ID, buildDeal, buildPerson, buildTask, COLLEAGUE_ID } from '@/testing/factories';
 import { buildErrorResponse } from '@/testing/server/InMemoryServer';
 import {
@@ -42,6 +42,20 @@ describe('a sync after the server is restored', () => {
     expect(await findRecord(reader, 'people', person.id)).toMatchObject({ notes: 'In the backup' });
     expect(failures).toMatchObject([{ op: 'update', error_code: 'database_restored' }]);
     expect(failures[0].payload).toEqual({ notes: 'After the backup' });
+  });
+
+  it('offers the work after the sign-in that the restored server demands', async () => {
+    const { server, dependencies, reader, restoreBackup, runSync } =
+      await createDeviceAheadOfBackup(editNotes);
+    restoreBackup();
+    server.interceptOnce('GET /sync', () => buildErrorResponse(401, 'server_restored'));
+    await runSync();
+
+    await signInDevice(server, dependencies, { memberId: ADMIN_ID });
+
+    expect(await listFailedChanges(reader)).toMatchObject([
+      { payload: { notes: 'After the backup' } },
+    ]);
   });
 
   it('removes an own record that the server lacks, and offers it', async () => {
