@@ -1,29 +1,70 @@
 import type { SyncPage } from '@/types/sync';
 
 import { applyRemoteRecords } from './applyRemoteRecords';
+import type { ColleagueChange } from './colleagueChanges';
 import type { SyncContext } from './context';
 import { beginRestore, reconcileRestoredPage } from './restore';
 import { deleteUnconfirmedHistory } from './revertChanges';
 import { ApiError } from '../api/ApiError';
-import type { DeviceState } from '../database/schema';
+import type { Transaction } from '../database/database';
+import type { DeviceState, FailedChange } from '../database/schema';
 import { readDeviceState, updateDeviceState } from '../deviceState.service';
 
-export async function pullChanges(context: SyncContext): Promise<void> {
-  let hasMore = true;
-  while (hasMore) {
-    const state = await readDeviceState(context.database.reader);
-    const page = await fetchPage(context, state.cursor);
-    const cursorEpoch = state.restore_epoch ?? state.database_epoch;
+interface StoredPage {
+  colleagueChanges: ColleagueChange[];
+  failures: FailedChange[];
+}
 
-    if (cursorEpoch === null || cursorEpoch === page.database_epoch) {
-      await storePage(context, page, state);
-      hasMore = page.has_more;
-    } else {
-      await context.database.runTransaction((transaction) =>
-        beginRestore(transaction, page.database_epoch),
-      );
+/**
+ * Each commit rewrites most pages of the indexes on random ids, so fewer commits are faster. After
+ * the first sync, screens wait for each transaction, so it holds only one page.
+ */
+const MAX_FIRST_SYNC_PAGES_PER_COMMIT = 8;
+
+export async function pullChanges(context: SyncContext): Promise<void> {
+  let pages: SyncPage[] = [];
+  do {
+    const state = await readDeviceState(context.database.reader);
+    if (pages.length === 0) {
+      pages = [await fetchPage(context, state.cursor)];
     }
+    const cursorEpoch = state.restore_epoch ?? state.database_epoch ?? pages[0].database_epoch;
+    const restoredPage = pages.find((page) => page.database_epoch !== cursorEpoch);
+    if (restoredPage) {
+      await context.database.runTransaction((transaction) =>
+        beginRestore(transaction, restoredPage.database_epoch),
+      );
+      return pullChanges(context);
+    }
+    pages = await storePagesAndFetchNext(context, pages, state);
+  } while (pages.length > 0);
+}
+
+/** Downloads the following pages while `pages` are stored. Returns none after the last page. */
+async function storePagesAndFetchNext(
+  context: SyncContext,
+  pages: SyncPage[],
+  state: DeviceState,
+): Promise<SyncPage[]> {
+  const maxPageCount = state.last_synced_at === null ? MAX_FIRST_SYNC_PAGES_PER_COMMIT : 1;
+  let isStoring = true;
+
+  async function fetchNextPages(): Promise<SyncPage[]> {
+    const nextPages: SyncPage[] = [];
+    let page = pages[pages.length - 1];
+    while (page.has_more && isStoring && nextPages.length < maxPageCount) {
+      page = await fetchPage(context, page.cursor);
+      nextPages.push(page);
+    }
+    return nextPages;
   }
+
+  const storing = storePages(context, pages).finally(() => (isStoring = false));
+  const fetching = fetchNextPages();
+  // If one fails, the other must end before the next sync starts.
+  await Promise.allSettled([storing, fetching]);
+  await storing;
+  return fetching;
 }
 
 async function fetchPage({ api }: SyncContext, cursor: string | null): Promise<SyncPage> {
@@ -34,34 +75,48 @@ async function fetchPage({ api }: SyncContext, cursor: string | null): Promise<S
   return data;
 }
 
-/** The page and its cursor commit together, so an interrupted sync resumes without a gap. */
-async function storePage(context: SyncContext, page: SyncPage, state: DeviceState): Promise<void> {
+/** The pages and their cursor commit together, so an interrupted sync resumes without a gap. */
+async function storePages(context: SyncContext, pages: SyncPage[]): Promise<void> {
+  const results: StoredPage[] = [];
+  await context.database.runTransaction(async (transaction) => {
+    for (const page of pages) {
+      results.push(await storePage(context, transaction, page));
+    }
+  });
+
+  for (const { colleagueChanges, failures } of results) {
+    if (colleagueChanges.length > 0) {
+      context.events.colleagueChanges.emit(colleagueChanges);
+    }
+    if (failures.length > 0) {
+      context.events.changesFailed.emit(failures);
+    }
+  }
+}
+
+async function storePage(
+  context: SyncContext,
+  transaction: Transaction,
+  page: SyncPage,
+): Promise<StoredPage> {
+  const state = await readDeviceState(transaction);
   const isFirstSync = state.last_synced_at === null;
   const isRestore = state.restore_epoch !== null;
 
-  const result = await context.database.runTransaction(async (transaction) => {
-    const failures = isRestore ? await reconcileRestoredPage(context, transaction, page) : [];
-    const colleagueChanges = await applyRemoteRecords(transaction, page.tables, {
-      reportChangesFor: isFirstSync || isRestore ? null : context.memberId,
-    });
-    await updateDeviceState(transaction, {
-      cursor: page.cursor,
-      last_synced_at: page.has_more ? state.last_synced_at : new Date().toISOString(),
-      ...(!isRestore && { database_epoch: page.database_epoch }),
-      ...(isFirstSync && getFirstSyncProgress(page, state)),
-    });
-    if (!page.has_more) {
-      await deleteUnconfirmedHistory(transaction);
-    }
-    return { failures, colleagueChanges };
+  const failures = isRestore ? await reconcileRestoredPage(context, transaction, page) : [];
+  const colleagueChanges = await applyRemoteRecords(transaction, page.tables, {
+    reportChangesFor: isFirstSync || isRestore ? null : context.memberId,
   });
-
-  if (result.colleagueChanges.length > 0) {
-    context.events.colleagueChanges.emit(result.colleagueChanges);
+  await updateDeviceState(transaction, {
+    cursor: page.cursor,
+    last_synced_at: page.has_more ? state.last_synced_at : new Date().toISOString(),
+    ...(!isRestore && { database_epoch: page.database_epoch }),
+    ...(isFirstSync && getFirstSyncProgress(page, state)),
+  });
+  if (!page.has_more) {
+    await deleteUnconfirmedHistory(transaction);
   }
-  if (result.failures.length > 0) {
-    context.events.changesFailed.emit(result.failures);
-  }
+  return { failures, colleagueChanges };
 }
 
 function getFirstSyncProgress(page: SyncPage, state: DeviceState): Partial<DeviceState> {
