@@ -1,39 +1,30 @@
-import { min } from 'drizzle-orm';
+import { eq, min, sql } from 'drizzle-orm';
 import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import map from 'lodash/map';
+import pick from 'lodash/pick';
+import uniq from 'lodash/uniq';
 
-import { LINK_TABLES } from '@/constants/records';
 import type { ChangeGroup, NamedChange } from '@/types/changeGroups';
-import type { TableName } from '@/types/records';
 import type { ChangePayload } from '@/types/sync';
 import { formatPersonName } from '@/utils/labels';
 
 import { isOneOf } from './database/conditions';
 import type { Reader } from './database/database';
-import { findRecord, type PageRange } from './database/queries';
+import type { PageRange } from './database/queries';
+import { appointments, deals, members, people, properties } from './database/schema';
+import { SYNCED_TABLES } from './database/syncedTables';
+import { FIRST_PERSON_ID, NAME_COLUMNS } from './labelColumns';
 import type { FailedChange, PendingChange } from './database/schema';
 import type { ChangeTable } from './sync/queueCounts';
 
 type StoredChange = PendingChange | FailedChange;
 
 /** A record without a name of its own takes that of the first of these references that it has. */
-const NAMING_REFERENCES: Record<string, TableName[]> = {
-  person_id: ['people'],
-  property_id: ['properties'],
-  person_ids: ['people'],
-  deal_id: ['deals'],
-  appointment_id: ['appointments'],
-};
+const NAMING_REFERENCES = ['person_id', 'property_id', 'person_ids', 'deal_id', 'appointment_id'];
 
-const REFERENCES: Record<string, TableName[]> = {
-  ...NAMING_REFERENCES,
-  applicant_id: ['people'],
-  owner_person_id: ['people'],
-  assignee_id: ['members'],
-  owner_id: ['members'],
-  link_id: Object.values(LINK_TABLES),
-};
+const RECORD_REFERENCES = [...NAMING_REFERENCES, 'applicant_id', 'owner_person_id', 'link_id'];
+const MEMBER_REFERENCES = ['assignee_id', 'owner_id'];
 
 /** The oldest group is first, because a later one can depend on it. */
 export async function listChangeGroups(
@@ -61,15 +52,15 @@ export async function loadChangeGroups(
     .from(table)
     .where(isOneOf(table.group_id, groupIds))
     .orderBy(table.sequence);
-  const groups = Object.values(groupBy(changes, 'group_id'));
-  return Promise.all(groups.map((group) => buildChangeGroup(reader, group)));
+  const namedChanges = await nameChanges(reader, changes);
+  const groups = groupBy(
+    changes.map((stored, index) => ({ stored, named: namedChanges[index] })),
+    ({ stored }) => stored.group_id,
+  );
+  return map(groups, (group) => buildChangeGroup(map(group, 'stored'), map(group, 'named')));
 }
 
-async function buildChangeGroup(
-  reader: Reader,
-  storedChanges: StoredChange[],
-): Promise<ChangeGroup> {
-  const changes = await Promise.all(storedChanges.map((change) => nameChange(reader, change)));
+function buildChangeGroup(storedChanges: StoredChange[], changes: NamedChange[]): ChangeGroup {
   const errorCodes = storedChanges.map((change) =>
     'error_code' in change ? change.error_code : null,
   );
@@ -87,49 +78,86 @@ async function buildChangeGroup(
   };
 }
 
-async function nameChange(reader: Reader, change: StoredChange): Promise<NamedChange> {
-  const { table, op, payload } = change;
-  const record = await findRecord(reader, table, change.record_id);
-  const current: ChangePayload | null = record && { ...record };
+async function nameChanges(reader: Reader, changes: StoredChange[]): Promise<NamedChange[]> {
+  const currentRecords = await readCurrentRecords(reader, changes);
+  const entries = changes.map(({ table, record_id: recordId, op, payload }) => {
+    const current = currentRecords.get(recordId) ?? null;
+    const fields = current ?? payload;
+    const listChangedIds = (references: string[]): string[] =>
+      references.flatMap((field) =>
+        field in payload ? listIds([payload[field], current?.[field]]) : [],
+      );
+    return {
+      change: { table, recordId, op, payload, current },
+      ownName: getOwnName(fields),
+      namingId: listIds(NAMING_REFERENCES.map((field) => fields[field])).at(0),
+      recordIds: listChangedIds(RECORD_REFERENCES),
+      memberIds: listChangedIds(MEMBER_REFERENCES),
+    };
+  });
 
-  const referenceNames: Record<string, string> = {};
-  for (const field of Object.keys(payload).filter((name) => name in REFERENCES)) {
-    for (const id of new Set(listIds(payload[field], current?.[field]))) {
-      referenceNames[id] = await findReferenceName(reader, field, id);
-    }
-  }
-  const recordName = await findRecordName(reader, table, current ?? payload);
-  return { table, recordId: change.record_id, op, payload, current, recordName, referenceNames };
+  const ids = entries.flatMap(({ namingId, recordIds }) => [namingId, ...recordIds]);
+  const recordNames = await readRecordNames(reader, compact(ids));
+  const memberNames = await readMemberNames(reader);
+  return entries.map(({ change, ownName, namingId, recordIds, memberIds }) => ({
+    ...change,
+    recordName: namingId ? recordNames[namingId] : ownName,
+    referenceNames: { ...pick(recordNames, recordIds), ...pick(memberNames, memberIds) },
+  }));
 }
 
-function listIds(...values: unknown[]): string[] {
+function listIds(values: unknown[]): string[] {
   return compact(values.flat()).map(String);
 }
 
-async function findReferenceName(reader: Reader, field: string, id: string): Promise<string> {
-  for (const table of REFERENCES[field]) {
-    const record = await findRecord(reader, table, id);
-    if (record) {
-      return findRecordName(reader, table, { ...record });
-    }
-  }
-  return '';
+async function readCurrentRecords(
+  reader: Reader,
+  changes: StoredChange[],
+): Promise<Map<string, ChangePayload>> {
+  const recordIds = map(changes, 'record_id');
+  const recordsByTable = await Promise.all(
+    uniq(map(changes, 'table')).map((tableName) => {
+      const table = SYNCED_TABLES[tableName];
+      return reader.select().from(table).where(isOneOf(table.id, recordIds));
+    }),
+  );
+  return new Map(recordsByTable.flat().map((record) => [record.id, record]));
 }
 
-async function findRecordName(
-  reader: Reader,
-  table: TableName,
-  fields: ChangePayload,
-): Promise<string> {
-  if (table === 'people' && 'first_name' in fields) {
+async function readMemberNames(reader: Reader): Promise<Record<string, string>> {
+  const rows = await reader.select({ id: members.id, name: members.display_name }).from(members);
+  return Object.fromEntries(rows.map((row) => [row.id, row.name]));
+}
+
+/** A record that is not on the device has the name "". */
+async function readRecordNames(reader: Reader, ids: string[]): Promise<Record<string, string>> {
+  const id = sql<string>`requested.value`;
+  const rows = await reader
+    .select({
+      id,
+      address: properties.address_line,
+      person: NAME_COLUMNS,
+    })
+    .from(sql`json_each(${JSON.stringify(uniq(ids))}) AS requested`)
+    .leftJoin(deals, eq(deals.id, id))
+    .leftJoin(appointments, eq(appointments.id, id))
+    .leftJoin(
+      properties,
+      eq(properties.id, sql`coalesce(${deals.property_id}, ${appointments.property_id}, ${id})`),
+    )
+    .leftJoin(people, eq(people.id, sql`coalesce(${FIRST_PERSON_ID}, ${id})`));
+  return Object.fromEntries(
+    rows.map((row) => [
+      row.id,
+      row.address ?? (row.person ? formatPersonName({ ...row.person, deleted: false }) : ''),
+    ]),
+  );
+}
+
+function getOwnName(fields: ChangePayload): string {
+  if ('first_name' in fields) {
     const [firstName, lastName] = [String(fields.first_name), String(fields.last_name ?? '')];
     return formatPersonName({ first_name: firstName, last_name: lastName, deleted: false });
-  }
-  for (const field of Object.keys(NAMING_REFERENCES)) {
-    const [id] = listIds(fields[field]);
-    if (id) {
-      return findReferenceName(reader, field, id);
-    }
   }
   return String(fields.display_name ?? fields.address_line ?? fields.title ?? '');
 }
