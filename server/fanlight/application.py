@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
@@ -35,6 +36,8 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
         )
         scheduler = create_scheduler(session_factory, gateways)
         scheduler.start()
+        # A full collection would otherwise pause the worker to scan every imported module.
+        gc.freeze()
         yield
         scheduler.shutdown()
         listener.cancel()
