@@ -13,9 +13,9 @@ import { isOneOf } from './database/conditions';
 import type { Reader } from './database/database';
 import type { PageRange } from './database/queries';
 import { appointments, deals, members, people, properties } from './database/schema';
+import type { FailedChange, PendingChange } from './database/schema';
 import { SYNCED_TABLES } from './database/syncedTables';
 import { FIRST_PERSON_ID, NAME_COLUMNS } from './labelColumns';
-import type { FailedChange, PendingChange } from './database/schema';
 import type { ChangeTable } from './sync/queueCounts';
 
 type StoredChange = PendingChange | FailedChange;

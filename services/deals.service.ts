@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, type SQL } from 'drizzle-orm';
 
 import { OPEN_STAGES } from '@/constants/records';
 import type { Deal, DealStage, Property, RecordLink } from '@/types/records';
@@ -67,8 +67,8 @@ export function searchDeals(
   searchText: string,
   range: PageRange,
 ): Promise<DealSummary[]> {
-  const dealText = sql`ifnull(${properties.search_text}, '') || ' ' || ifnull(${people.search_text}, '')`;
-  return selectDealSummaries(reader, and(isActive(deals), matchesSearch(dealText, searchText)))
+  const isMatch = matchesSearch(deals.search_text, searchText);
+  return selectDealSummaries(reader, and(isActive(deals), isMatch))
     .orderBy(...OPEN_THEN_RECENT)
     .limit(range.limit)
     .offset(range.offset);

@@ -33,6 +33,7 @@ export interface Database {
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA journal_size_limit = 8000000;
   PRAGMA cache_size = -32000;
   PRAGMA temp_store = MEMORY;
 `;

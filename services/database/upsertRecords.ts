@@ -1,12 +1,14 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import map from 'lodash/map';
 import memoize from 'lodash/memoize';
 
 import type { LocalRecord, TableName } from '@/types/records';
 
 import { isOneOf } from './conditions';
 import type { Transaction } from './database';
-import { appointments } from './schema';
+import { refreshDealSearchText } from './dealSearchText';
+import { appointments, deals } from './schema';
 import { SEARCH_COLUMN_BUILDERS } from './searchColumns';
 import { SYNCED_TABLES } from './syncedTables';
 
@@ -17,7 +19,8 @@ function buildColumnExpression(column: SQLiteColumn): string {
 }
 
 const getUpsertClauses = memoize((tableName: TableName) => {
-  const columns: SQLiteColumn[] = Object.values(getTableColumns(SYNCED_TABLES[tableName]));
+  const tableColumns: SQLiteColumn[] = Object.values(getTableColumns(SYNCED_TABLES[tableName]));
+  const columns = tableColumns.filter((column) => column !== deals.search_text);
   const storedColumns = columns.map((column) => `"${column.name}"`).join();
   const incomingColumns = columns.map((column) => `excluded."${column.name}"`).join();
   return {
@@ -42,7 +45,7 @@ export async function upsertRecords<Table extends TableName>(
 ): Promise<void> {
   const buildSearchColumns = SEARCH_COLUMN_BUILDERS[tableName];
   const rows = buildSearchColumns
-    ? records.map((record) => Object.assign(buildSearchColumns(record), record))
+    ? records.map((record) => ({ ...record, ...buildSearchColumns(record) }))
     : records;
 
   if (tableName === 'appointments') {
@@ -50,6 +53,7 @@ export async function upsertRecords<Table extends TableName>(
   } else {
     await upsertRows(transaction, tableName, rows);
   }
+  await refreshDealSearchText(transaction, tableName, map(records, 'id'));
 }
 
 async function upsertRows(
@@ -58,10 +62,11 @@ async function upsertRows(
   rows: object[],
 ): Promise<void> {
   const { insert, onConflict } = getUpsertClauses(tableName);
+  // `json_each` would render and parse a record's text again for each column that reads it.
+  const incomingRows = sql`
+    WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(rows)}))`;
   // Without a WHERE clause, SQLite reads the ON of ON CONFLICT as a join constraint.
-  await transaction.run(
-    sql`${insert} FROM json_each(${JSON.stringify(rows)}) WHERE true ${onConflict}`,
-  );
+  await transaction.run(sql`${incomingRows} ${insert} FROM incoming WHERE true ${onConflict}`);
 
   const [[changedRowCount]] = await transaction.values<[number]>(sql`SELECT changes()`);
   if (changedRowCount > 0) {

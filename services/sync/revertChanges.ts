@@ -5,6 +5,7 @@ import type { TableName } from '@/types/records';
 
 import { isOneOf } from '../database/conditions';
 import type { Transaction } from '../database/database';
+import { refreshDealSearchText } from '../database/dealSearchText';
 import { appointmentPeople, type PendingChange, pendingChanges } from '../database/schema';
 import { SYNCED_TABLES } from '../database/syncedTables';
 import { updateDeviceState } from '../deviceState.service';
@@ -22,11 +23,13 @@ export async function deleteLocalRows(
   if (deletedRows.length === 0) {
     return;
   }
+  const deletedIds = map(deletedRows, 'id');
   transaction.markChanged(tableName);
+  await refreshDealSearchText(transaction, tableName, deletedIds);
   if (tableName === 'appointments') {
     await transaction
       .delete(appointmentPeople)
-      .where(isOneOf(appointmentPeople.appointment_id, map(deletedRows, 'id')));
+      .where(isOneOf(appointmentPeople.appointment_id, deletedIds));
   }
 }
 

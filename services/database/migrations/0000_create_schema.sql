@@ -67,11 +67,12 @@ CREATE TABLE `deals` (
 	`stage_entered_at` integer NOT NULL,
 	`value` integer NOT NULL,
 	`assignee_id` text NOT NULL,
-	`fall_through_reason` text
+	`fall_through_reason` text,
+	`search_text` text DEFAULT '' NOT NULL
 );
 
 CREATE INDEX `deals_pipeline` ON `deals` (`kind`,`stage`,`stage_entered_at`,`assignee_id`,`value`,`deleted`) WHERE deleted = 0;
-CREATE INDEX `deals_search` ON `deals` ((stage <> 'completed' AND stage <> 'fallen_through'),`stage_entered_at`,`property_id`,`applicant_id`,`deleted`) WHERE deleted = 0;
+CREATE INDEX `deals_search` ON `deals` ((stage <> 'completed' AND stage <> 'fallen_through'),`stage_entered_at`,`search_text`,`deleted`) WHERE deleted = 0;
 CREATE INDEX `deals_property` ON `deals` (`property_id`);
 CREATE INDEX `deals_applicant` ON `deals` (`applicant_id`);
 CREATE INDEX `deals_deleted` ON `deals` (`deleted_at`) WHERE deleted_at IS NOT NULL;

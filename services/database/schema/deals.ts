@@ -23,6 +23,8 @@ export const deals = sqliteTable(
     value: integer().notNull(),
     assignee_id: text().notNull(),
     fall_through_reason: text(),
+    /** That of the property and the applicant, which `refreshDealSearchText` copies. */
+    search_text: text().notNull().default(''),
   },
   (table) => [
     index('deals_pipeline')
@@ -37,13 +39,7 @@ export const deals = sqliteTable(
       .where(WHERE_ACTIVE),
     // Has the order of search results, so a search stops at its first page of matches.
     index('deals_search')
-      .on(
-        IS_DEAL_OPEN,
-        table.stage_entered_at,
-        table.property_id,
-        table.applicant_id,
-        table.deleted,
-      )
+      .on(IS_DEAL_OPEN, table.stage_entered_at, table.search_text, table.deleted)
       .where(WHERE_ACTIVE),
     index('deals_property').on(table.property_id),
     index('deals_applicant').on(table.applicant_id),
