@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { APPOINTMENT_SUMMARY_TABLES } from '@/services/appointmentSummaries.service';
 import {
   countAppointmentsByDay,
   countDiaryAppointments,
-  DIARY_TABLES,
   listDiaryAppointments,
   listOverviewIntervals,
 } from '@/services/diary.service';
@@ -15,7 +15,7 @@ import { type PagedQuery, useLocalQuery, usePagedQuery } from './useLocalQuery';
 export function useDiaryPeriodQuery(filter: DiaryFilter): UseQueryResult<DiaryPeriod> {
   return useLocalQuery({
     key: ['diary', 'period', filter],
-    tables: DIARY_TABLES,
+    tables: APPOINTMENT_SUMMARY_TABLES,
     keepsPreviousData: true,
     read: async (reader) => ({
       ...filter,
@@ -27,7 +27,7 @@ export function useDiaryPeriodQuery(filter: DiaryFilter): UseQueryResult<DiaryPe
 export function useAgendaQuery(filter: DiaryFilter): PagedQuery<DiaryAppointment> {
   return usePagedQuery({
     key: ['diary', 'agenda', filter],
-    tables: DIARY_TABLES,
+    tables: APPOINTMENT_SUMMARY_TABLES,
     readPage: (reader, range) => listDiaryAppointments(reader, filter, range),
   });
 }

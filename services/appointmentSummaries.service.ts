@@ -13,6 +13,10 @@ export const APPOINTMENT_SUMMARY_TABLES: LocalTableName[] = [
   'viewing_feedback',
 ];
 
+export const HAS_FEEDBACK = sql`EXISTS (
+  SELECT 1 FROM viewing_feedback WHERE appointment_id = appointments.id AND deleted = 0
+)`.mapWith(Boolean);
+
 /** Selects what an `AppointmentRow` shows. `person` is the first of `person_ids`. */
 export function selectAppointmentSummaries(reader: Reader) {
   return reader
@@ -24,9 +28,7 @@ export function selectAppointmentSummaries(reader: Reader) {
       ends_at: appointments.ends_at,
       assignee_id: appointments.assignee_id,
       suggested_price: appointments.suggested_price,
-      has_feedback: sql`EXISTS (
-        SELECT 1 FROM viewing_feedback WHERE appointment_id = appointments.id AND deleted = 0
-      )`.mapWith(Boolean),
+      has_feedback: HAS_FEEDBACK,
       property: { ...ADDRESS_COLUMNS, kind: properties.kind },
       person: NAME_COLUMNS,
     })

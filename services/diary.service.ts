@@ -4,23 +4,14 @@ import { MAX_APPOINTMENT_HOURS } from '@/constants/limits';
 import type { DiaryAppointment, DiaryFilter, OverviewInterval } from '@/types/diary';
 import { addDays, addMinutes } from '@/utils/dates';
 
+import { HAS_FEEDBACK } from './appointmentSummaries.service';
 import { isActive } from './database/conditions';
-import type { LocalTableName, Reader } from './database/database';
+import type { Reader } from './database/database';
 import { countRows, type PageRange } from './database/queries';
-import { appointments, people, properties, viewingFeedback } from './database/schema';
+import { appointments, people, properties } from './database/schema';
 import { ADDRESS_COLUMNS, FIRST_PERSON_ID, NAME_COLUMNS } from './labelColumns';
 
-export const DIARY_TABLES: LocalTableName[] = [
-  'appointments',
-  'properties',
-  'people',
-  'viewing_feedback',
-];
-
-const HAS_FEEDBACK = sql`EXISTS (
-  SELECT 1 FROM ${viewingFeedback}
-  WHERE ${viewingFeedback.appointment_id} = ${appointments.id} AND ${isActive(viewingFeedback)}
-)`.mapWith(Boolean);
+const NOTES_EXCERPT_LENGTH = 80;
 
 const DIARY_COLUMNS = {
   id: appointments.id,
@@ -33,6 +24,7 @@ const DIARY_COLUMNS = {
   person: NAME_COLUMNS,
   person_count: sql<number>`json_array_length(${appointments.person_ids})`,
   has_feedback: HAS_FEEDBACK,
+  notes_excerpt: sql<string | null>`substr(${appointments.notes}, 1, ${NOTES_EXCERPT_LENGTH})`,
 };
 
 function overlapsDays(days: Date[]): SQL | undefined {

@@ -9,6 +9,7 @@ export function buildDiaryAppointment(overrides: Partial<DiaryAppointment>): Dia
     person: null,
     person_count: 0,
     has_feedback: false,
+    notes_excerpt: null,
     ...overrides,
   };
 }

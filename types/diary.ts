@@ -10,6 +10,7 @@ export interface DiaryAppointment extends Pick<
   person: Pick<Person, 'first_name' | 'last_name' | 'deleted'> | null;
   person_count: number;
   has_feedback: boolean;
+  notes_excerpt: string | null;
 }
 
 /** A bar of the week overview. Times are epoch milliseconds, which need no conversion per row. */

@@ -44,12 +44,19 @@ export function getStatusIndicator(
   return { kind: 'imminent', label };
 }
 
-/** Returns the address and the contact, such as "Ann Reed +1", omitting whichever is not linked. */
+/**
+ * Returns the address and the contact, such as "Ann Reed +1", omitting whichever is not linked.
+ * With neither, it returns the first line of the notes.
+ */
 export function listSubjects({
   property,
   person,
   person_count: personCount,
-}: Pick<DiaryAppointment, 'property' | 'person' | 'person_count'>): string[] {
+  notes_excerpt: notesExcerpt,
+}: DiaryAppointment): string[] {
+  if (!property && !person && notesExcerpt) {
+    return notesExcerpt.split('\n', 1);
+  }
   const otherPeople = personCount > 1 ? ` +${personCount - 1}` : '';
   return [
     property && formatAddressLine(property),

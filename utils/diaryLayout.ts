@@ -13,7 +13,7 @@ export const MIN_BLOCK_MINUTES = 30;
 /** Splits a long run of overlaps, so that a group's heading stays near the times that it lists. */
 const GROUP_SPAN_MINUTES = 60;
 
-export interface TimeInterval {
+interface TimeInterval {
   starts_at: DateInput;
   ends_at: DateInput;
 }
@@ -128,7 +128,7 @@ export function layOutDay<Item extends TimeInterval>(
   );
 }
 
-export interface FreeSlot {
+interface FreeSlot {
   slotMinute: number;
   /** Later than `slotMinute` if a block ends within the slot. */
   startsAt: Date;

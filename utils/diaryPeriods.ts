@@ -17,6 +17,7 @@ import { MINUTES_PER_DAY, SLOT_MINUTES } from './diaryLayout';
 export type PeriodDirection = -1 | 1;
 
 export const OPENING_MINUTE = 9 * 60;
+export const CLOSING_MINUTE = 18 * 60;
 
 const DAY_COUNTS: Record<DiaryMode, number> = { day: 1, threeDay: 3, week: 7 };
 

@@ -25,10 +25,10 @@ export function DiaryHeader({ selection }: { selection: DiarySelection }) {
   const today = useToday();
   const openDatePicker = useDatePicker();
   const appointmentCount = useAppointmentCount(filter);
+  const isNarrow = useIsNarrowScreen();
 
   // The Branch scope adds a third button beside the title.
-  const isNarrow = useIsNarrowScreen() && scope === 'branch';
-  const monthPattern = isNarrow ? 'MMM' : 'MMMM';
+  const monthPattern = isNarrow && scope === 'branch' ? 'MMM' : 'MMMM';
   const isThisYear = selectedDay.getFullYear() === today.getFullYear();
   const month = formatDate(selectedDay, isThisYear ? monthPattern : 'MMM YYYY');
   const subtitle = joinDetails(

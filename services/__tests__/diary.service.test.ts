@@ -40,6 +40,15 @@ describe('listDiaryAppointments', () => {
     ]);
   });
 
+  it('reads only the first 80 characters of the notes', async () => {
+    const appointments = [buildAppointment({ notes: 'a'.repeat(81) })];
+    const { reader } = await createTestDevice({ tables: { appointments } });
+
+    const [appointment] = await listDiaryAppointments(reader, BRANCH_DAY);
+
+    expect(appointment.notes_excerpt).toHaveLength(80);
+  });
+
   it('lists an appointment whose linked records are not on the device', async () => {
     const appointments = [buildAppointment({ property_id: 'missing', person_ids: ['missing'] })];
     const { reader } = await createTestDevice({ tables: { appointments } });

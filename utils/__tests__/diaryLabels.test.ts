@@ -1,3 +1,4 @@
+import { buildDiaryAppointment } from '@/testing/diaryFactories';
 import { buildAppointment } from '@/testing/factories';
 
 import { getStatusIndicator, listSubjects } from '../diaryLabels';
@@ -29,6 +30,14 @@ describe('listSubjects', () => {
   it('omits a missing property and counts the other people', () => {
     const person = { first_name: 'Ann', last_name: 'Reed', deleted: false };
 
-    expect(listSubjects({ property: null, person, person_count: 3 })).toEqual(['Ann Reed +2']);
+    expect(listSubjects(buildDiaryAppointment({ person, person_count: 3 }))).toEqual([
+      'Ann Reed +2',
+    ]);
+  });
+
+  it('returns the first line of the notes when nothing is linked', () => {
+    const appointment = buildDiaryAppointment({ notes_excerpt: 'Dentist\nBack by two' });
+
+    expect(listSubjects(appointment)).toEqual(['Dentist']);
   });
 });

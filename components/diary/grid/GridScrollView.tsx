@@ -1,4 +1,3 @@
-import min from 'lodash/min';
 import sumBy from 'lodash/sumBy';
 import { type PropsWithChildren, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,14 +7,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useBottomLayout } from '@/hooks/useBottomLayout';
 import { getMinuteOfDay } from '@/utils/dates';
 import type { DiaryColumn } from '@/utils/diaryColumns';
-import { OPENING_MINUTE } from '@/utils/diaryPeriods';
+import { getInitialTopMinute, getTopMinute } from '@/utils/diaryScroll';
 
 import { useGridMetrics } from './metrics';
 import { FloatingButton } from '../FloatingButton';
 
 const TOP_PADDING = 18;
-/** The share of the viewport that is above the current time when the grid opens. */
-const ELAPSED_VIEWPORT_RATIO = 0.4;
 /** The scroll position is rounded to this step, so that few scroll events cause a render. */
 const SCROLL_STEP_MINUTES = 10;
 
@@ -56,16 +53,13 @@ export function GridScrollView({ days, columns, includesToday, children }: GridS
     });
   }
 
-  function revealMinute(minute: number, isAnimated = !isMotionReduced): void {
-    scrollToMinute(minute - visibleMinutes * ELAPSED_VIEWPORT_RATIO, isAnimated);
+  function revealMinute(minute: number): void {
+    scrollToMinute(getTopMinute(minute, visibleMinutes), !isMotionReduced);
   }
 
   const scrollToInitialTime = useEffectEvent(() => {
-    if (includesToday) {
-      revealMinute(getMinuteOfDay(new Date()), false);
-    } else {
-      scrollToMinute(min(listStartMinutes(blocks)) ?? OPENING_MINUTE, false);
-    }
+    const currentMinute = includesToday ? getMinuteOfDay(new Date()) : null;
+    scrollToMinute(getInitialTopMinute(blocks, currentMinute, visibleMinutes), false);
   });
 
   const firstDayMs = days[0].getTime();

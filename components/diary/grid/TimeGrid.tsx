@@ -72,6 +72,7 @@ export function TimeGrid({ period, selection }: TimeGridProps) {
         {layout.isScrollable ? (
           <Animated.ScrollView
             horizontal
+            scrollsToTop={false}
             showsHorizontalScrollIndicator={false}
             onScroll={handleScrollX}
             style={{ marginLeft: axisWidth }}

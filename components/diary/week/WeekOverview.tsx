@@ -12,11 +12,10 @@ import type { OverviewInterval } from '@/types/diary';
 import { formatDate, isSameDay } from '@/utils/dates';
 import { getAppointmentHue } from '@/utils/diaryLabels';
 import { type DiaryBlock, layOutDay } from '@/utils/diaryLayout';
-import { OPENING_MINUTE } from '@/utils/diaryPeriods';
+import { CLOSING_MINUTE, OPENING_MINUTE } from '@/utils/diaryPeriods';
 
 import { DayOption } from '../DayOption';
 
-const CLOSING_MINUTE = 18 * 60;
 const MAX_LANE_COUNT = 4;
 const SCREEN_HEIGHT_RATIO = 0.1;
 
