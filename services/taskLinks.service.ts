@@ -13,7 +13,7 @@ import type { LocalTableName, Reader } from './database/database';
 import type { PageRange } from './database/queries';
 import { appointments, deals, people, properties } from './database/schema';
 import { searchDeals } from './deals.service';
-import { ADDRESS_COLUMNS, NAME_COLUMNS } from './labelColumns';
+import { ADDRESS_COLUMNS, FIRST_PERSON_ID, NAME_COLUMNS } from './labelColumns';
 
 export const TASK_LINK_TABLES: LocalTableName[] = ['people', 'properties', 'appointments', 'deals'];
 
@@ -37,6 +37,7 @@ const APPOINTMENT_COLUMNS = {
   type: appointments.type,
   starts_at: appointments.starts_at,
   deleted: appointments.deleted,
+  person: NAME_COLUMNS,
 };
 
 const JOINED_SEARCH_TEXT = sql`coalesce(${properties.search_text}, '') || ' ' || coalesce(${people.search_text}, '')`;
@@ -67,9 +68,13 @@ const LABEL_READERS: Record<LinkType, (reader: Reader, ids: string[]) => Promise
     const rows = await reader
       .select(APPOINTMENT_COLUMNS)
       .from(appointments)
+      .leftJoin(people, eq(people.id, FIRST_PERSON_ID))
       .where(isOneOf(appointments.id, ids));
     return rows.map((row) => {
-      const name = formatAppointmentLabel(row);
+      const name = joinDetails(
+        row.person && formatPersonName(row.person),
+        formatAppointmentLabel(row),
+      );
       return { id: row.id, label: row.deleted ? t('common.deletedName', { name }) : name };
     });
   },

@@ -68,7 +68,9 @@ export function TaskFormSheet({ task, prefill = {}, defaultTitle = '' }: TaskFor
         label={t('tasks.form.title')}
         placeholder={t('tasks.form.titlePlaceholder')}
         autoCapitalize="sentences"
+        multiline
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
       />
       <TaskDueField name="due_at" />
       <TaskLinkField name="link" canOpenRecord={task !== undefined} />

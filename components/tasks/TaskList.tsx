@@ -21,10 +21,10 @@ const EMPTY_EMBLEMS: Record<TaskTab, Emblem> = {
 };
 
 /** The empty view adds a gap only when `VendorFeedbackLink` renders its card. */
-function TaskListHeader() {
+function TaskListHeader({ tab }: { tab: TaskTab }) {
   return (
     <View style={styles.header}>
-      <VendorFeedbackLink />
+      {tab === 'today' && <VendorFeedbackLink />}
       <View />
     </View>
   );
@@ -39,7 +39,7 @@ export function TaskList({ tab, scope }: { tab: TaskTab; scope: TaskScope }) {
   return (
     <PagedList
       query={query}
-      ListHeaderComponent={TaskListHeader}
+      ListHeaderComponent={<TaskListHeader tab={tab} />}
       renderItem={({ item: task }) => (
         <>
           {task === firstUndatedTask && (
@@ -52,7 +52,7 @@ export function TaskList({ tab, scope }: { tab: TaskTab; scope: TaskScope }) {
       )}
       emptyState={
         <View style={styles.empty}>
-          <TaskListHeader />
+          <TaskListHeader tab={tab} />
           <EmptyState
             {...EMPTY_EMBLEMS[tab]}
             title={t(`tasks.empty.${tab}.title`)}

@@ -81,7 +81,8 @@ describe('listTasks', () => {
     ['person', 'Ann Reed', person.id, LINKED_TABLES],
     ['property', '14 Alder Crescent', property.id, LINKED_TABLES],
     ['deal', '14 Alder Crescent', deal.id, LINKED_TABLES],
-    ['appointment', 'Viewing, 19 Jun 09:00', appointment.id, LINKED_TABLES],
+    ['appointment', 'Ann Reed · Viewing, 19 Jun 09:00', appointment.id, LINKED_TABLES],
+    ['appointment', 'Viewing, 19 Jun 09:00', appointment.id, { appointments: [appointment] }],
     ['person', 'Ann Reed (deleted)', person.id, { people: [{ ...person, deleted: true }] }],
     ['person', 'Person', person.id, {}],
   ] as const)('labels a link of type %s as "%s"', async (type, expectedLabel, id, tables) => {

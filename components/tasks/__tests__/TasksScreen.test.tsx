@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { setCurrentTime } from '@/testing/clock';
-import { buildPerson, buildTask, COLLEAGUE_ID } from '@/testing/factories';
+import { buildAppointment, buildPerson, buildTask, COLLEAGUE_ID } from '@/testing/factories';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
@@ -126,5 +126,35 @@ describe('TaskFormSheet', () => {
     await pressButton('Delete');
 
     expect(await screen.findByText('Nothing left for today')).toBeOnTheScreen();
+  });
+});
+
+describe('LinkedTasksSection', () => {
+  const viewing = buildAppointment();
+  const path = `/appointment/${viewing.id}`;
+
+  it('lists only the tasks that are linked to the record', async () => {
+    const linkedTask = buildTask({
+      title: 'Send the brochure',
+      link_type: 'appointment',
+      link_id: viewing.id,
+    });
+
+    await renderApp(path, {
+      tables: { ...TABLES, appointments: [viewing], tasks: [...TABLES.tasks, linkedTask] },
+    });
+
+    expect(await screen.findByRole('checkbox')).toHaveAccessibleName('Complete Send the brochure');
+  });
+
+  it('lists a task that Quick add linked to the open record', async () => {
+    await renderApp(path, { tables: { appointments: [viewing] } });
+    await pressButton('Quick add');
+    await pressButton('Task');
+    await fillField('Title', 'Send the brochure');
+
+    await pressButton('Save task');
+
+    expect(await screen.findByLabelText('Send the brochure · Today, 17:00')).toBeOnTheScreen();
   });
 });
