@@ -1,6 +1,7 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 
-import type { Appointment } from '@/types/records';
+import type { Appointment, PersonRole } from '@/types/records';
+import { getOwnerRole } from '@/utils/properties';
 
 import {
   type AppointmentSummary,
@@ -8,7 +9,7 @@ import {
 } from './appointmentSummaries.service';
 import { isActive } from './database/conditions';
 import type { Reader } from './database/database';
-import { countRows, getRecord, type PageRange } from './database/queries';
+import { countRows, findRecord, getRecord, type PageRange } from './database/queries';
 import { appointments } from './database/schema';
 import type { RecordWriter } from './records/RecordWriter';
 
@@ -49,14 +50,35 @@ export function listPastValuations(
     .offset(range.offset);
 }
 
-/** Makes the property available at `askingPrice`. The valuation keeps its `suggested_price`. */
+async function findAttendeeId(
+  reader: Reader,
+  valuation: Appointment,
+  role: PersonRole,
+): Promise<string | null> {
+  const attendees = await Promise.all(
+    valuation.person_ids.map((id) => findRecord(reader, 'people', id)),
+  );
+  return attendees.find((person) => person?.roles.includes(role) && !person.deleted)?.id ?? null;
+}
+
+/**
+ * Makes the property available at `askingPrice`. The valuation keeps its `suggested_price`. A
+ * property without an owner gets the vendor or landlord who attended.
+ */
 export async function recordInstruction(
   writer: RecordWriter,
   valuation: Appointment,
   { propertyId, askingPrice }: { propertyId: string; askingPrice: number },
 ): Promise<void> {
   const property = await getRecord(writer.transaction, 'properties', propertyId);
-  await writer.updateRecord('properties', property, { price: askingPrice, status: 'available' });
+  const ownerId =
+    property.owner_person_id ??
+    (await findAttendeeId(writer.transaction, valuation, getOwnerRole(property.kind)));
+  await writer.updateRecord('properties', property, {
+    price: askingPrice,
+    status: 'available',
+    owner_person_id: ownerId,
+  });
   await writer.updateRecord('appointments', valuation, {
     property_id: propertyId,
     valuation_outcome: 'instructed',

@@ -1,4 +1,4 @@
-import type { RecordLink } from './records';
+import type { AppointmentType, RecordLink } from './records';
 
 /** What a new record's form starts with. */
 export interface FormPrefill {
@@ -9,4 +9,5 @@ export interface FormPrefill {
   /** The diary's day, or its tapped slot. */
   startsAt?: Date;
   assigneeId?: string;
+  appointmentType?: AppointmentType;
 }

@@ -29,7 +29,6 @@ const DEFAULT_DURATION_MINUTES: Record<AppointmentType, number> = {
   meeting: 30,
   other: 30,
 };
-const START_INTERVAL_MS = 15 * 60_000;
 
 function buildTimeRange(start: DateInput, durationMinutes: number): TimeRange {
   return {
@@ -44,10 +43,6 @@ export function getDurationMinutes(range: TimeRange): number {
 
 export function isOvernight(range: TimeRange): boolean {
   return !isSameDay(range.starts_at, range.ends_at);
-}
-
-export function roundUpToQuarterHour(date: Date): Date {
-  return new Date(Math.ceil(date.getTime() / START_INTERVAL_MS) * START_INTERVAL_MS);
 }
 
 export function buildDefaultSchedule(type: AppointmentType, start: DateInput): Schedule {

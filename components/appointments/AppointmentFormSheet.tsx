@@ -52,7 +52,7 @@ export function AppointmentFormSheet({
     }
     return template
       ? buildRepeatAppointmentValues(template, member.id, new Date())
-      : buildNewAppointmentValues(prefill, member.id, new Date());
+      : buildNewAppointmentValues(prefill, member, new Date());
   }
 
   async function saveValues(

@@ -74,17 +74,15 @@ export function AppointmentHeader({ appointment, links }: LinkedAppointment) {
   return (
     <>
       <View style={styles.summary}>
-        <View style={styles.row}>
-          <Text variant="title" color="headerText" isCompact style={styles.text}>
-            {formatAppointmentTitle(appointment.type, links.property, links.attendees[0])}
-          </Text>
-          <Badge label={t(`records.appointmentStatus.${appointment.status}`)} />
-        </View>
+        <Text variant="title" color="headerText" isCompact>
+          {formatAppointmentTitle(appointment.type, links.property, links.attendees[0])}
+        </Text>
         <View style={styles.row}>
           <Icon name="time-outline" hue="blue" size={18} isOnDark />
           <Text color="headerText" isCompact style={styles.text}>
             {formatAppointmentTimes(appointment, today)}
           </Text>
+          <Badge label={t(`records.appointmentStatus.${appointment.status}`)} />
         </View>
       </View>
       <ActionRow actions={actions} />

@@ -1,22 +1,24 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/common/Card';
+import { RowCard } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import { PropertyStatusBadge } from '@/components/properties/PropertyStatusBadge';
 import { SIZES } from '@/constants/theme';
-import type { PropertySummary } from '@/services/properties.service';
+import type { AppointmentProperty } from '@/services/appointments.service';
 import { formatBedrooms, formatLocality, joinDetails } from '@/utils/labels';
 import { formatPrice } from '@/utils/money';
 import { getRecordPath } from '@/utils/routes';
 
 /** Leads with the price, because the screen's header has the address. */
-export function AppointmentPropertyCard({ property }: { property: PropertySummary }) {
+export function AppointmentPropertyCard({ property }: { property: AppointmentProperty }) {
+  const { t } = useTranslation();
   return (
-    <Card>
+    <RowCard>
       <Touchable
         feedback="fade"
         onPress={() => router.push(getRecordPath({ type: 'property', id: property.id }))}
@@ -36,7 +38,15 @@ export function AppointmentPropertyCard({ property }: { property: PropertySummar
         </View>
         <Icon name="chevron-forward" size={18} />
       </Touchable>
-    </Card>
+      {property.access_notes ? (
+        <View style={styles.access}>
+          <Icon name="key-outline" size={19} />
+          <Text selectable style={styles.text}>
+            {t('appointments.detail.access', { notes: property.access_notes })}
+          </Text>
+        </View>
+      ) : null}
+    </RowCard>
   );
 }
 
@@ -49,6 +59,7 @@ const styles = StyleSheet.create({
     gap: 10,
   },
   text: { flex: 1, gap: 2 },
+  access: { paddingHorizontal: SIZES.gutter, paddingVertical: 11, flexDirection: 'row', gap: 9 },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -39,13 +39,6 @@ export function AppointmentSections({ appointment, links }: LinkedAppointment) {
       <AppointmentPeopleSection appointment={appointment} links={links} />
       <TextSection title={t('appointments.detail.notes')} text={appointment.notes} />
       <RowCard>
-        {property?.access_notes ? (
-          <InfoRow
-            icon="key-outline"
-            label={t('appointments.detail.access')}
-            value={property.access_notes}
-          />
-        ) : null}
         <InfoRow
           icon="person-outline"
           label={t('form.assignedTo')}

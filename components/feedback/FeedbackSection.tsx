@@ -6,6 +6,8 @@ import { Section } from '@/components/common/Section';
 import { openSheet } from '@/hooks/sheetStore';
 import { useNow } from '@/hooks/useClock';
 import { useAppointmentFeedbackQuery } from '@/hooks/useFeedback';
+import { useCurrentMember } from '@/hooks/useMembers';
+import { canManageAppointment } from '@/utils/appointments';
 import { isFeedbackDue } from '@/utils/feedback';
 
 import { FeedbackCard } from './FeedbackCard';
@@ -14,14 +16,11 @@ import { FeedbackSheet } from './FeedbackSheet';
 export function FeedbackSection({ appointment, links }: LinkedAppointment) {
   const { t } = useTranslation();
   const now = useNow();
+  const member = useCurrentMember();
   const feedbackRecords = useAppointmentFeedbackQuery(appointment.id).data;
 
   if (!feedbackRecords) {
     return null;
-  }
-  if (feedbackRecords.length === 0) {
-    const isDue = !appointment.deleted && isFeedbackDue(appointment, false, now);
-    return isDue && <Notice icon="chatbox-ellipses-outline" message={t('feedback.due')} />;
   }
 
   const remainingViewers = links.viewers.filter(
@@ -38,6 +37,22 @@ export function FeedbackSection({ appointment, links }: LinkedAppointment) {
         />,
       ),
   };
+
+  if (feedbackRecords.length === 0) {
+    const isDue = !appointment.deleted && isFeedbackDue(appointment, false, now);
+    // A colleague who covered the viewing cannot mark it attended, so their footer has no button.
+    const hasFooterButton =
+      appointment.status === 'attended' || canManageAppointment(member, appointment);
+    return (
+      isDue && (
+        <Notice
+          icon="chatbox-ellipses-outline"
+          message={t('feedback.due')}
+          action={hasFooterButton ? undefined : addAction}
+        />
+      )
+    );
+  }
   return (
     <Section
       title={t('feedback.sectionTitle')}

@@ -9,7 +9,6 @@ import { ListRow } from '@/components/common/ListRow';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
-import { Text } from '@/components/common/Text';
 import { StackHeader } from '@/components/header/StackHeader';
 import { APPOINTMENT_EMBLEMS } from '@/constants/records';
 import {
@@ -19,7 +18,7 @@ import {
 } from '@/hooks/useValuations';
 import type { AppointmentSummary } from '@/services/appointmentSummaries.service';
 import { formatAppointmentTitle } from '@/utils/appointments';
-import { formatPersonName } from '@/utils/labels';
+import { formatPersonName, joinDetails } from '@/utils/labels';
 import { formatPrice } from '@/utils/money';
 import { getRecordPath } from '@/utils/routes';
 
@@ -28,20 +27,15 @@ function OpenValuationCard({ valuation }: { valuation: AppointmentSummary }) {
   const { id, type, property, person, suggested_price: suggestedPrice } = valuation;
   // Without a property, the title is the person's name.
   const contactName = property && person && formatPersonName(person);
+  const priceText = suggestedPrice ? formatPrice(suggestedPrice, property?.kind ?? 'sale') : null;
+  const detailLines = [joinDetails(priceText, contactName), formatValuation(valuation)];
 
   return (
     <Card>
       <ListRow
         title={formatAppointmentTitle(type, property, person)}
-        subtitle={compact([contactName, formatValuation(valuation)]).join('\n')}
+        subtitle={compact(detailLines).join('\n')}
         leading={<IconTile {...APPOINTMENT_EMBLEMS.valuation} />}
-        trailing={
-          suggestedPrice ? (
-            <Text variant="section" isCompact>
-              {formatPrice(suggestedPrice, property?.kind ?? 'sale')}
-            </Text>
-          ) : undefined
-        }
         onPress={() => router.push(getRecordPath({ type: 'appointment', id }))}
       />
     </Card>

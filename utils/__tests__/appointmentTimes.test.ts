@@ -5,7 +5,6 @@ import {
   changeType,
   findNextDayEnd,
   moveSchedule,
-  roundUpToQuarterHour,
 } from '../appointmentTimes';
 import { formatTime } from '../dates';
 
@@ -120,13 +119,5 @@ describe('findNextDayEnd', () => {
 
   it('returns null when the clocks going back make the duration 13 hours', () => {
     expect(findNextDayEnd('2027-10-30T20:00:00+01:00', 8 * 60)).toBeNull();
-  });
-});
-
-describe('roundUpToQuarterHour', () => {
-  it('rounds 10:52 to 11:00', () => {
-    expect(roundUpToQuarterHour(new Date('2027-01-14T10:52:31Z'))).toEqual(
-      new Date('2027-01-14T11:00:00Z'),
-    );
   });
 });

@@ -4,16 +4,16 @@ import { MAX_APPOINTMENT_HOURS, MAX_APPOINTMENT_PEOPLE } from '@/constants/limit
 import { APPOINTMENT_TYPES } from '@/constants/records';
 import { t } from '@/locales';
 import type { FormPrefill } from '@/types/quickAdd';
-import type { Appointment } from '@/types/records';
+import type { Appointment, Member } from '@/types/records';
 
 import { longTextSchema } from './fields';
 import {
   buildDefaultSchedule,
   getDurationMinutes,
   MAX_DURATION_MINUTES,
-  roundUpToQuarterHour,
   type Schedule,
 } from '../appointmentTimes';
+import { getDefaultStartTime } from '../diaryPeriods';
 
 export interface AppointmentFormValues
   extends Schedule, Pick<Appointment, 'property_id' | 'person_ids' | 'assignee_id'> {
@@ -62,14 +62,15 @@ export function buildAppointmentValues(appointment: Appointment): AppointmentFor
 
 export function buildNewAppointmentValues(
   prefill: FormPrefill,
-  memberId: string,
+  member: Pick<Member, 'id' | 'role'>,
   now: Date,
 ): AppointmentFormValues {
+  const type = prefill.appointmentType ?? (member.role === 'valuer' ? 'valuation' : 'viewing');
   return {
-    ...buildDefaultSchedule('viewing', prefill.startsAt ?? roundUpToQuarterHour(now)),
+    ...buildDefaultSchedule(type, prefill.startsAt ?? getDefaultStartTime(now, now)),
     property_id: prefill.propertyId ?? null,
     person_ids: prefill.personId ? [prefill.personId] : [],
-    assignee_id: prefill.assigneeId ?? memberId,
+    assignee_id: prefill.assigneeId ?? member.id,
     notes: '',
   };
 }
@@ -82,7 +83,7 @@ export function buildRepeatAppointmentValues(
 ): AppointmentFormValues {
   return {
     ...buildAppointmentValues(template),
-    ...buildDefaultSchedule(template.type, roundUpToQuarterHour(now)),
+    ...buildDefaultSchedule(template.type, getDefaultStartTime(now, now)),
     assignee_id: memberId,
     notes: '',
   };

@@ -48,7 +48,7 @@ describe('AppointmentDetailScreen', () => {
     expect(screen.getByText('Ann Reed')).toBeOnTheScreen();
     expect(screen.getByText('Iris Calloway')).toBeOnTheScreen();
     expect(screen.getByText('Second viewing')).toBeOnTheScreen();
-    expect(screen.getByText('Office keys, set 42')).toBeOnTheScreen();
+    expect(screen.getByText('Access: Office keys, set 42')).toBeOnTheScreen();
   });
 
   it.each([

@@ -28,7 +28,7 @@ async function saveForm() {
 }
 
 describe('AppointmentFormSheet', () => {
-  it('books a viewing with a property, a person and notes at the next quarter hour', async () => {
+  it('books a viewing with a property, a person and notes at the next half hour', async () => {
     const { reader } = await openNewForm({ people: [person], properties: [property] });
 
     await pressButton('Property: Choose');

@@ -7,6 +7,7 @@ import {
   buildPerson,
   buildProperty,
   buildViewingFeedback,
+  COLLEAGUE_ID,
 } from '@/testing/factories';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
@@ -84,6 +85,16 @@ describe('FeedbackSheet', () => {
         link_id: viewing.id,
       },
     ]);
+  });
+
+  it('takes feedback from a colleague who cannot change the status', async () => {
+    await renderApp(`/appointment/${viewing.id}`, { tables: BASE_TABLES, memberId: COLLEAGUE_ID });
+
+    await pressButton('Add feedback');
+    await pressControl('radio', 'Thinking');
+    await saveForm();
+
+    expect(await screen.findByText('Thinking · Ann Reed')).toBeOnTheScreen();
   });
 
   it('takes separate feedback from a second viewer', async () => {

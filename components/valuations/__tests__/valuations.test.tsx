@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getRecord } from '@/services/database/queries';
 import { tasks } from '@/services/database/schema';
-import { buildAppointment, buildProperty } from '@/testing/factories';
+import { buildAppointment, buildPerson, buildProperty } from '@/testing/factories';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 import type { RemoteTables } from '@/types/records';
@@ -62,6 +62,21 @@ describe('a valuation', () => {
     expect(await getRecord(reader, 'appointments', valuation.id)).toMatchObject({
       valuation_outcome: 'instructed',
       suggested_price: 45_000_000,
+    });
+  });
+
+  it('links the vendor who attended to a property without an owner when instructed', async () => {
+    const people = [buildPerson({ roles: ['tenant'] }), buildPerson({ roles: ['vendor'] })];
+    const { reader } = await renderValuation({
+      people,
+      appointments: [{ ...valuation, person_ids: [people[0].id, people[1].id] }],
+    });
+
+    await pressButton('Instructed');
+    await saveInstruction();
+
+    expect(await getRecord(reader, 'properties', property.id)).toMatchObject({
+      owner_person_id: people[1].id,
     });
   });
 

@@ -3,7 +3,7 @@ import type { ValidationError } from 'yup';
 import { ADMIN_ID } from '@/testing/factories';
 import { listValidationCases } from '@/testing/validationCases';
 
-import { appointmentSchema } from '../appointment';
+import { appointmentSchema, buildNewAppointmentValues } from '../appointment';
 import { instructionSchema, lossSchema, valuationResultSchema } from '../valuation';
 
 /** An appointment's fields are spread over three forms. */
@@ -27,6 +27,29 @@ describe('the appointment forms', () => {
       expect(await findInvalidField(fields)).toBe(invalidField);
     },
   );
+});
+
+describe('buildNewAppointmentValues', () => {
+  const now = new Date('2027-01-14T01:07:00Z');
+
+  it.each([
+    ['negotiator', undefined, 'viewing'],
+    ['valuer', undefined, 'valuation'],
+    ['valuer', 'viewing', 'viewing'],
+  ] as const)(
+    'for role=%s and appointmentType=%s sets type=%s',
+    (role, appointmentType, expectedType) => {
+      const values = buildNewAppointmentValues({ appointmentType }, { id: ADMIN_ID, role }, now);
+
+      expect(values.type).toBe(expectedType);
+    },
+  );
+
+  it('starts no earlier than the opening time', () => {
+    const values = buildNewAppointmentValues({}, { id: ADMIN_ID, role: 'admin' }, now);
+
+    expect(values.starts_at).toBe('2027-01-14T09:00:00.000Z');
+  });
 });
 
 describe('instructionSchema', () => {
