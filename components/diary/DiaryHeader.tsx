@@ -31,9 +31,10 @@ export function DiaryHeader({ selection }: { selection: DiarySelection }) {
   const monthPattern = isNarrow && scope === 'branch' ? 'MMM' : 'MMMM';
   const isThisYear = selectedDay.getFullYear() === today.getFullYear();
   const month = formatDate(selectedDay, isThisYear ? monthPattern : 'MMM YYYY');
+  const hasCount = appointmentCount > 0 && (!isNarrow || (scope === 'mine' && mode === 'day'));
   const subtitle = joinDetails(
     formatPeriod(filter.days, today),
-    !isNarrow && appointmentCount > 0 && t('diary.appointmentCount', { count: appointmentCount }),
+    hasCount && t('diary.appointmentCount', { count: appointmentCount }),
   );
 
   function chooseDate(): void {
