@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/common/Text';
 import { HeaderSurface } from '@/components/header/HeaderSurface';
@@ -12,6 +13,8 @@ import { BrandMark } from './BrandMark';
 
 /** Keeps the submit button below the focused field clear of the keyboard. */
 const KEYBOARD_CLEARANCE = 150;
+/** On a shorter screen, the full-size hero would push the submit button out of view. */
+const MIN_HEIGHT_FOR_LARGE_HERO = 700;
 
 interface AuthScreenProps extends PropsWithChildren {
   title: string;
@@ -21,7 +24,8 @@ interface AuthScreenProps extends PropsWithChildren {
 /** The frame of the screens that come before the tabs. */
 export function AuthScreen({ title, subtitle, children }: AuthScreenProps) {
   const { colors } = useTheme();
-  const { aboveBarOffset } = useBottomLayout();
+  const { bottomInset } = useBottomLayout();
+  const isTall = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_LARGE_HERO;
 
   return (
     <KeyboardAwareScrollView
@@ -32,15 +36,23 @@ export function AuthScreen({ title, subtitle, children }: AuthScreenProps) {
       contentContainerStyle={styles.content}
     >
       <HeaderSurface style={styles.hero}>
-        <BrandMark size={124} />
-        <Text role="heading" variant="display" color="headerText" isCompact style={styles.centered}>
+        <BrandMark size={isTall ? 124 : 56} />
+        <Text
+          role="heading"
+          variant={isTall ? 'display' : 'title'}
+          color="headerText"
+          isCompact
+          style={styles.centered}
+        >
           {title}
         </Text>
         <Text color="headerSecondaryText" style={styles.centered}>
           {subtitle}
         </Text>
       </HeaderSurface>
-      <View style={[styles.panel, { backgroundColor: colors.card, paddingBottom: aboveBarOffset }]}>
+      <View
+        style={[styles.panel, { backgroundColor: colors.card, paddingBottom: bottomInset + 12 }]}
+      >
         {children}
       </View>
     </KeyboardAwareScrollView>
@@ -52,17 +64,16 @@ const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
     paddingHorizontal: 24,
-    paddingBottom: RADII.sheet + 24,
+    paddingBottom: RADII.sheet + 16,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
   },
   centered: { textAlign: 'center' },
   panel: {
-    minHeight: 420,
     marginTop: -RADII.sheet,
     paddingHorizontal: 20,
-    paddingTop: 28,
+    paddingTop: 24,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     gap: 14,

@@ -3,15 +3,13 @@ import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { Icon } from '@/components/common/Icon';
 import { EmailField } from '@/components/form/EmailField';
-import { PasswordField } from '@/components/form/PasswordField';
-import { TextField } from '@/components/form/TextField';
-import { MIN_PASSWORD_LENGTH } from '@/constants/limits';
+import { NEXT_FIELD_PROPS } from '@/components/form/nextFieldProps';
 import { useRuntime } from '@/context/RuntimeContext';
 import { createAccount } from '@/services/auth.service';
 import { createAccountSchema } from '@/utils/validation/account';
 
+import { DisplayNameField, NewPasswordField } from './AccountFields';
 import { AuthPrompt } from './AuthPrompt';
 import { AuthScreen } from './AuthScreen';
 import { useRequestForm } from './useRequestForm';
@@ -29,19 +27,17 @@ export function CreateAccountScreen() {
   return (
     <AuthScreen title={t('auth.createAccountTitle')} subtitle={t('auth.createAccountSubtitle')}>
       <FormikProvider value={form}>
-        <TextField
-          name="display_name"
-          label={t('auth.name')}
-          leading={<Icon name="person-outline" size={19} />}
-          autoCapitalize="words"
-          autoComplete="name"
+        <DisplayNameField />
+        <EmailField
+          name="email"
+          label={t('auth.email')}
+          autoComplete="email"
+          {...NEXT_FIELD_PROPS}
         />
-        <EmailField name="email" label={t('auth.email')} autoComplete="email" />
-        <PasswordField
+        <NewPasswordField
           name="password"
           label={t('auth.password')}
-          hint={t('auth.passwordHint', { min: MIN_PASSWORD_LENGTH })}
-          autoComplete="new-password"
+
           enterKeyHint="go"
           onSubmitEditing={form.submitForm}
         />

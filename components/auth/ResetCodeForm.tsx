@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
-import { PasswordField } from '@/components/form/PasswordField';
+import { NEXT_FIELD_PROPS } from '@/components/form/nextFieldProps';
 import { TextField } from '@/components/form/TextField';
-import { MIN_PASSWORD_LENGTH } from '@/constants/limits';
 import { useRuntime } from '@/context/RuntimeContext';
 import { showToast } from '@/hooks/toast';
 import { confirmPasswordReset, requestPasswordReset } from '@/services/auth.service';
 import { confirmResetSchema, emailRequestSchema } from '@/utils/validation/account';
 
+import { NewPasswordField } from './AccountFields';
 import { AuthLinks } from './AuthLinks';
 import { useRequestForm } from './useRequestForm';
 
@@ -46,12 +46,12 @@ export function ResetCodeForm({ email, onChangeEmail }: ResetCodeFormProps) {
         leading={<Icon name="keypad-outline" size={19} />}
         inputMode="numeric"
         autoComplete="one-time-code"
+        {...NEXT_FIELD_PROPS}
       />
-      <PasswordField
+      <NewPasswordField
         name="new_password"
         label={t('auth.newPassword')}
-        hint={t('auth.passwordHint', { min: MIN_PASSWORD_LENGTH })}
-        autoComplete="new-password"
+
         enterKeyHint="go"
         onSubmitEditing={form.submitForm}
       />

@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { TextLink } from '@/components/common/TextLink';
 import { EmailField } from '@/components/form/EmailField';
+import { NEXT_FIELD_PROPS } from '@/components/form/nextFieldProps';
 import { PasswordField } from '@/components/form/PasswordField';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useSessionState } from '@/context/SessionContext';
@@ -36,7 +37,12 @@ export function SignInScreen() {
             message={t(`auth.signOutReason.${signOutReason}`)}
           />
         )}
-        <EmailField name="email" label={t('auth.email')} autoComplete="username" />
+        <EmailField
+          name="email"
+          label={t('auth.email')}
+          autoComplete="username"
+          {...NEXT_FIELD_PROPS}
+        />
         <PasswordField
           name="password"
           label={t('auth.password')}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { NewPasswordField } from '@/components/auth/AccountFields';
 import { RequestFormSheet } from '@/components/auth/RequestFormSheet';
+import { NEXT_FIELD_PROPS } from '@/components/form/nextFieldProps';
 import { PasswordField } from '@/components/form/PasswordField';
-import { MIN_PASSWORD_LENGTH } from '@/constants/limits';
 import { useAgencySession } from '@/context/SessionContext';
 import { useCloseSheet } from '@/hooks/sheetStore';
 import { showToast } from '@/hooks/toast';
@@ -32,13 +33,9 @@ export function ChangePasswordSheet() {
         name="current_password"
         label={t('settings.password.current')}
         autoComplete="current-password"
+        {...NEXT_FIELD_PROPS}
       />
-      <PasswordField
-        name="new_password"
-        label={t('auth.newPassword')}
-        hint={t('auth.passwordHint', { min: MIN_PASSWORD_LENGTH })}
-        autoComplete="new-password"
-      />
+      <NewPasswordField name="new_password" label={t('auth.newPassword')} />
     </RequestFormSheet>
   );
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/common/Icon';
+import { DisplayNameField } from '@/components/auth/AccountFields';
 import { PhoneField } from '@/components/form/PhoneField';
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
-import { TextField } from '@/components/form/TextField';
 import type { Member } from '@/types/records';
 import { profileSchema } from '@/utils/validation/account';
 
@@ -29,13 +28,7 @@ export function ProfileFormSheet({ member }: { member: Member }) {
       }
       feedback={{ message: t('settings.profile.saved') }}
     >
-      <TextField
-        name="display_name"
-        label={t('auth.name')}
-        leading={<Icon name="person-outline" size={19} />}
-        autoCapitalize="words"
-        autoComplete="name"
-      />
+      <DisplayNameField />
       <PhoneField name="phone" label={t('settings.profile.phone')} />
     </RecordFormSheet>
   );

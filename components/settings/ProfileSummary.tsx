@@ -14,7 +14,7 @@ export function ProfileSummary({ member }: { member: Member }) {
     <View style={styles.row}>
       <Avatar id={member.id} name={member.display_name} size={56} isSolid />
       <View style={styles.text}>
-        <Text variant="title" color="headerText" isCompact numberOfLines={1}>
+        <Text variant="title" color="headerText" isCompact numberOfLines={2}>
           {member.display_name}
         </Text>
         <Text variant="secondary" color="headerSecondaryText" isCompact numberOfLines={1}>
