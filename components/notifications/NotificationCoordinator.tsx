@@ -23,6 +23,10 @@ async function openTarget(reader: Reader, { table, id }: NotificationTarget): Pr
     router.navigate(getRecordPath({ type: LINK_TYPES[table], id }));
     return;
   }
+  // From a pushed screen, `navigate` alone would push a second set of tabs.
+  if (router.canDismiss()) {
+    router.dismissAll();
+  }
   router.navigate(TAB_PATHS[table]);
   // A task has no detail screen, so its form opens over the Tasks tab.
   const task = id === null ? null : await findRecord(reader, 'tasks', id);

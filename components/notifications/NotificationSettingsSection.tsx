@@ -5,8 +5,9 @@ import { IconTile } from '@/components/common/IconTile';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { SwitchRow } from '@/components/common/SwitchRow';
-import { TextLink } from '@/components/common/TextLink';
+import { SETTINGS_ICON_SIZE } from '@/components/settings/SettingsRow';
 import { useDependencies } from '@/context/DependenciesContext';
+import { showErrorToast } from '@/hooks/toast';
 import { useCurrentMember } from '@/hooks/useMembers';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useWrite } from '@/hooks/useWrite';
@@ -16,10 +17,40 @@ const TOGGLES = [
   { field: 'notify_assignments', channel: 'assignments', icon: 'person-add', hue: 'violet' },
 ] as const;
 
-export function NotificationSettingsSection() {
+function PermissionNotice({ hasReminders }: { hasReminders: boolean }) {
   const { t } = useTranslation();
   const { pushGateway, systemLinks } = useDependencies();
   const { permission, isDenied, requestPermission } = useNotificationPermission();
+
+  if (permission?.isGranted === false) {
+    const settingsAction = {
+      label: t('notifications.openSettings'),
+      onPress: () => systemLinks.openAppSettings().catch(showErrorToast),
+    };
+    const requestAction = { label: t('notifications.allow'), onPress: requestPermission };
+    return (
+      <Notice
+        icon="notifications-off-outline"
+        message={t('notifications.notPermitted')}
+        action={isDenied ? settingsAction : requestAction}
+      />
+    );
+  }
+
+  if (permission?.allowsExactTimes === false && hasReminders) {
+    const alarmAction = {
+      label: t('notifications.allowAlarms'),
+      onPress: () => pushGateway.openAlarmSettings().catch(showErrorToast),
+    };
+    return <Notice icon="time-outline" message={t('notifications.inexact')} action={alarmAction} />;
+  }
+
+  return null;
+}
+
+export function NotificationSettingsSection() {
+  const { t } = useTranslation();
+  const { isDenied } = useNotificationPermission();
   const member = useCurrentMember();
   const runWrite = useWrite();
 
@@ -33,27 +64,15 @@ export function NotificationSettingsSection() {
             subtitle={
               isDenied ? t('notifications.denied') : t(`notifications.${channel}.description`)
             }
-            leading={<IconTile icon={icon} hue={hue} />}
+            leading={<IconTile icon={icon} hue={hue} size={SETTINGS_ICON_SIZE} />}
             value={member[field]}
             onChange={(isOn) =>
               runWrite((writer) => writer.updateRecord('members', member, { [field]: isOn }))
             }
           />
         ))}
-        {permission?.isGranted === false && (
-          <TextLink
-            label={isDenied ? t('notifications.openSettings') : t('notifications.turnOn')}
-            onPress={isDenied ? systemLinks.openAppSettings : requestPermission}
-          />
-        )}
       </RowCard>
-      {permission?.isGranted && !permission.allowsExactTimes && member.notify_appointments && (
-        <Notice
-          icon="time-outline"
-          message={t('notifications.inexact')}
-          action={{ label: t('notifications.allowAlarms'), onPress: pushGateway.openAlarmSettings }}
-        />
-      )}
+      <PermissionNotice hasReminders={member.notify_appointments} />
     </Section>
   );
 }

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildAppointment, buildTask } from '@/testing/factories';
 import { pressButton, pressControl } from '@/testing/interactions';
@@ -46,7 +47,7 @@ describe('notification permission', () => {
       { notificationPrompt: 'explained' },
     );
 
-    await pressButton('Turn on notifications');
+    await pressButton('Allow');
 
     expect(await screen.findAllByText('Notifications off in system settings')).toHaveLength(2);
   });
@@ -58,7 +59,7 @@ describe('notification permission', () => {
       { notificationPrompt: 'requested' },
     );
 
-    await pressButton('Open system settings');
+    await pressButton('Open settings');
 
     expect(dependencies.systemLinks.openedUrls).toEqual(['app-settings:']);
   });
@@ -113,6 +114,17 @@ describe('notification taps', () => {
     );
 
     expect(await screen.findByText('Bring the floor plan')).toBeOnTheScreen();
+  });
+
+  it('returns from a pushed screen to the tab of a summary', async () => {
+    const { dependencies } = await renderApp('/');
+    await pressButton('Settings');
+    await screen.findByText('Profile');
+
+    await act(async () => dependencies.pushGateway.emitTap({ table: 'deals', id: null }));
+
+    await screen.findByRole('tab', { name: 'Pipeline', selected: true });
+    expect(router.canDismiss()).toBe(false);
   });
 
   it('opens the form of a task', async () => {
