@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { QueryResult } from '@/components/common/QueryResult';
 import { Section } from '@/components/common/Section';
@@ -17,11 +18,10 @@ export function AttentionSection() {
   return (
     <Section title={t('sync.attention.title')}>
       {query.data?.some((group) => group.errorCode === 'database_restored') && (
-        <Notice
-          icon="time-outline"
-          message={t('sync.attention.restoreNotice')}
-          action={{ label: t('sync.attention.sendAll'), onPress: reapplyLostWork }}
-        />
+        <>
+          <Notice icon="time-outline" message={t('sync.attention.restoreNotice')} />
+          <Button label={t('sync.attention.sendAll')} onPress={reapplyLostWork} />
+        </>
       )}
       <QueryResult query={query} skeletonRowCount={1}>
         {(groups) => groups.map((group) => <FailedGroupCard key={group.id} group={group} />)}

@@ -50,7 +50,8 @@ export function FailedGroupCard({ group }: { group: ChangeGroup }) {
   const name =
     keptAuthorId && keptAuthorId !== memberId ? getFirstName(getMemberName(keptAuthorId)) : '';
   const reapplyAction = {
-    label: t('sync.attention.useMine'),
+    label:
+      group.errorCode === 'conflict' ? t('sync.attention.useMine') : t('sync.attention.sendAgain'),
     onPress: () => reapplyGroup(group.id),
   };
 

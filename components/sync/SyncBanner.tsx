@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, type BannerContent } from '@/components/common/Banner';
 import { useFailedCount, useSyncProblem, useWaitingCount } from '@/hooks/useSync';
 
-import { ATTENTION_EMBLEM, STATUS_EMBLEMS } from './syncEmblems';
+import { STATUS_EMBLEMS } from './syncEmblems';
 
 function useBannerContent(): BannerContent | null {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ function useBannerContent(): BannerContent | null {
   }
   if (failedCount > 0) {
     const message = t('sync.banner.attention', { count: failedCount });
-    return { ...ATTENTION_EMBLEM, message, note: t('sync.banner.review') };
+    return { ...STATUS_EMBLEMS.attention, message, note: t('sync.banner.review') };
   }
   return null;
 }

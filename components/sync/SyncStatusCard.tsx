@@ -7,7 +7,13 @@ import { Notice } from '@/components/common/Notice';
 import { TextLink } from '@/components/common/TextLink';
 import { useAgencySession } from '@/context/SessionContext';
 import { useToday } from '@/hooks/useClock';
-import { useLastSyncedAt, useSyncProblem, useSyncStatus, useWaitingCount } from '@/hooks/useSync';
+import {
+  useFailedCount,
+  useLastSyncedAt,
+  useSyncProblem,
+  useSyncStatus,
+  useWaitingCount,
+} from '@/hooks/useSync';
 import { formatDayAtTime } from '@/utils/dates';
 import { getErrorMessage } from '@/utils/errorMessages';
 
@@ -21,8 +27,9 @@ export function SyncStatusCard() {
   const lastSyncedAt = useLastSyncedAt();
   const today = useToday();
 
+  const settledStatus = useFailedCount() > 0 ? 'attention' : 'synced';
   // Photos upload after the sync that sent their property has ended.
-  const idleStatus = useWaitingCount() > 0 ? 'syncing' : 'synced';
+  const idleStatus = useWaitingCount() > 0 ? 'syncing' : settledStatus;
   const status = isSyncing ? 'syncing' : (problem ?? idleStatus);
 
   return (
