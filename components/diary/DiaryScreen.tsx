@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/common/Screen';
 import { QuickAddButton } from '@/components/quickAdd/QuickAddButton';
+import { AgencySetupBanner } from '@/components/team/AgencySetupBanner';
 import { useBottomLayout } from '@/hooks/useBottomLayout';
 import { useNow } from '@/hooks/useClock';
 import { useDiarySelection } from '@/hooks/useDiarySelection';
@@ -24,6 +25,7 @@ export function DiaryScreen() {
   return (
     <Screen>
       <DiaryHeader selection={selection} />
+      <AgencySetupBanner />
       {mode === 'week' ? <WeekView selection={selection} /> : <GridView selection={selection} />}
       {!isSameDay(selectedDay, now) && (
         <FloatingButton

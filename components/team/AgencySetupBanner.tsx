@@ -42,6 +42,12 @@ export function AgencySetupBanner() {
       icon: 'person-add',
       onPress: () => openSheet(<PersonFormSheet />),
     },
+    {
+      label: t('team.setup.import'),
+      description: t('team.setup.importHint'),
+      icon: 'cloud-upload',
+      onPress: () => router.navigate('/settings/import'),
+    },
   ]);
 
   return (

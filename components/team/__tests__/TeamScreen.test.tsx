@@ -72,7 +72,7 @@ describe('TeamScreen', () => {
 
     expect(await screen.findByText(/It may have changed since/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Invite code K 7 M P 4 X')).toBeOnTheScreen();
-    expect(screen.getByLabelText('2 viewings this week')).toBeOnTheScreen();
+    expect(screen.getByLabelText('2 viewings')).toBeOnTheScreen();
   });
 
   it('shares the invite code with the agency name', async () => {

@@ -1,0 +1,30 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildMember, buildProperty, COLLEAGUE_ID } from '@/testing/factories';
+import { fillField, pressButton } from '@/testing/interactions';
+import { renderApp } from '@/testing/renderApp';
+
+const members = [buildMember({ id: COLLEAGUE_ID, deleted: true })];
+
+describe('AgencySetupBanner', () => {
+  it('leads the only member to the invite code', async () => {
+    await renderApp('/', { tables: { members } });
+
+    await pressButton(/^Set up your agency/);
+    await pressButton(/^Invite your colleagues/);
+
+    expect(await screen.findByLabelText('Invite code K 7 M P 4 X')).toBeOnTheScreen();
+  });
+
+  it('disappears once the agency has a property and a person', async () => {
+    await renderApp('/', { tables: { members, properties: [buildProperty()] } });
+    await pressButton(/^Set up your agency/);
+    await pressButton(/^Add your first contact/);
+    await fillField('First name', 'Ann');
+
+    await pressButton('Save person');
+
+    await screen.findByText('Person saved');
+    await waitFor(() => expect(screen.queryByText('Next steps')).not.toBeOnTheScreen());
+  });
+});
