@@ -83,6 +83,22 @@ test('the list scrolls to both ends after a drag on the rail', async ({ admin, o
   await scrollUntilVisible(phone, 'Pat Z5', 1500);
 });
 
+test('Back from a person returns to the same scroll position', async ({ admin, openPhone }) => {
+  await insertAlphabet(admin);
+  const phone = await openPhone(admin);
+  await phone.openTab('People');
+  await scrollUntilVisible(phone, 'Pat D2', 300);
+  const card = phone.getControl('button', 'Pat D2');
+  await card.hover();
+  const expectedBox = await card.boundingBox();
+
+  await card.click();
+  await expect(phone.getControl('tab', 'Overview')).toBeVisible();
+  await phone.pressButton('Back');
+
+  await expect.poll(() => card.boundingBox()).toEqual(expectedBox);
+});
+
 test('search works offline and then lists the opened person', async ({ admin, openPhone }) => {
   await admin.insertRecord('people', { first_name: 'Siân', owner_id: admin.memberId });
   const phone = await openPhone(admin);

@@ -16,14 +16,14 @@ async function closeApp({ page }: Phone) {
 /** Searches the files of the preview's database, which is not encrypted in a browser. */
 function hasStoredText(phone: Phone, text: string) {
   return phone.page.evaluate(async (searchText) => {
-    async function readText(handle: FileSystemHandle): Promise<string> {
+    async function readText(
+      handle: FileSystemDirectoryHandle | FileSystemFileHandle,
+    ): Promise<string> {
       if (handle instanceof FileSystemFileHandle) {
         return (await handle.getFile()).text();
       }
-      const children = await Array.fromAsync(
-        handle as unknown as AsyncIterable<[string, FileSystemHandle]>,
-      );
-      return (await Promise.all(children.map(([, child]) => readText(child)))).join();
+      const children = await Array.fromAsync(handle.values());
+      return (await Promise.all(children.map(readText))).join();
     }
     return (await readText(await navigator.storage.getDirectory())).includes(searchText);
   }, text);

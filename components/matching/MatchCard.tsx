@@ -54,7 +54,6 @@ export function MatchCard({
 }: MatchCardProps) {
   const { t } = useTranslation();
   const { viewing_status: viewingStatus } = match;
-  const isNearMiss = match.over_budget > 0;
   const prefill = { personId: applicant.id, propertyId: property.id };
 
   return (
@@ -62,9 +61,8 @@ export function MatchCard({
       {children}
       <View style={styles.footer}>
         <View style={styles.details}>
-          {(isNearMiss || viewingStatus !== null || isMarketingRefused) && (
+          {(viewingStatus !== null || isMarketingRefused) && (
             <View style={styles.badges}>
-              {isNearMiss && <Badge label={t('matching.nearMiss')} hue="amber" />}
               {viewingStatus && (
                 <Badge
                   label={t(`matching.viewingStatus.${viewingStatus}`)}

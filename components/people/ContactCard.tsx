@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/common/Card';
-import { TextLink } from '@/components/common/TextLink';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
 import { useContactActions } from '@/hooks/useContactActions';
 import type { Person } from '@/types/records';
 import { formatPersonAddress } from '@/utils/personLabels';
@@ -29,7 +30,11 @@ export function ContactCard({ person, onEdit }: { person: Person; onEdit?: () =>
       ))}
       {address ? <ContactRow kind="address" value={address} /> : null}
       {onEdit && phones.length === 0 && emails.length === 0 && (
-        <TextLink label={t('people.detail.addContactDetails')} onPress={onEdit} />
+        <ListRow
+          leading={<IconTile icon="call" hue="green" />}
+          title={t('people.detail.addContactDetails')}
+          onPress={onEdit}
+        />
       )}
     </RowCard>
   );

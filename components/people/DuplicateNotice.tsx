@@ -51,7 +51,7 @@ export function DuplicateNotice({ field, text, personId, onUseExisting }: Duplic
     <Notice
       message={t(`people.form.${field}.duplicate`, { name: formatPersonName(duplicate) })}
       action={{
-        label: onUseExisting ? t('people.form.useExisting') : t('people.form.openExisting'),
+        label: onUseExisting ? t('people.form.useExisting') : t('people.form.open'),
         onPress: () => switchToPerson(duplicate.id),
       }}
     />

@@ -70,7 +70,8 @@ export function IndexRail({ letter, onSelect }: IndexRailProps) {
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` sets no iOS trait, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={t('people.index')}
       aria-valuetext={letter}
       accessibilityActions={ADJUST_ACTIONS}

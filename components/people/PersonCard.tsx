@@ -32,7 +32,7 @@ export const PersonCard = memo(function PersonCard({ person }: { person: ListedP
         onPress={() => router.push(getRecordPath({ type: 'person', id: person.id }))}
         style={styles.content}
       >
-        <Avatar id={person.id} name={name} />
+        {!isNarrow && <Avatar id={person.id} name={name} />}
         <View style={styles.text}>
           <View style={styles.titleRow}>
             <Text variant="cardTitle" numberOfLines={2} style={styles.name}>

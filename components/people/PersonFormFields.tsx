@@ -6,6 +6,7 @@ import { TextLink } from '@/components/common/TextLink';
 import { MultiChipField } from '@/components/form/ChipField';
 import { FieldRow } from '@/components/form/Field';
 import { MemberField } from '@/components/form/MemberField';
+import { NEXT_FIELD_PROPS } from '@/components/form/nextFieldProps';
 import { PostcodeField } from '@/components/form/PostcodeField';
 import { TextField } from '@/components/form/TextField';
 import { PERSON_ROLES } from '@/constants/records';
@@ -18,7 +19,12 @@ interface PersonFormFieldsProps extends DuplicateOptions {
   linkField: ReactNode;
 }
 
-const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoCorrect: false, flex: 1 } as const;
+const NAME_INPUT_PROPS = {
+  ...NEXT_FIELD_PROPS,
+  autoCapitalize: 'words',
+  autoCorrect: false,
+  flex: 1,
+} as const;
 
 export function PersonFormFields({ linkField, ...duplicateOptions }: PersonFormFieldsProps) {
   const { t } = useTranslation();

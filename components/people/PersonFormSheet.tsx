@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
 import { useAgencySession } from '@/context/SessionContext';
 import { useRevealDeal } from '@/hooks/pipelineStore';
+import { showToast } from '@/hooks/toast';
 import { useRecordQuery } from '@/hooks/useLocalQuery';
 import { savePerson } from '@/services/people.service';
 import { linkPerson } from '@/services/personLinks.service';
@@ -11,9 +13,11 @@ import type { RecordWriter } from '@/services/records/RecordWriter';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Deal, LinkType, Person, PersonRole } from '@/types/records';
 import { findPersonLink, getLikelyRole } from '@/utils/personLinks';
+import { getRecordPath } from '@/utils/routes';
 import {
   buildPersonFields,
   buildPersonValues,
+  parsePersonSearch,
   personSchema,
   type PersonValues,
 } from '@/utils/validation/person';
@@ -25,6 +29,8 @@ interface PersonFormSheetProps {
   person?: Person;
   prefill?: FormPrefill;
   defaultRole?: PersonRole;
+  /** The text of a search that did not find this person, which starts the form. */
+  searchText?: string;
   /** Also receives an existing person whom the user chooses instead of adding a duplicate. */
   onSaved?: (personId: string) => void;
 }
@@ -38,7 +44,13 @@ function getSourceId(prefill: FormPrefill | undefined, type: LinkType): string |
   return prefill?.source?.type === type ? prefill.source.id : null;
 }
 
-export function PersonFormSheet({ person, prefill, defaultRole, onSaved }: PersonFormSheetProps) {
+export function PersonFormSheet({
+  person,
+  prefill,
+  defaultRole,
+  searchText = '',
+  onSaved,
+}: PersonFormSheetProps) {
   const { t } = useTranslation();
   const { memberId } = useAgencySession();
   const revealDeal = useRevealDeal();
@@ -50,7 +62,11 @@ export function PersonFormSheet({ person, prefill, defaultRole, onSaved }: Perso
     return null;
   }
   const source = { property: propertyQuery.data, appointment: appointmentQuery.data };
-  const defaults = { owner_id: memberId, roles: compact([defaultRole ?? getLikelyRole(source)]) };
+  const defaults = {
+    ...parsePersonSearch(searchText),
+    owner_id: memberId,
+    roles: compact([defaultRole ?? getLikelyRole(source)]),
+  };
 
   async function saveValues(
     writer: RecordWriter,
@@ -67,7 +83,15 @@ export function PersonFormSheet({ person, prefill, defaultRole, onSaved }: Perso
     if (deal) {
       revealDeal(deal);
     }
-    onSaved?.(personId);
+    if (onSaved) {
+      onSaved(personId);
+    } else if (!person) {
+      const onPress = () => router.push(getRecordPath({ type: 'person', id: personId }));
+      showToast({
+        message: t('people.form.saved'),
+        action: { label: t('people.form.open'), onPress },
+      });
+    }
   }
 
   return (

@@ -54,7 +54,13 @@ export function PersonPickerSheet({ title, defaultRole, onSelect }: PersonPicker
       createAction={{
         label: t('people.form.newTitle'),
         onPress: () =>
-          openSheet(<PersonFormSheet defaultRole={defaultRole} onSaved={selectPerson} />),
+          openSheet(
+            <PersonFormSheet
+              defaultRole={defaultRole}
+              searchText={search.text}
+              onSaved={selectPerson}
+            />,
+          ),
       }}
     />
   );

@@ -1,4 +1,4 @@
-import upperFirst from 'lodash/upperFirst';
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,23 +8,32 @@ import { Text } from '@/components/common/Text';
 import { useLastContactText } from '@/hooks/useLastContact';
 import { useMemberNames } from '@/hooks/useMembers';
 import type { Person } from '@/types/records';
-import { formatPersonName, getFirstName, joinDetails } from '@/utils/labels';
+import { formatPersonName, getFirstName } from '@/utils/labels';
+
+/** A longer name is set smaller, so that its words stay whole. */
+const MAX_TITLE_LENGTH = 24;
 
 export function PersonSummaryHeader({ person }: { person: Person }) {
   const { t } = useTranslation();
   const name = formatPersonName(person);
   const ownerName = getFirstName(useMemberNames()(person.owner_id));
-  const details = joinDetails(
+  const details = compact([
     useLastContactText(person.id),
     ownerName && t('people.detail.lookedAfterBy', { name: ownerName }),
-  );
+  ]);
 
   return (
     <View style={styles.summary}>
       <Avatar id={person.id} name={name} size={56} isSolid />
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <Text role="heading" variant="title" color="headerText" isCompact style={styles.name}>
+          <Text
+            role="heading"
+            variant={name.length > MAX_TITLE_LENGTH ? 'sheetTitle' : 'title'}
+            color="headerText"
+            isCompact
+            style={styles.name}
+          >
             {name}
           </Text>
           {person.roles.map((role) => (
@@ -32,7 +41,7 @@ export function PersonSummaryHeader({ person }: { person: Person }) {
           ))}
         </View>
         <Text variant="secondary" color="headerSecondaryText" isCompact>
-          {upperFirst(details)}
+          {details.join('\n')}
         </Text>
       </View>
     </View>

@@ -2,7 +2,7 @@ import { captureScreen } from './captureScreen';
 import { ApiAccount } from '../support/ApiAccount';
 import { DEMO_ADMIN, expect, test } from '../support/fixtures';
 
-test('sign in and create an account', async ({ admin, openPhone }) => {
+test('sign in and create an account', async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.fillField('E-mail', DEMO_ADMIN.email);
   await captureScreen(phone, 'sign-in');
@@ -13,7 +13,7 @@ test('sign in and create an account', async ({ admin, openPhone }) => {
   await captureScreen(phone, 'create-account-errors');
 
   await phone.pressButton('Sign in');
-  await phone.submitCredentials({ email: admin.email, password: 'incorrect password' });
+  await phone.submitCredentials({ email: 'rhys@example.com', password: 'incorrect password' });
   await expect(phone.getControl('button', 'Retry')).toBeVisible();
   await captureScreen(phone, 'sign-in-error');
 });
@@ -44,6 +44,9 @@ test('create or join an agency', async ({ apiUrl, openPhone }) => {
   await phone.pressButton('Create agency');
   await expect(phone.getText('No appointments – tap + to add')).toBeVisible();
   await captureScreen(phone, 'new-agency');
+
+  await phone.pressButton(/^Set up your agency/);
+  await captureScreen(phone, 'agency-setup');
 });
 
 test('an interrupted first sync', async ({ apiUrl, openPhone }) => {

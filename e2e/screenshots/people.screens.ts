@@ -54,15 +54,12 @@ test('global search', async ({ openPhone }) => {
   await expect(phone.getText('Find anything, even offline')).toBeVisible();
   await captureScreen(phone, 'search-empty');
 
-  await phone.fillField('Search everything', 'alder');
+  await phone.fillField('Search everything', 'tom');
   await expect(phone.getControl('heading', 'Deals')).toBeVisible();
   await captureScreen(phone, 'search');
 
-  await phone
-    .getControl('button', /^14 Alder Crescent/)
-    .first()
-    .click();
-  await phone.pressButton(/^Iris Calloway/);
+  await phone.pressButton(/^Tom Ashby/);
+  await phone.pressButton(/^27 Bloom Road.*Offer/);
   await phone.pressButton('Back');
   await phone.pressButton('Back');
   await phone.pressButton('Clear search');

@@ -88,6 +88,7 @@ test('a negotiator with a long name, who is then removed', async ({ apiUrl, admi
   const adminPhone = await openPhone(admin);
   await adminPhone.pressButton('Settings');
   await adminPhone.pressButton(/^Team/);
+  await expect(adminPhone.getText(/^Admin · synced/)).toBeVisible();
   await adminPhone.setOffline(true);
   await captureScreen(adminPhone, 'team-offline');
 
@@ -112,7 +113,7 @@ test('notification permission', async ({ admin, colleague, openPhone }) => {
   await phone.pressButton('Settings');
   await captureScreen(phone, 'notifications-not-requested');
 
-  await phone.pressButton(/^Turn on/);
+  await phone.pressButton('Allow');
   await expect(phone.getText('Notifications off in system settings')).toHaveCount(2);
   await captureScreen(phone, 'notifications-denied');
 });

@@ -70,6 +70,7 @@ test('server failures', async ({ apiUrl, admin, openPhone }) => {
   await phone.page.route(`${apiUrl}/sync*`, (route) => route.fulfill({ status: 500 }));
   await phone.pressButton('Sync now');
   await expect(phone.getText('Can’t sync just now')).toBeVisible();
+  await waitUntilToastHides(phone);
   await captureScreen(phone, 'sync-failing');
 
   // A new database_epoch makes the device treat the missing person as lost in a restore.

@@ -5,8 +5,7 @@ import { t } from '@/locales';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Activity } from '@/types/records';
 
-import { FOLLOW_UP_CHOICES } from '../followUps';
-import { longTextSchema } from './fields';
+import { followUpSchema, longTextSchema } from './fields';
 
 const optionalIdSchema = string().defined().nullable();
 
@@ -24,7 +23,7 @@ export const noteSchema = object({
 export const callSchema = object({
   call_outcome: string().required(t('activity.call.outcomeRequired')).oneOf(CALL_OUTCOMES),
   body: longTextSchema,
-  followUp: string().oneOf(FOLLOW_UP_CHOICES).defined().nullable(),
+  followUp: followUpSchema,
 });
 
 export type NoteValues = InferType<typeof noteSchema>;

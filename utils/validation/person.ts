@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 import uniqBy from 'lodash/uniqBy';
+import upperFirst from 'lodash/upperFirst';
 import { array, boolean, type InferType, object, string } from 'yup';
 
 import { MAX_CONTACT_METHODS } from '@/constants/limits';
@@ -31,6 +32,17 @@ const CONTACT_METHOD_SCHEMAS = {
 export function parseContactMethod(field: ContactMethodField, text: string): string {
   const schema = CONTACT_METHOD_SCHEMAS[field];
   return schema.isValidSync(text) ? schema.cast(text) : '';
+}
+
+/** Reads search text as a phone number, e-mail address or name. Any other text gives no fields. */
+export function parsePersonSearch(searchText: string): Partial<Person> {
+  const phone = parseContactMethod('phones', searchText);
+  const email = parseContactMethod('emails', searchText);
+  if (/[\d@]/.test(searchText)) {
+    return { phones: compact([phone]), emails: compact([email]) };
+  }
+  const [firstName, ...otherNames] = searchText.trim().split(/\s+/).map(upperFirst);
+  return { first_name: firstName, last_name: otherNames.join(' ') };
 }
 
 const tooManyMessage = t('people.form.tooMany', { max: MAX_CONTACT_METHODS });

@@ -25,7 +25,7 @@ describe('PropertyMatches', () => {
     await pressControl('tab', 'Matches 1');
 
     expect(await screen.findByText('£25,000 over budget')).toBeOnTheScreen();
-    expect(screen.getByText('Near miss')).toBeOnTheScreen();
+    expect(screen.getByText('Near misses')).toBeOnTheScreen();
     expect(screen.getByText('Already viewed')).toBeOnTheScreen();
     expect(screen.getByText('Refused marketing')).toBeOnTheScreen();
   });

@@ -90,6 +90,27 @@ describe('PersonFormSheet', () => {
     expect(onSelect).toHaveBeenCalledWith(person.id);
   });
 
+  it("starts a picker's new person with the searched name", async () => {
+    await openForm({}, <PersonPickerSheet title="Vendor" onSelect={jest.fn()} />);
+    await screen.findByText('New person');
+    await fillField('Name, phone, e-mail or postcode', 'tom ashby');
+    await screen.findByText('Nothing found');
+
+    await pressButton('New person');
+
+    expect(await screen.findByLabelText('Last name')).toHaveDisplayValue('Ashby');
+  });
+
+  it('opens a new person from the toast', async () => {
+    await openForm();
+    await fillField('First name', 'Tom');
+    await pressButton('Save person');
+
+    await pressButton('Open');
+
+    expect(await screen.findByRole('heading', { name: 'Tom' })).toBeOnTheScreen();
+  });
+
   it('fills the form from a phone contact', async () => {
     const { dependencies, saveForm } = await openForm();
     dependencies.contactPicker.setResult({ status: 'picked', contact: CONTACT });

@@ -1,7 +1,7 @@
 import { ADMIN_ID } from '@/testing/factories';
 import { listValidationCases } from '@/testing/validationCases';
 
-import { buildPersonFields, buildPersonValues, personSchema } from '../person';
+import { buildPersonFields, buildPersonValues, parsePersonSearch, personSchema } from '../person';
 
 const BASE_VALUES = buildPersonValues({ first_name: 'Ann', owner_id: ADMIN_ID });
 const CASES = listValidationCases('people').filter(({ fields }) =>
@@ -60,5 +60,19 @@ describe('buildPersonFields', () => {
     expect(parseFields({ phones: ['07700 900123', '', '+447700900123'] }).phones).toEqual([
       '07700 900123',
     ]);
+  });
+});
+
+describe('parsePersonSearch', () => {
+  it.each([
+    [' tom  McAllister ', { first_name: 'Tom', last_name: 'McAllister' }],
+    ['tom', { first_name: 'Tom', last_name: '' }],
+    ['', { first_name: '', last_name: '' }],
+    ['07700 900222', { phones: ['07700 900222'], emails: [] }],
+    ['tom1@example.com', { phones: [], emails: ['tom1@example.com'] }],
+    ['900222', { phones: [], emails: [] }],
+    ['BA1 2AB', { phones: [], emails: [] }],
+  ])('parses "%s" as %j', (searchText, expectedFields) => {
+    expect(parsePersonSearch(searchText)).toEqual(expectedFields);
   });
 });
