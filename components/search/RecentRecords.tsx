@@ -5,6 +5,7 @@ import { RowCard } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { QueryResult } from '@/components/common/QueryResult';
 import { Section } from '@/components/common/Section';
+import { TextLink } from '@/components/common/TextLink';
 import { DealRow } from '@/components/deals/DealRow';
 import { PersonRow } from '@/components/people/PersonRow';
 import { PropertyRow } from '@/components/properties/PropertyRow';
@@ -30,11 +31,6 @@ export function RecentRecords() {
   const { t } = useTranslation();
   const query = useRecentRecordsQuery();
   const [, setRecentLinks] = usePreference('recentRecords');
-  const clearAction = {
-    label: t('search.clear'),
-    'aria-label': t('search.clearRecent'),
-    onPress: () => setRecentLinks([]),
-  };
 
   return (
     <QueryResult query={query}>
@@ -46,11 +42,12 @@ export function RecentRecords() {
             message={t('search.emptyMessage')}
           />
         ) : (
-          <Section title={t('search.recent')} action={clearAction}>
+          <Section title={t('search.recent')}>
             <RowCard>
               {recentRecords.map((recent) => (
                 <RecentRecordRow key={recent.record.id} {...recent} />
               ))}
+              <TextLink label={t('search.clearRecent')} onPress={() => setRecentLinks([])} />
             </RowCard>
           </Section>
         )
