@@ -44,6 +44,7 @@ export const PROPERTY_STATUSES: PropertyStatus[] = [
   'sold_let',
   'withdrawn',
 ];
+export const MARKETED_STATUSES: PropertyStatus[] = ['available', 'under_offer'];
 export const APPOINTMENT_TYPES: AppointmentType[] = [
   'viewing',
   'valuation',

@@ -1,13 +1,6 @@
-import path from 'node:path';
-
-import { SERVER_DIRECTORY } from '@/testing/realServer';
-
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
-
-const PHOTO_PATHS = ['cottage-1.jpg', 'georgian-1.jpg', 'victorian-1.jpg'].map((fileName) =>
-  path.join(SERVER_DIRECTORY, 'dev', 'demo', 'houses', fileName),
-);
+import { addThreePhotos } from './support/photos';
 
 async function addProperty(phone: Phone) {
   await phone.openQuickAdd('Property');
@@ -20,14 +13,6 @@ async function addProperty(phone: Phone) {
 async function openProperty(phone: Phone) {
   await phone.openTab('Properties');
   await phone.pressButton(/3 Orchard Cottages/);
-}
-
-async function addThreePhotos(phone: Phone) {
-  await phone.pressButton('Add photo');
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Choose from gallery');
-  await (await fileChooser).setFiles(PHOTO_PATHS);
-  await expect(phone.getText('1 of 3')).toBeVisible();
 }
 
 async function expectCoverImage(phone: Phone) {

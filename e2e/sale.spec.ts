@@ -96,7 +96,7 @@ async function completeDeal(phone: Phone) {
   await phone.pressButton(/^Ann Reed £612,000/);
   await phone.pressButton('Change stage');
   await phone.pressControl('radio', 'Completed');
-  await phone.pressControl('radio', 'Mark as Sold');
+  await phone.pressControl('radio', 'Mark as sold');
   await phone.pressButton('Mark completed');
   await phone.pressButton('Back');
 }

@@ -1,5 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { t } from '@/locales';
+import { setPropertyStatus } from '@/services/dealStages.service';
 import {
   countPropertiesByStatus,
   findPropertySummary,
@@ -10,9 +12,11 @@ import {
   type StatusCounts,
 } from '@/services/properties.service';
 import { type PropertyFigures, readPropertyFigures } from '@/services/propertyFigures.service';
-import type { PropertyKind } from '@/types/records';
+import type { Property, PropertyKind, PropertyStatus } from '@/types/records';
+import { formatStatusOption } from '@/utils/properties';
 
 import { type PagedQuery, useLocalQuery, usePagedQuery } from './useLocalQuery';
+import { useWrite } from './useWrite';
 
 export function usePropertiesQuery(filter: PropertyFilter): PagedQuery<PropertySummary> {
   return usePagedQuery({
@@ -47,4 +51,20 @@ export function usePropertyFiguresQuery(propertyId: string): UseQueryResult<Prop
     tables: ['appointments', 'deals', 'offers'],
     read: (reader) => readPropertyFigures(reader, propertyId),
   });
+}
+
+export function useChangePropertyStatus(): (property: Property, status: PropertyStatus) => void {
+  const runWrite = useWrite();
+
+  return (property, status) => {
+    if (status === property.status) {
+      return;
+    }
+    void runWrite((writer) => setPropertyStatus(writer, property, status), {
+      message: t('properties.detail.statusChanged', {
+        status: formatStatusOption(status, property.kind).toLowerCase(),
+      }),
+      canUndo: true,
+    });
+  };
 }

@@ -1,3 +1,4 @@
+import { MARKETED_STATUSES } from '@/constants/records';
 import { t } from '@/locales';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Property, PropertyKind, PropertyStatus } from '@/types/records';
@@ -7,6 +8,11 @@ import { formatPropertyStatus } from './labels';
 
 export function getOwnerRole(kind: PropertyKind): 'vendor' | 'landlord' {
   return kind === 'sale' ? 'vendor' : 'landlord';
+}
+
+/** "Vendor" or "Landlord" */
+export function formatOwnerRole(kind: PropertyKind): string {
+  return t(`records.personRole.${getOwnerRole(kind)}`);
 }
 
 /** An available let's badge reads "To let", which in a form is already the name of its kind. */
@@ -21,7 +27,7 @@ export function countDaysListed(
   { status, listed_at: listedAt }: Pick<Property, 'status' | 'listed_at'>,
   today: Date,
 ): number | null {
-  const isMarketed = status === 'available' || status === 'under_offer';
+  const isMarketed = MARKETED_STATUSES.includes(status);
   return isMarketed && listedAt ? Math.max(0, countDaysBetween(listedAt, today)) : null;
 }
 

@@ -6,7 +6,7 @@ import { closeDeal } from '@/services/dealStages.service';
 import type { ClosedStage, DealDetails } from '@/types/deals';
 import { formatDealName, formatStageMove } from '@/utils/dealLabels';
 import { suggestPropertyStatus } from '@/utils/deals';
-import { formatPropertyStatus } from '@/utils/labels';
+import { formatStatusOption } from '@/utils/properties';
 import { createCloseDealSchema } from '@/utils/validation/deal';
 
 import { FallThroughReasonField } from './FallThroughReasonField';
@@ -53,12 +53,14 @@ export function CloseDealSheet({ details, stage }: CloseDealSheetProps) {
             {
               value: suggestedStatus,
               label: t('deals.close.changeStatus', {
-                status: formatPropertyStatus({ ...property, status: suggestedStatus }),
+                status: formatStatusOption(suggestedStatus, property.kind).toLowerCase(),
               }),
             },
             {
               value: property.status,
-              label: t('deals.close.keepStatus', { status: formatPropertyStatus(property) }),
+              label: t('deals.close.keepStatus', {
+                status: formatStatusOption(property.status, property.kind).toLowerCase(),
+              }),
             },
           ]}
         />

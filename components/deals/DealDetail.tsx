@@ -46,6 +46,7 @@ export function DealDetail({ details }: { details: DealDetails }) {
   return (
     <DetailLayout
       title={t('records.table.deals')}
+      scrolledTitle={formatDealAddress(property)}
       onEdit={deal.deleted ? undefined : () => openSheet(<DealFormSheet deal={deal} />)}
       menuItems={deal.deleted ? [] : [deleteMenuItem]}
       header={

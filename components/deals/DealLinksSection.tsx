@@ -15,6 +15,7 @@ import { updateDeal } from '@/services/deals.service';
 import type { DealDetails } from '@/types/deals';
 import { formatAskingPrice } from '@/utils/dealLabels';
 import { joinDetails } from '@/utils/labels';
+import { formatOwnerRole } from '@/utils/properties';
 
 /** The deal's property, applicant, owner and assignee. */
 export function DealLinksSection({ details }: { details: DealDetails }) {
@@ -61,11 +62,7 @@ export function DealLinksSection({ details }: { details: DealDetails }) {
           />
         )}
         {owner && (
-          <PersonRow
-            person={owner}
-            subtitle={t(`deals.owner.${deal.kind}`)}
-            callTopic={callTopic}
-          />
+          <PersonRow person={owner} subtitle={formatOwnerRole(deal.kind)} callTopic={callTopic} />
         )}
         <InfoRow
           icon="person-outline"

@@ -39,6 +39,7 @@ export function StageStrip({ steps, activeStage, onSelect }: StageStripProps) {
     <ScrollView
       ref={scrollViewRef}
       horizontal
+      scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.content}

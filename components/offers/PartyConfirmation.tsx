@@ -17,6 +17,7 @@ import type { Offer, Property } from '@/types/records';
 import { formatShortDate } from '@/utils/dates';
 import { formatPersonName, joinDetails } from '@/utils/labels';
 import { buildOfferLetter } from '@/utils/offerLetter';
+import { formatOwnerRole } from '@/utils/properties';
 
 interface PartyConfirmationProps {
   party: OfferParty;
@@ -37,7 +38,7 @@ export function PartyConfirmation({ party, details, offer }: PartyConfirmationPr
   const email = person?.emails[0];
   const confirmedAt = offer[`${party}_confirmed_at`];
   const role =
-    party === 'owner' ? t(`deals.owner.${details.deal.kind}`) : t('records.personRole.applicant');
+    party === 'owner' ? formatOwnerRole(details.deal.kind) : t('records.personRole.applicant');
   const name = person ? formatPersonName(person) : role;
   const status = confirmedAt
     ? t('offers.confirmation.sent', { date: formatShortDate(confirmedAt, today) })

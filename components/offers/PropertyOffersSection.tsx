@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { LinkedSection } from '@/components/detail/LinkedSection';
+import { MARKETED_STATUSES } from '@/constants/records';
 import { openSheet } from '@/hooks/sheetStore';
 import { usePropertyOffersQuery } from '@/hooks/useOffers';
 import { useHasMultipleAgreedDeals } from '@/hooks/usePipeline';
@@ -23,9 +24,8 @@ export function PropertyOffersSection({ property }: PropertyOffersSectionProps) 
   const { t } = useTranslation();
   const query = usePropertyOffersQuery(property.id);
   const hasMultipleAgreedDeals = useHasMultipleAgreedDeals(property.id);
-  const isOnMarket = property.status === 'available' || property.status === 'under_offer';
   const recordAction =
-    isOnMarket && !property.deleted
+    MARKETED_STATUSES.includes(property.status) && !property.deleted
       ? {
           label: t('offers.record'),
           onPress: () => openSheet(<OfferFormSheet property={property} />),

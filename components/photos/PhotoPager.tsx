@@ -52,6 +52,7 @@ export function PhotoPager({ photos, index, onIndexChange, renderPage }: PhotoPa
       testID="photo-pager"
       horizontal
       pagingEnabled
+      scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onContentSizeChange={scrollToIndex}
@@ -61,7 +62,12 @@ export function PhotoPager({ photos, index, onIndexChange, renderPage }: PhotoPa
     >
       {photos.map((photo, pageIndex) => (
         // Pages stay in place when photos are reordered, so the scroll offset changes only once.
-        <View key={pageIndex} aria-hidden={pageIndex !== index} style={{ width, height }}>
+        <View
+          key={pageIndex}
+          collapsable={false}
+          aria-hidden={pageIndex !== index}
+          style={{ width, height }}
+        >
           {Math.abs(pageIndex - index) <= 1 && renderPage(photo, pageIndex)}
         </View>
       ))}

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/common/Icon';
@@ -23,12 +24,16 @@ interface ThumbnailStripProps {
 export function ThumbnailStrip({ photos, index, onSelect }: ThumbnailStripProps) {
   const { t } = useTranslation();
   const { width } = useSafeAreaFrame();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
 
   const centerSelection = useCallback(() => {
     const itemCenter = SIZES.gutter + (index + 0.5) * ITEM_SIZE;
-    scrollRef.current?.scrollTo({ x: Math.max(0, itemCenter - width / 2) });
-  }, [index, width]);
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, itemCenter - width / 2),
+      animated: !isMotionReduced,
+    });
+  }, [index, width, isMotionReduced]);
   useEffect(centerSelection, [centerSelection]);
 
   return (

@@ -9,7 +9,7 @@ import { SIZES } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import { useUploadFraction, useUploadGroups } from '@/hooks/usePhotos';
 import type { UploadGroup } from '@/services/photoUploads.service';
-import { formatDayAndTime } from '@/utils/dates';
+import { formatRecentTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/labels';
 import { getRecordPath } from '@/utils/routes';
 
@@ -24,7 +24,7 @@ function WaitingPhotoRow({ group }: { group: UploadGroup }) {
     <View>
       <ListRow
         title={t('photos.count', { count: group.photoIds.length })}
-        subtitle={joinDetails(group.addressLine, formatDayAndTime(group.createdAt, today))}
+        subtitle={joinDetails(group.addressLine, formatRecentTime(group.createdAt, today))}
         leading={<PhotoThumbnail photoId={group.photoIds[0]} width={40} />}
         onPress={() => router.push(getRecordPath({ type: 'property', id: group.propertyId }))}
       />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@/components/common/IconTile';
 import { useMemberOptions } from '@/components/form/MemberField';
@@ -7,9 +7,9 @@ import { HeaderChip } from '@/components/header/HeaderChip';
 import { SegmentedControl } from '@/components/header/SegmentedControl';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
 import { PROPERTY_KINDS } from '@/constants/records';
-import { SIZES } from '@/constants/theme';
 import { usePipelineStore } from '@/hooks/pipelineStore';
 import { openSheet } from '@/hooks/sheetStore';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useMemberNames } from '@/hooks/useMembers';
 import { usePreference } from '@/hooks/usePreference';
 import { getFirstName } from '@/utils/labels';
@@ -22,6 +22,10 @@ export function PipelineFilters({ pipeline }: { pipeline: Pipeline }) {
   const showsClosed = usePipelineStore((state) => state.showsClosed);
   const memberOptions = useMemberOptions();
   const getMemberName = useMemberNames();
+  const hasShortLabels = useIsNarrowScreen() && pipeline.hasBothKinds;
+  const assigneeLabel = assigneeId
+    ? getFirstName(getMemberName(assigneeId))
+    : t(`deals.pipeline.${hasShortLabels ? 'everyoneShort' : 'everyone'}`);
 
   function openAssigneePicker(): void {
     const everyoneOption = {
@@ -40,13 +44,7 @@ export function PipelineFilters({ pipeline }: { pipeline: Pipeline }) {
   }
 
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
+    <View style={styles.row}>
       {pipeline.hasBothKinds && (
         <SegmentedControl
           label={t('deals.pipeline.kind')}
@@ -58,35 +56,30 @@ export function PipelineFilters({ pipeline }: { pipeline: Pipeline }) {
           onChange={setKind}
         />
       )}
-      <View style={styles.chips}>
+      <View style={[styles.chips, pipeline.hasBothKinds && styles.endAligned]}>
         <HeaderChip
           behavior="menu"
-          label={
-            assigneeId ? getFirstName(getMemberName(assigneeId)) : t('deals.pipeline.everyone')
-          }
+          label={assigneeLabel}
           isActive={assigneeId !== null}
           onPress={openAssigneePicker}
         />
-        <HeaderChip
-          behavior="toggle"
-          label={t('deals.pipeline.showClosed')}
-          isActive={showsClosed}
-          onPress={() => usePipelineStore.setState({ showsClosed: !showsClosed })}
-        />
+        <View style={styles.toggle}>
+          <HeaderChip
+            behavior="toggle"
+            label={t(`deals.pipeline.${hasShortLabels ? 'showClosedShort' : 'showClosed'}`)}
+            isActive={showsClosed}
+            onPress={() => usePipelineStore.setState({ showsClosed: !showsClosed })}
+          />
+        </View>
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The vertical padding keeps the controls' touch targets inside the scroll view.
-  scroller: { flexGrow: 0, marginHorizontal: -SIZES.headerGutter, marginVertical: -3 },
-  content: {
-    flexGrow: 1,
-    paddingHorizontal: SIZES.headerGutter,
-    paddingVertical: 3,
-    justifyContent: 'space-between',
-    gap: 6,
-  },
-  chips: { flexDirection: 'row', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  // With large text, the chips wrap once less than `flexBasis` is left for them.
+  chips: { flexGrow: 1, flexShrink: 1, flexBasis: 135, flexDirection: 'row', gap: 5 },
+  endAligned: { justifyContent: 'flex-end' },
+  toggle: { flexShrink: 0 },
 });

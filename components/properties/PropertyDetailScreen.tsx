@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Timeline } from '@/components/activity/Timeline';
 import type { Option } from '@/components/common/Chip';
 import { DeletedNotice } from '@/components/detail/DeletedNotice';
-import { DetailTabs } from '@/components/detail/DetailTabs';
 import { RecordScreen } from '@/components/detail/RecordScreen';
 import { useDeleteMenuItem } from '@/components/detail/useDeleteMenuItem';
 import { PropertyMatches } from '@/components/matching/PropertyMatches';
@@ -105,7 +104,9 @@ function PropertyDetail({ property }: { property: Property }) {
           )
         }
         header={<PropertyHeader property={property} onAddPhoto={openAddPhotoSheet} />}
-        tabs={<DetailTabs options={tabOptions} value={tab} onChange={setTab} />}
+        tabOptions={tabOptions}
+        tab={tab}
+        onTabChange={setTab}
       >
         <DeletedNotice table="properties" record={property} />
         {tab === 'overview' && <PropertyOverview property={property} />}

@@ -14,13 +14,13 @@ import { useRecordQuery } from '@/hooks/useLocalQuery';
 import { useWrite } from '@/hooks/useWrite';
 import type { Property } from '@/types/records';
 import { joinDetails } from '@/utils/labels';
-import { getOwnerRole } from '@/utils/properties';
+import { formatOwnerRole, getOwnerRole } from '@/utils/properties';
 
 function AddOwnerCard({ property }: { property: Property }) {
   const { t } = useTranslation();
   const runWrite = useWrite();
   const role = getOwnerRole(property.kind);
-  const roleName = t(`records.personRole.${role}`);
+  const roleName = formatOwnerRole(property.kind);
 
   async function setOwner(personId: string): Promise<void> {
     await runWrite(
@@ -47,7 +47,7 @@ export function PropertyOwnerCard({ property }: { property: Property }) {
   const { t } = useTranslation();
   const query = useRecordQuery('people', property.owner_person_id);
   const lastContactText = useLastContactText(property.owner_person_id);
-  const roleName = t(`records.personRole.${getOwnerRole(property.kind)}`);
+  const roleName = formatOwnerRole(property.kind);
 
   if (property.owner_person_id === null) {
     return property.deleted ? null : <AddOwnerCard property={property} />;

@@ -2,25 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '@/components/sheet/OptionSheet';
 import { PROPERTY_STATUSES } from '@/constants/records';
-import { useWrite } from '@/hooks/useWrite';
-import type { Property, PropertyStatus } from '@/types/records';
+import { useChangePropertyStatus } from '@/hooks/useProperties';
+import type { Property } from '@/types/records';
 import { formatStatusOption } from '@/utils/properties';
 
 export function PropertyStatusSheet({ property }: { property: Property }) {
   const { t } = useTranslation();
-  const runWrite = useWrite();
-
-  async function changeStatus(status: PropertyStatus): Promise<void> {
-    if (status === property.status) {
-      return;
-    }
-    await runWrite((writer) => writer.updateRecord('properties', property, { status }), {
-      message: t('properties.detail.statusChanged', {
-        status: formatStatusOption(status, property.kind).toLowerCase(),
-      }),
-      canUndo: true,
-    });
-  }
+  const changeStatus = useChangePropertyStatus();
 
   return (
     <OptionSheet
@@ -31,7 +19,7 @@ export function PropertyStatusSheet({ property }: { property: Property }) {
         label: formatStatusOption(value, property.kind),
       }))}
       value={property.status}
-      onSelect={changeStatus}
+      onSelect={(status) => changeStatus(property, status)}
     />
   );
 }

@@ -1,4 +1,5 @@
-import type { LocalRecord, PropertyStatus, RecordMetadata, TableName } from '@/types/records';
+import { MARKETED_STATUSES } from '@/constants/records';
+import type { LocalRecord, RecordMetadata, TableName } from '@/types/records';
 
 import type { Transaction } from '../database/database';
 import { findRecord } from '../database/queries';
@@ -12,8 +13,6 @@ export interface LocalWrite<Table extends TableName> {
   previous: LocalRecord<Table> | null;
   record: LocalRecord<Table>;
 }
-
-const MARKETED_STATUSES: PropertyStatus[] = ['available', 'under_offer'];
 
 export function buildLocalMetadata(
   id: string,

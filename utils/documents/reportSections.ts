@@ -50,7 +50,7 @@ function renderChart(title: string, bars: ChartBar[]): Markup | false {
   </section>`;
 }
 
-export function renderFeedbackCharts(feedback: ReportFeedback[]): Markup {
+export function renderFeedbackCharts(feedback: ReportFeedback[], kind: PropertyKind): Markup {
   const interestBars = INTEREST_LEVELS.map((interest) => ({
     label: t(`feedback.interest.${interest}`),
     hue: INTEREST_EMBLEMS[interest].hue,
@@ -65,7 +65,7 @@ export function renderFeedbackCharts(feedback: ReportFeedback[]): Markup {
   return html`
     <div class="charts unbroken">
       ${renderChart(t('documents.report.interest'), interestBars.reverse())}
-      ${renderChart(t('documents.report.priceOpinion'), priceBars.reverse())}
+      ${renderChart(t(`documents.report.priceOpinion.${kind}`), priceBars.reverse())}
     </div>
   `;
 }
@@ -124,10 +124,11 @@ export function renderOffers(offers: ReportOffer[], property: DocumentProperty):
   return renderTable(t('documents.report.offers'), rows, t('documents.report.noOffers'));
 }
 
-function renderFeedback(feedback: ReportFeedback): Markup {
+function renderFeedback(feedback: ReportFeedback, kind: PropertyKind): Markup {
   const { interest, price_opinion: opinion, vendor_comment: text } = feedback;
   const priceText =
-    opinion && t('documents.report.price', { opinion: t(`feedback.priceOpinion.${opinion}`) });
+    opinion &&
+    t(`documents.report.price.${kind}`, { opinion: t(`feedback.priceOpinion.${opinion}`) });
 
   return html`
     <p class="badges">
@@ -138,14 +139,12 @@ function renderFeedback(feedback: ReportFeedback): Markup {
   `;
 }
 
-export function renderHeldViewings(viewings: ReportViewing[]): Markup {
+export function renderHeldViewings(viewings: ReportViewing[], kind: PropertyKind): Markup {
   const noFeedback = html`<p class="muted">${t('documents.report.noFeedback')}</p>`;
-  const rows = viewings.map(({ starts_at: startsAt, feedback }) =>
-    renderDatedRow(
-      startsAt,
-      html`<td>${feedback.length > 0 ? feedback.map(renderFeedback) : noFeedback}</td>`,
-    ),
-  );
+  const rows = viewings.map(({ starts_at: startsAt, feedback }) => {
+    const entries = feedback.map((entry) => renderFeedback(entry, kind));
+    return renderDatedRow(startsAt, html`<td>${entries.length > 0 ? entries : noFeedback}</td>`);
+  });
   return renderTable(t('documents.report.viewings'), rows, t('documents.report.noViewings'));
 }
 
@@ -174,5 +173,5 @@ export function renderPriceChanges(
       html`<td>${t('documents.report.priceChange', { from, to })}</td>`,
     );
   });
-  return renderTable(t('documents.report.priceChanges'), rows);
+  return renderTable(t(`documents.report.priceChanges.${kind}`), rows);
 }

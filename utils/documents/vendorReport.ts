@@ -76,10 +76,13 @@ export function buildVendorReport(
     body: [
       renderHero(content, ownerName),
       html`<section class="stats">${stats}</section>`,
-      renderFeedbackCharts(heldViewings.flatMap((viewing) => viewing.feedback)),
+      renderFeedbackCharts(
+        heldViewings.flatMap((viewing) => viewing.feedback),
+        property.kind,
+      ),
       renderOffers(offers, property),
       upcomingViewings.length > 0 && renderUpcomingViewings(upcomingViewings),
-      renderHeldViewings(heldViewings),
+      renderHeldViewings(heldViewings, property.kind),
       priceChanges.length > 0 && renderPriceChanges(priceChanges, property.kind),
     ],
     contactHeading: t('documents.report.contact'),

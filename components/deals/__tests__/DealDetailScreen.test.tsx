@@ -85,10 +85,29 @@ describe('DealDetailScreen', () => {
     await renderDeal({ deal: { stage: 'progressing' }, property: { status: 'under_offer' } });
 
     await selectStage('Completed');
-    await pressControl('radio', 'Mark as Sold');
+    await pressControl('radio', 'Mark as sold');
     await pressButton('Mark completed');
 
     expect(await screen.findByText('Sold')).toBeOnTheScreen();
+  });
+
+  it('offers to mark the property of an accepted deal under offer', async () => {
+    await renderDeal({ deal: { stage: 'accepted' } });
+
+    await pressButton('Mark under offer');
+
+    expect(await screen.findByText('Under offer')).toBeOnTheScreen();
+  });
+
+  it('offers to close a deal whose property has been sold to someone else', async () => {
+    await renderDeal({ property: { status: 'sold_let' }, rivalDeal: { stage: 'completed' } });
+    await screen.findByText('The property has been sold.');
+
+    await pressButton('Close deal');
+    await pressControl('radio', 'Another offer won');
+    await pressButton('Mark fallen through');
+
+    expect(await screen.findByText('Fell through: Another offer won')).toBeOnTheScreen();
   });
 
   it('flags another accepted deal on the property', async () => {
