@@ -50,6 +50,7 @@ async function listOffers(reader: Reader, propertyId: string): Promise<ReportOff
   const rows = await reader
     .select({
       applicantId: deals.applicant_id,
+      dealStage: deals.stage,
       created_at: offers.created_at,
       amount: offers.amount,
       buyer_position: offers.buyer_position,

@@ -1,4 +1,12 @@
-import type { Activity, Appointment, Member, Offer, Property, ViewingFeedback } from './records';
+import type {
+  Activity,
+  Appointment,
+  DealStage,
+  Member,
+  Offer,
+  Property,
+  ViewingFeedback,
+} from './records';
 
 // These types list every field that may leave the agency. A template cannot read any other.
 
@@ -36,6 +44,7 @@ export interface ReportOffer extends Pick<
 > {
   /** Counts applicants from 1 in the order of their first offer. It replaces the name. */
   applicantNumber: number;
+  dealStage: DealStage;
 }
 
 /** Each list is ordered latest first. */

@@ -1,5 +1,12 @@
-import { ACTIVE_OFFER_STATUSES, OFFER_CONFIRMATION_WORKING_DAYS } from '@/constants/deals';
-import type { Offer } from '@/types/records';
+import {
+  ACTIVE_OFFER_STATUSES,
+  OFFER_CONFIRMATION_WORKING_DAYS,
+  OFFER_STATUS_HUES,
+} from '@/constants/deals';
+import { STAGE_HUES } from '@/constants/records';
+import type { Hue } from '@/constants/theme';
+import { t } from '@/locales';
+import type { DealStage, Offer, OfferStatus } from '@/types/records';
 
 import { addDays, type DateInput, getStartOfDay } from './dates';
 
@@ -39,4 +46,14 @@ export function listSupersededOffers(offers: Offer[], acceptedOffer: Offer): Off
   return offers.filter(
     (offer) => offer.id !== acceptedOffer.id && ACTIVE_OFFER_STATUSES.includes(offer.status),
   );
+}
+
+/** If the deal fell through, that is shown instead of "Pending" or "Accepted". */
+export function describeOfferStatus(
+  status: OfferStatus,
+  dealStage?: DealStage,
+): { label: string; hue: Hue } {
+  return dealStage === 'fallen_through' && ACTIVE_OFFER_STATUSES.includes(status)
+    ? { label: t(`records.stage.${dealStage}`), hue: STAGE_HUES[dealStage] }
+    : { label: t(`offers.status.${status}`), hue: OFFER_STATUS_HUES[status] };
 }

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
+import { PriceText } from '@/components/properties/PriceText';
 import { usePropertySummaryQuery } from '@/hooks/useProperties';
 import type { DealDetails } from '@/types/deals';
 import { formatApplicantName, formatDealAddress } from '@/utils/dealLabels';
 import { getPercentOfAsking } from '@/utils/deals';
 import { joinDetails } from '@/utils/labels';
-import { formatPrice } from '@/utils/money';
 
 export function DealHeading({ details }: { details: DealDetails }) {
   const { t } = useTranslation();
@@ -20,16 +20,14 @@ export function DealHeading({ details }: { details: DealDetails }) {
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <Text variant="title" color="headerText" isCompact>
-          {formatPrice(deal.value, deal.kind)}
-        </Text>
+        <PriceText property={{ price: deal.value, kind: deal.kind }} isOnHeader />
         <Text variant="bodyStrong" color="headerText" isCompact numberOfLines={2}>
           {formatDealAddress(property)}
         </Text>
         <Text variant="secondary" color="headerSecondaryText" isCompact numberOfLines={3}>
           {joinDetails(
             formatApplicantName(applicant),
-            percent !== null && t(`deals.shareOfAsking.${deal.kind}`, { percent }),
+            percent !== null && t('offers.shareOfAsking', { percent }),
           )}
         </Text>
       </View>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '@/components/common/Badge';
 import { RowCard } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
@@ -10,9 +11,7 @@ import type { DealDetails } from '@/types/deals';
 import type { Offer } from '@/types/records';
 import { formatExactAmount } from '@/utils/dealLabels';
 import { canMarkUnderOffer, getStageAtLeast } from '@/utils/deals';
-import { listSupersededOffers } from '@/utils/offers';
-
-import { OfferStatusBadge } from './OfferStatusBadge';
+import { describeOfferStatus, listSupersededOffers } from '@/utils/offers';
 
 const ICON_SIZE = 32;
 
@@ -41,7 +40,7 @@ export function AcceptanceSummary({ details, offer }: { details: DealDetails; of
           key={id}
           title={t('offers.accept.superseded', { amount: formatExactAmount(amount, deal.kind) })}
           leading={<IconTile {...TABLE_EMBLEMS.offers} size={ICON_SIZE} />}
-          trailing={<OfferStatusBadge status="withdrawn" />}
+          trailing={<Badge {...describeOfferStatus('withdrawn')} />}
         />
       ))}
     </RowCard>

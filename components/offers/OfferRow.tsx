@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -11,10 +12,9 @@ import type { DealStage, Offer, PropertyKind } from '@/types/records';
 import { formatRelativeDay, formatShortDate } from '@/utils/dates';
 import { formatExactAmount } from '@/utils/dealLabels';
 import { joinDetails } from '@/utils/labels';
-import { getConfirmationDeadline } from '@/utils/offers';
+import { describeOfferStatus, getConfirmationDeadline } from '@/utils/offers';
 
 import { OfferSheet } from './OfferSheet';
-import { OfferStatusBadge } from './OfferStatusBadge';
 
 interface OfferRowProps {
   offer: Offer;
@@ -44,7 +44,7 @@ export function OfferRow({ offer, kind, comparison }: OfferRowProps) {
             </Text>
           ) : null}
         </View>
-        <OfferStatusBadge status={offer.status} dealStage={comparison?.dealStage} />
+        <Badge {...describeOfferStatus(offer.status, comparison?.dealStage)} />
         <Icon name="chevron-forward" size={16} />
       </View>
       {comparison && <Text variant="label">{joinDetails(comparison.applicantName, position)}</Text>}

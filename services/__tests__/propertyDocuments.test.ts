@@ -204,6 +204,21 @@ describe('vendor report', () => {
     ]);
   });
 
+  it('does not show an offer as accepted after its deal fell through', async () => {
+    const report = await buildReport({
+      deals: [{ ...deal, stage: 'fallen_through' }],
+      offers: [{ ...offer, status: 'accepted' }],
+    });
+
+    expect(extractText(report)).toContain('Subject to survey Fallen through');
+  });
+
+  it('labels an opinion of a let as one of its rent', async () => {
+    const report = await buildReport({}, { ...CONTENT, property: { ...property, kind: 'let' } });
+
+    expect(extractText(report)).toContain('Keen Rent: About right');
+  });
+
   it('is a landlord report for a let', async () => {
     const { fileName } = await buildReport(
       {},

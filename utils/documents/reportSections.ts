@@ -1,4 +1,3 @@
-import { OFFER_STATUS_HUES } from '@/constants/deals';
 import { INTEREST_EMBLEMS, INTEREST_LEVELS, PRICE_OPINIONS } from '@/constants/feedback';
 import type { Hue } from '@/constants/theme';
 import { t } from '@/locales';
@@ -15,6 +14,7 @@ import { formatDate } from '../dates';
 import { formatExactAmount } from '../dealLabels';
 import { getPercentOfAsking } from '../deals';
 import { joinDetails } from '../labels';
+import { describeOfferStatus } from '../offers';
 import { html, type Markup } from './html';
 import { renderBadge } from './layout';
 
@@ -97,7 +97,8 @@ function renderTable(title: string, [firstRow, ...otherRows]: Markup[], emptyTex
 }
 
 function renderOffer(offer: ReportOffer, { price, kind }: DocumentProperty): Markup {
-  const { amount, status, buyer_position: position } = offer;
+  const { amount, buyer_position: position } = offer;
+  const status = describeOfferStatus(offer.status, offer.dealStage);
   const percent = getPercentOfAsking(amount, price);
   const details = joinDetails(
     t('documents.report.applicant', { number: offer.applicantNumber }),
@@ -113,7 +114,7 @@ function renderOffer(offer: ReportOffer, { price, kind }: DocumentProperty): Mar
       </p>
       <p class="multiline">${details}</p>
     </td>
-    <td class="end">${renderBadge(t(`offers.status.${status}`), OFFER_STATUS_HUES[status])}</td>
+    <td class="end">${renderBadge(status.label, status.hue)}</td>
   `;
 }
 

@@ -57,7 +57,7 @@ describe('DealDetailScreen', () => {
     await pressButton('Save price');
 
     expect(await screen.findByText('£500,000')).toBeOnTheScreen();
-    expect(screen.getByText('Ann Reed · 80% of the asking price')).toBeOnTheScreen();
+    expect(screen.getByText('Ann Reed · 80% of asking')).toBeOnTheScreen();
   });
 
   it('reassigns the deal', async () => {
