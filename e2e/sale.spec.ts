@@ -88,7 +88,7 @@ async function recordOffer(phone: Phone, applicantName: RegExp, amount: string) 
 async function acceptOffer(phone: Phone) {
   await phone.pressButton(/^£612,000.*Pending/);
   await phone.pressButton('Accept');
-  await phone.pressControl('radio', 'Reject and close their deal');
+  await phone.pressControl('radio', 'Reject and close deal');
   await phone.pressButton('Accept offer');
 }
 

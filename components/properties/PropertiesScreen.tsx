@@ -26,6 +26,8 @@ export function PropertiesScreen() {
   const filter = { searchText: search.text, kind, status };
   const query = usePropertiesQuery(filter);
   const counts = usePropertyStatusCounts(kind);
+  const totalCount = sum(Object.values(counts));
+  const isAgencyEmpty = !kind && !status && totalCount === 0 && query.data?.length === 0;
 
   function clearFilters(): void {
     setKind(null);
@@ -64,7 +66,7 @@ export function PropertiesScreen() {
     <Screen>
       <TabHeader
         title={t('common.tabs.properties')}
-        count={sum(Object.values(counts))}
+        count={totalCount}
         subtitle={t('properties.list.subtitle', {
           available: formatCount(counts.available ?? 0),
           underOffer: formatCount(counts.under_offer ?? 0),
@@ -72,12 +74,14 @@ export function PropertiesScreen() {
       >
         <SearchField label={t('properties.search')} search={search} />
       </TabHeader>
-      <PropertyFilters
-        kind={kind}
-        status={status}
-        onKindChange={setKind}
-        onStatusChange={setStatus}
-      />
+      {!isAgencyEmpty && (
+        <PropertyFilters
+          kind={kind}
+          status={status}
+          onKindChange={setKind}
+          onStatusChange={setStatus}
+        />
+      )}
       <PagedList
         // Each filter's results start from the top.
         key={JSON.stringify(filter)}

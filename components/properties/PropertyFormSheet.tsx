@@ -49,7 +49,7 @@ export function PropertyFormSheet({ property, prefill, onSaved }: PropertyFormSh
   const canOpen = !property && !onSaved;
   const openAction = {
     label: t('properties.form.open'),
-    onPress: () => router.push(getRecordPath({ type: 'property', id: savedIdRef.current })),
+    onPress: () => router.navigate(getRecordPath({ type: 'property', id: savedIdRef.current })),
   };
 
   return (

@@ -57,7 +57,7 @@ test('a first property and its photos', async ({ admin, apiUrl, openPhone }) => 
   await phone.fillField('Postcode', 'ba2 8qg');
   await phone.pressButton('Save property');
   await phone.pressButton(/3 Orchard Cottages/);
-  await expect(phone.getText('Add the landlord')).toBeVisible();
+  await expect(phone.getText('viewings')).toBeVisible();
   await captureScreen(phone, 'property-detail-new');
 
   await phone.pressButton('Status: Draft');
