@@ -11,6 +11,7 @@ import { TextLink } from '@/components/common/TextLink';
 import { SIZES } from '@/constants/theme';
 import { openSheet } from '@/hooks/sheetStore';
 import type { MatchDetails } from '@/types/matching';
+import type { FormPrefill } from '@/types/quickAdd';
 import type { Person, Property } from '@/types/records';
 import { listMatchReasons, type MatchReason } from '@/utils/matching';
 
@@ -54,7 +55,11 @@ export function MatchCard({
 }: MatchCardProps) {
   const { t } = useTranslation();
   const { viewing_status: viewingStatus } = match;
-  const prefill = { personId: applicant.id, propertyId: property.id };
+  const prefill: FormPrefill = {
+    personId: applicant.id,
+    propertyId: property.id,
+    appointmentType: 'viewing',
+  };
 
   return (
     <RowCard>
