@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Hue } from '@/constants/theme';
 import type { IconName } from '@/types/icons';
@@ -8,6 +8,9 @@ import { getErrorMessage } from '@/utils/errorMessages';
 import { type Action, Button } from './Button';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+
+/** On a shorter screen, the icon would push the button under the tab bar. */
+const MIN_HEIGHT_FOR_ICON = 640;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -18,9 +21,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, hue = 'blue', title, message, action }: EmptyStateProps) {
+  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} hue={hue} size={84} />
+    <View style={[styles.container, !hasIcon && styles.short]}>
+      {hasIcon && <IconTile icon={icon} hue={hue} size={84} />}
       <Text role="heading" variant="price" style={styles.title}>
         {title}
       </Text>
@@ -60,6 +64,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, padding: 28, alignItems: 'center', justifyContent: 'center' },
+  short: { paddingTop: 0, paddingBottom: 16 },
   title: { marginTop: 16, textAlign: 'center' },
   message: { marginTop: 5, maxWidth: 290, textAlign: 'center' },
   action: { marginTop: 18, paddingHorizontal: 22 },

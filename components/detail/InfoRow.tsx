@@ -4,6 +4,7 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { SIZES } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { IconName } from '@/types/icons';
 
 interface InfoRowProps {
@@ -15,15 +16,18 @@ interface InfoRowProps {
 
 /** A label and its value, for a `RowCard`. */
 export function InfoRow({ icon, label, value, onPress }: InfoRowProps) {
+  const isStacked = useHasLargeText();
   const content = (
     <>
       <Icon name={icon} size={19} />
-      <Text color="secondaryText" style={styles.label}>
-        {label}
-      </Text>
-      <Text variant="bodyStrong" style={styles.value}>
-        {value}
-      </Text>
+      <View style={[styles.texts, !isStacked && styles.sideBySide]}>
+        <Text color="secondaryText" style={!isStacked && styles.label}>
+          {label}
+        </Text>
+        <Text variant="bodyStrong" style={!isStacked && styles.value}>
+          {value}
+        </Text>
+      </View>
     </>
   );
 
@@ -51,6 +55,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 9,
   },
+  texts: { flex: 1 },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 9 },
   label: { maxWidth: '50%' },
   value: { flex: 1, textAlign: 'right' },
 });

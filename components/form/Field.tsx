@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { RADII, SIZES } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 export interface FieldProps {
   label: string;
@@ -11,7 +12,7 @@ export interface FieldProps {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string;
-  /** The field's share of a `FieldRow`. */
+  /** The field's share of a `FieldRow`. With large text, each field takes a whole line. */
   flex?: number;
 }
 
@@ -25,8 +26,9 @@ export function Field({
   flex,
   children,
 }: PropsWithChildren<FieldProps> & { ref?: Ref<View> }) {
+  const isStacked = useHasLargeText() && flex !== undefined;
   return (
-    <View ref={ref} style={[styles.field, { flex }]}>
+    <View ref={ref} style={[styles.field, isStacked ? styles.stacked : { flex }]}>
       {!isLabelHidden && (
         <Text variant="label" color="labelText">
           {label}
@@ -44,7 +46,8 @@ export function Field({
 }
 
 export function FieldRow({ children }: PropsWithChildren) {
-  return <View style={styles.row}>{children}</View>;
+  const hasLargeText = useHasLargeText();
+  return <View style={[styles.row, hasLargeText && styles.wrapping]}>{children}</View>;
 }
 
 /** The bordered box around an input or a picker's value. */
@@ -73,6 +76,8 @@ export function FieldBox({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   row: { flexDirection: 'row', gap: 8 },
+  wrapping: { flexWrap: 'wrap' },
+  stacked: { width: '100%' },
   box: {
     minHeight: SIZES.control,
     borderRadius: RADII.input,
