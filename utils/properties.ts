@@ -31,6 +31,7 @@ export function countDaysListed(
   return isMarketed && listedAt ? Math.max(0, countDaysBetween(listedAt, today)) : null;
 }
 
-export function buildPropertyPrefill({ id, address_line: name }: Property): FormPrefill {
-  return { source: { type: 'property', id, name }, propertyId: id };
+export function buildPropertyPrefill({ id, address_line: name, status }: Property): FormPrefill {
+  const appointmentType = status === 'draft' ? 'valuation' : 'viewing';
+  return { source: { type: 'property', id, name }, propertyId: id, appointmentType };
 }

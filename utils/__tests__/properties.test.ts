@@ -1,4 +1,6 @@
-import { countDaysListed } from '../properties';
+import { buildProperty } from '@/testing/factories';
+
+import { buildPropertyPrefill, countDaysListed } from '../properties';
 
 describe('countDaysListed', () => {
   const today = new Date('2027-03-29T00:00:00+01:00');
@@ -11,5 +13,14 @@ describe('countDaysListed', () => {
     ['sold_let', '2027-03-01T09:00:00Z', null],
   ] as const)('for status=%s and listed_at=%s returns %s', (status, listedAt, expectedCount) => {
     expect(countDaysListed({ status, listed_at: listedAt }, today)).toBe(expectedCount);
+  });
+});
+
+describe('buildPropertyPrefill', () => {
+  it.each([
+    ['draft', 'valuation'],
+    ['available', 'viewing'],
+  ] as const)('for status=%s starts an appointment as a %s', (status, expectedType) => {
+    expect(buildPropertyPrefill(buildProperty({ status })).appointmentType).toBe(expectedType);
   });
 });
