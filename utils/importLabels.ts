@@ -8,6 +8,7 @@ import { formatCount, formatPrice } from './money';
 
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const MAX_CELL_TEXT_LENGTH = 60;
+const MAX_JOINED_SAMPLES_LENGTH = 36;
 
 /** "1 person" or "1,284 properties". */
 export function formatRecordCount(table: ImportTable, count: number): string {
@@ -43,6 +44,14 @@ export function formatColumnName({
 
 export function shortenCellText(text: string): string {
   return truncate(text.replace(/\s+/g, ' '), { length: MAX_CELL_TEXT_LENGTH, omission: '…' });
+}
+
+/** Returns all of `sampleValues` if they fit one line, and otherwise the first. */
+export function formatSampleValues(sampleValues: string[]): string {
+  const joinedText = joinDetails(...sampleValues);
+  return shortenCellText(
+    joinedText.length <= MAX_JOINED_SAMPLES_LENGTH ? joinedText : sampleValues[0],
+  );
 }
 
 export function describePreviewRow({ person, property, row_number: rowNumber }: PreviewRow): {

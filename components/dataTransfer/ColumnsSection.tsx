@@ -1,3 +1,4 @@
+import union from 'lodash/union';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,9 +13,9 @@ import { OptionSheet } from '@/components/sheet/OptionSheet';
 import type { Hue } from '@/constants/theme';
 import { openSheet } from '@/hooks/sheetStore';
 import type { ImportColumn, ImportField, ImportOptions, ImportReport } from '@/types/imports';
-import { formatColumnName, shortenCellText } from '@/utils/importLabels';
-import { joinDetails } from '@/utils/labels';
+import { formatColumnName, formatSampleValues, shortenCellText } from '@/utils/importLabels';
 
+const LEADING_FIELDS: ImportField[] = ['ignore', 'other'];
 const FIELD_HUES: Partial<Record<ImportField, Hue>> = { other: 'amber', ignore: 'slate' };
 
 interface ColumnRowProps {
@@ -27,7 +28,7 @@ interface ColumnRowProps {
 function ColumnRow({ column, field, availableFields, onSelect }: ColumnRowProps) {
   const { t } = useTranslation();
   const name = formatColumnName(column);
-  const sampleText = shortenCellText(joinDetails(...column.sample_values));
+  const sampleText = formatSampleValues(column.sample_values);
   const fieldLabel = t(`dataTransfer.field.${field}`);
 
   function openFields(): void {
@@ -35,7 +36,7 @@ function ColumnRow({ column, field, availableFields, onSelect }: ColumnRowProps)
       <OptionSheet
         title={t('dataTransfer.columns.question', { name: shortenCellText(name) })}
         subtitle={sampleText}
-        options={availableFields.map((value) => ({
+        options={union(LEADING_FIELDS, availableFields).map((value) => ({
           value,
           label: t(`dataTransfer.field.${value}`),
           description: value === 'other' ? t('dataTransfer.columns.otherHint') : undefined,
@@ -54,7 +55,9 @@ function ColumnRow({ column, field, availableFields, onSelect }: ColumnRowProps)
       accessibilityHint={sampleText}
       trailing={
         <View style={styles.field}>
-          <Badge label={fieldLabel} hue={FIELD_HUES[field] ?? 'blue'} />
+          <View style={styles.badge}>
+            <Badge label={fieldLabel} hue={FIELD_HUES[field] ?? 'blue'} />
+          </View>
           <Icon name="chevron-forward" size={18} />
         </View>
       }
@@ -100,5 +103,6 @@ export function ColumnsSection({ report, mapping, onChange }: ColumnsSectionProp
 }
 
 const styles = StyleSheet.create({
-  field: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  field: { maxWidth: '58%', flexDirection: 'row', alignItems: 'center', gap: 4 },
+  badge: { flexShrink: 1 },
 });

@@ -66,6 +66,8 @@ export function ImportReview({
   }
   return (
     <ImportLayout
+      // Resets the scroll offset, so that each tab opens at its first row.
+      key={tab}
       draft={draft}
       heading={t('dataTransfer.review.heading')}
       rowCount={report.row_count}

@@ -14,7 +14,7 @@ import { formatPersonName, joinDetails } from '@/utils/labels';
 const CONSENTS: MarketingConsent[] = ['given', 'refused', 'not_asked'];
 
 const CONSENT_EMBLEMS: Record<MarketingConsent, Emblem> = {
-  given: { icon: 'checkmark-circle', hue: 'green' },
+  given: { icon: 'thumbs-up', hue: 'green' },
   refused: { icon: 'ban', hue: 'red' },
   not_asked: { icon: 'help-circle', hue: 'slate' },
 };

@@ -6,6 +6,7 @@ import {
   formatColumnName,
   formatImportOutcome,
   formatNumberRanges,
+  formatSampleValues,
   shortenCellText,
 } from '../importLabels';
 
@@ -39,6 +40,16 @@ describe('shortenCellText', () => {
 
   it('limits a cell to 60 characters', () => {
     expect(shortenCellText('x'.repeat(200))).toHaveLength(60);
+  });
+});
+
+describe('formatSampleValues', () => {
+  it.each([
+    [[], ''],
+    [['yes', 'no'], 'yes · no'],
+    [['annabel@example.com', 'thomas@example.com'], 'annabel@example.com'],
+  ])('formats %j as "%s"', (sampleValues, expected) => {
+    expect(formatSampleValues(sampleValues)).toBe(expected);
   });
 });
 
