@@ -2,25 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import type { ApiAccount } from './support/ApiAccount';
 import { expect, test } from './support/fixtures';
+import { PEOPLE_CSV, pickCsv } from './support/imports';
 import type { Phone } from './support/Phone';
-
-const PEOPLE_CSV = [
-  'Name,Mobile,Write to',
-  'Ann Reed,07700 900123,ann@example.com',
-  'Tom Ashby,tbc,tom@example.com',
-  ',07700 900125,',
-  'Ann Reed,07700900123,',
-].join('\n');
-
-async function pickCsv(phone: Phone, buttonName: string, content: string) {
-  await phone.pressButton('Settings');
-  await phone.pressButton(/^Import/);
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton(buttonName);
-  await (
-    await fileChooser
-  ).setFiles({ name: 'Old system.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
 
 async function downloadText(phone: Phone, buttonName: string) {
   const download = phone.page.waitForEvent('download');
