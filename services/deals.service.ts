@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, or, type SQL } from 'drizzle-orm';
 
 import { OPEN_STAGES } from '@/constants/records';
 import type { Deal, DealStage, Property, RecordLink } from '@/types/records';
@@ -100,10 +100,13 @@ export function listLinkedDeals(
     .offset(range.offset);
 }
 
-/** Returns the applicant's most recently moved open deal on the property. */
-export async function findOpenDeal(
+export type DealPair = Pick<Deal, 'property_id' | 'applicant_id'>;
+
+/** Returns the most recently moved deal of `pair` that meets `condition`. */
+async function findLatestDeal(
   reader: Reader,
-  pair: Pick<Deal, 'property_id' | 'applicant_id'>,
+  pair: DealPair,
+  condition: SQL,
 ): Promise<Deal | null> {
   const deal = await reader
     .select()
@@ -113,12 +116,24 @@ export async function findOpenDeal(
         isActive(deals),
         eq(deals.property_id, pair.property_id),
         eq(deals.applicant_id, pair.applicant_id),
-        inArray(deals.stage, OPEN_STAGES),
+        condition,
       ),
     )
     .orderBy(desc(deals.stage_entered_at))
     .get();
   return deal ?? null;
+}
+
+export function findOpenDeal(reader: Reader, pair: DealPair): Promise<Deal | null> {
+  return findLatestDeal(reader, pair, inArray(deals.stage, OPEN_STAGES));
+}
+
+export function findDealMovedSince(
+  reader: Reader,
+  pair: DealPair,
+  since: string,
+): Promise<Deal | null> {
+  return findLatestDeal(reader, pair, gte(deals.stage_entered_at, since));
 }
 
 /** Creates a deal if `loaded` is null. Returns the saved deal. */

@@ -1,5 +1,3 @@
-import { and, desc, eq, gte } from 'drizzle-orm';
-
 import type {
   Appointment,
   Deal,
@@ -9,11 +7,9 @@ import type {
 } from '@/types/records';
 import { getSuggestedStage } from '@/utils/feedback';
 
-import { isActive } from './database/conditions';
 import type { Reader } from './database/database';
 import { findRecord } from './database/queries';
-import { deals } from './database/schema';
-import { findOpenDeal, saveDeal } from './deals.service';
+import { type DealPair, findDealMovedSince, findOpenDeal, saveDeal } from './deals.service';
 import type { RecordWriter } from './records/RecordWriter';
 
 const VENDOR_FIELDS = ['interest', 'price_opinion', 'vendor_comment'] as const;
@@ -23,8 +19,6 @@ type FeedbackFields = Pick<
   ViewingFeedback,
   (typeof VENDOR_FIELDS)[number] | 'person_id' | 'private_note'
 >;
-type DealPair = Pick<Deal, 'property_id' | 'applicant_id'>;
-
 export interface DealSuggestion {
   pair: DealPair;
   askingPrice: number;
@@ -50,27 +44,6 @@ export async function saveFeedback(
     ...fields,
     vendor_told_at: hasVendorChanges ? null : loaded.vendor_told_at,
   });
-}
-
-async function findDealMovedSince(
-  reader: Reader,
-  pair: DealPair,
-  since: string,
-): Promise<Deal | null> {
-  const deal = await reader
-    .select()
-    .from(deals)
-    .where(
-      and(
-        isActive(deals),
-        eq(deals.property_id, pair.property_id),
-        eq(deals.applicant_id, pair.applicant_id),
-        gte(deals.stage_entered_at, since),
-      ),
-    )
-    .orderBy(desc(deals.stage_entered_at))
-    .get();
-  return deal ?? null;
 }
 
 /** Returns null unless the device has both the person and the property of `feedback`. */
