@@ -45,7 +45,7 @@ export function Chip({ label, onPress, isSelected, role = 'radio' }: ChipProps) 
           },
         ]}
       >
-        <Text variant="label" color={textColor}>
+        <Text variant="label" color={textColor} style={styles.label}>
           {label}
         </Text>
         {role === 'button' && <Icon name="chevron-down" size={14} color={textColor} />}
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
+    maxWidth: '100%',
     paddingVertical: 3,
     justifyContent: 'center',
   },
@@ -71,4 +72,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 3,
   },
+  label: { flexShrink: 1 },
 });

@@ -1,11 +1,6 @@
 import { captureScreen } from './captureScreen';
-import {
-  getDemoNow,
-  insertAppointment,
-  insertLinks,
-  insertLongLinks,
-  SATURDAY_NOW,
-} from './diaryRecords';
+import { getDemoNow } from './demoTime';
+import { insertAppointment, insertLinks, insertLongLinks, SATURDAY_NOW } from './diaryRecords';
 import { DEMO_ADMIN, expect, test } from '../support/fixtures';
 
 const DEMO_VIEWING = /^Viewing · 10:00–10:30 · 14 Alder Crescent/;

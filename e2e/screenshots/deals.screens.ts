@@ -1,4 +1,5 @@
 import { captureScreen } from './captureScreen';
+import { getDemoNow } from './demoTime';
 import type { ApiAccount } from '../support/ApiAccount';
 import { DEMO_ADMIN, expect, test } from '../support/fixtures';
 
@@ -31,7 +32,7 @@ async function insertLargestDeal(account: ApiAccount) {
 }
 
 test('a sale in the demo agency', async ({ openPhone }) => {
-  const phone = await openPhone(DEMO_ADMIN);
+  const phone = await openPhone(DEMO_ADMIN, { now: getDemoNow() });
   await phone.openTab('Pipeline');
   await expect(phone.page.getByTestId('photo-thumbnail').nth(3)).toBeVisible();
   await captureScreen(phone, 'pipeline');
@@ -65,7 +66,7 @@ test('a sale in the demo agency', async ({ openPhone }) => {
 });
 
 test('a let in the demo agency, offline so that no change is sent', async ({ openPhone }) => {
-  const phone = await openPhone(DEMO_ADMIN);
+  const phone = await openPhone(DEMO_ADMIN, { now: getDemoNow() });
   await phone.openTab('Pipeline');
   await phone.pressControl('radio', 'Lettings');
   await phone.pressButton('Everyone');

@@ -1,11 +1,6 @@
 import { captureScreen } from './captureScreen';
-import {
-  getDemoNow,
-  insertAppointment,
-  insertLinks,
-  insertLongLinks,
-  SATURDAY_NOW,
-} from './diaryRecords';
+import { getDemoNow } from './demoTime';
+import { insertAppointment, insertLinks, insertLongLinks, SATURDAY_NOW } from './diaryRecords';
 import { ApiAccount } from '../support/ApiAccount';
 import { DEMO_ADMIN, expect, test } from '../support/fixtures';
 

@@ -5,12 +5,6 @@ import type { ApiAccount } from '../support/ApiAccount';
 /** The clock time for agencies that a script fills itself. */
 export const SATURDAY_NOW = new Date('2027-01-02T10:52:00Z');
 
-/** Returns 10:52 in London today, when the demo admin is between two appointments. */
-export function getDemoNow() {
-  const londonNow = new Date(new Date().toLocaleString('en-US', { timeZone: 'Europe/London' }));
-  return new Date(Date.now() + new Date(londonNow).setHours(10, 52, 0) - londonNow.getTime());
-}
-
 /** `timeRange` is "HH:mm-HH:mm" on the day of `SATURDAY_NOW`. */
 export function insertAppointment(
   account: ApiAccount,

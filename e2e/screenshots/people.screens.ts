@@ -1,11 +1,12 @@
 import { captureScreen } from './captureScreen';
+import { getDemoNow } from './demoTime';
 import { DEMO_ADMIN, expect, test } from '../support/fixtures';
 
 const SEARCH_LABEL = 'Name, phone, e-mail or postcode';
 const LONG_ADDRESS = 'The Old Coach House, Upper Swainswick Manor Farm, Gloucester Road';
 
 test('the list and a person', async ({ openPhone }) => {
-  const phone = await openPhone(DEMO_ADMIN);
+  const phone = await openPhone(DEMO_ADMIN, { now: getDemoNow() });
   await phone.openTab('People');
   await expect(phone.getControl('slider', 'Jump to letter')).toBeVisible();
   await captureScreen(phone, 'people');
@@ -49,7 +50,7 @@ test('the list and a person', async ({ openPhone }) => {
 });
 
 test('global search', async ({ openPhone }) => {
-  const phone = await openPhone(DEMO_ADMIN);
+  const phone = await openPhone(DEMO_ADMIN, { now: getDemoNow() });
   await phone.pressButton('Search');
   await expect(phone.getText('Find anything, even offline')).toBeVisible();
   await captureScreen(phone, 'search-empty');

@@ -1,9 +1,10 @@
 import { captureScreen } from './captureScreen';
+import { getDemoNow } from './demoTime';
 import { DEMO_ADMIN, expect, test } from '../support/fixtures';
 import { addThreePhotos } from '../support/photos';
 
 test('properties of the demo agency', async ({ openPhone }) => {
-  const phone = await openPhone(DEMO_ADMIN);
+  const phone = await openPhone(DEMO_ADMIN, { now: getDemoNow() });
   await phone.openTab('Properties');
   await expect(phone.page.getByTestId('photo-thumbnail').nth(2)).toBeVisible();
   await captureScreen(phone, 'properties');

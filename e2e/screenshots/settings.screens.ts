@@ -1,4 +1,5 @@
 import { captureScreen } from './captureScreen';
+import { getDemoNow } from './demoTime';
 import { ApiAccount } from '../support/ApiAccount';
 import { DEMO_ADMIN, expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
@@ -10,7 +11,7 @@ async function captureSheet(phone: Phone, buttonName: string | RegExp, name: str
 }
 
 test('settings and team of the demo agency', async ({ openPhone }) => {
-  const phone = await openPhone(DEMO_ADMIN);
+  const phone = await openPhone(DEMO_ADMIN, { now: getDemoNow() });
   await phone.pressButton('Settings');
   await expect(phone.getText('Up to date')).toBeVisible();
   await captureScreen(phone, 'settings');

@@ -1,5 +1,6 @@
 import { captureScreen } from './captureScreen';
-import { getDemoNow, insertAppointment, insertLongLinks, SATURDAY_NOW } from './diaryRecords';
+import { getDemoNow } from './demoTime';
+import { insertAppointment, insertLongLinks, SATURDAY_NOW } from './diaryRecords';
 import { DEMO_ADMIN, expect, test } from '../support/fixtures';
 
 test('the demo tasks', async ({ openPhone }) => {
