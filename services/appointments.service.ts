@@ -99,11 +99,15 @@ async function relinkFeedback(
   { property_id: propertyId, person_ids: personIds }: AppointmentLinkIds,
 ): Promise<void> {
   const addedIds = difference(personIds, loaded.person_ids);
+  const removedIds = difference(loaded.person_ids, personIds);
   for (const feedback of await listAppointmentFeedback(writer.transaction, loaded.id)) {
-    const isReplaced = addedIds.length === 1 && !personIds.some((id) => id === feedback.person_id);
+    const isReplaced =
+      addedIds.length === 1 &&
+      (feedback.person_id === null || removedIds.includes(feedback.person_id));
     await writer.updateRecord('viewing_feedback', feedback, {
       property_id: propertyId,
       person_id: isReplaced ? addedIds[0] : feedback.person_id,
+      vendor_told_at: propertyId === feedback.property_id ? feedback.vendor_told_at : null,
     });
   }
 }

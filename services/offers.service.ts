@@ -119,19 +119,21 @@ export async function closeOffer(
   await revertDealValue(writer, details.deal, offer, acceptedOffer?.amount);
 }
 
-/** The deal's value returns to its latest other offer, or to the asking price. */
+/** The deal's value returns to its accepted offer, or its latest other one, or the asking price. */
 export async function deleteOffer(
   writer: RecordWriter,
   details: DealDetails,
   offer: Offer,
 ): Promise<void> {
-  const latestOffer = details.offers.find((other) => other.id !== offer.id);
+  const otherOffers = details.offers.filter((other) => other.id !== offer.id);
+  const fallbackOffer =
+    otherOffers.find((other) => other.status === 'accepted') ?? otherOffers.at(0);
   await writer.deleteRecord('offers', offer);
   await revertDealValue(
     writer,
     details.deal,
     offer,
-    latestOffer?.amount ?? details.property?.price,
+    fallbackOffer?.amount ?? details.property?.price,
   );
 }
 

@@ -34,7 +34,6 @@ export type LocalRecord<Table extends TableName = TableName> = RecordFields<Tabl
 export type Member = LocalRecord<'members'>;
 export type Person = LocalRecord<'people'>;
 export type Property = LocalRecord<'properties'>;
-export type Photo = LocalRecord<'photos'>;
 export type Appointment = LocalRecord<'appointments'>;
 export type Deal = LocalRecord<'deals'>;
 export type StageChange = LocalRecord<'stage_changes'>;

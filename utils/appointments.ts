@@ -9,7 +9,12 @@ import {
   formatTime,
   formatTimeRange,
 } from './dates';
-import { formatAddressLine, formatFullAddress, formatPersonName, type PersonName } from './labels';
+import {
+  formatAddressLine,
+  formatPostalAddress,
+  formatPersonName,
+  type PersonName,
+} from './labels';
 
 /** Whether `member` may change the status of, reassign or delete `appointment`. */
 export function canManageAppointment(
@@ -73,7 +78,7 @@ export function formatConfirmationText({
     greeting: recipient.first_name
       ? t('appointments.confirmation.greetingByName', { name: recipient.first_name })
       : t('appointments.confirmation.greeting'),
-    subject: formatAppointmentSubject(appointment.type, property && formatFullAddress(property)),
+    subject: formatAppointmentSubject(appointment.type, property && formatPostalAddress(property)),
     date: formatDate(appointment.starts_at, 'dddd D MMMM'),
     time: formatTime(appointment.starts_at),
     sender: senderName,

@@ -28,7 +28,7 @@ export function formatLocality(property: Pick<Property, 'town' | 'postcode'>): s
 }
 
 /** "14 Alder Crescent, Bath BA1 5LP" */
-export function formatFullAddress(
+export function formatPostalAddress(
   property: Pick<Property, 'address_line' | 'town' | 'postcode'>,
 ): string {
   return `${property.address_line}, ${formatLocality(property)}`;
@@ -49,7 +49,7 @@ export function getFirstName(displayName: string): string {
   return displayName.split(' ')[0];
 }
 
-export function getInitials(name: string): string {
+export function abbreviateName(name: string): string {
   const letters = name
     .split(/\s+/)
     .filter((word) => word && !word.startsWith('('))

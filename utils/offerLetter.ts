@@ -4,7 +4,7 @@ import type { Member, Offer, Person, Property } from '@/types/records';
 
 import { formatDate } from './dates';
 import { formatExactAmount } from './dealLabels';
-import { formatFullAddress, formatPersonName } from './labels';
+import { formatPostalAddress, formatPersonName } from './labels';
 
 export interface OfferLetterInput {
   offer: Offer;
@@ -36,7 +36,7 @@ export function buildOfferLetter(party: OfferParty, input: OfferLetterInput): Of
   const applicantName = formatLetterName(input.applicant);
   const terms = {
     amount: formatExactAmount(offer.amount, property.kind),
-    address: formatFullAddress(property),
+    address: formatPostalAddress(property),
     date: formatDate(offer.created_at, 'dddd D MMMM YYYY'),
   };
 

@@ -7,6 +7,7 @@ import { normalizePhone } from './phones';
 const IGNORED_CHARACTERS = /['‘’`\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 const WORD_SEPARATORS = /[\s,–-]+/;
 const PHONE_CHARACTERS = /^[\d\s+().\-\u2010-\u2015]+$/;
+const SEPARATED_DIGITS = /\+\d[\d\s().-]*|\d+(?:[\s().-]+\d+)+/g;
 const PHONE_PREFIX = /^\(?(\+\d|0)/;
 /** The last digits of a number can start with "0044" without being a country code. */
 const PHONE_SUFFIX = /^\d{1,6}$/;
@@ -42,6 +43,12 @@ function isPhoneFragment(query: string): boolean {
   );
 }
 
+/** Appends each run of separated digits in the form that `getSearchTerms` gives a phone number. */
+export function buildFreeSearchText(text: string): string {
+  const digitRuns = text.match(SEPARATED_DIGITS) ?? [];
+  return [normalizeSearchText(text), ...digitRuns.map(normalizePhone)].join(' ');
+}
+
 function removeSpaces(text: string): string {
   return text.replace(/\s/g, '');
 }
@@ -70,7 +77,7 @@ export function buildPersonSortKey(person: Pick<Person, 'first_name' | 'last_nam
 export function buildPropertySearchText(
   property: Pick<Property, 'address_line' | 'town' | 'postcode'>,
 ): string {
-  return normalizeSearchText(
+  return buildFreeSearchText(
     `${property.address_line} ${property.town} ${removeSpaces(property.postcode)}`,
   );
 }

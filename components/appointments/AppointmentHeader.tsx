@@ -8,7 +8,7 @@ import { ActionRow, type HeaderAction } from '@/components/detail/ActionRow';
 import { useToday } from '@/hooks/useClock';
 import { copyText, useContactActions } from '@/hooks/useContactActions';
 import { formatAppointmentTimes, formatAppointmentTitle } from '@/utils/appointments';
-import { formatFullAddress } from '@/utils/labels';
+import { formatPostalAddress } from '@/utils/labels';
 
 import { openFollowUpSheet } from './appointmentSheets';
 import { choosePhone, hasAnyPhone } from './choosePhone';
@@ -54,7 +54,7 @@ function useHeaderActions({ appointment, links }: LinkedAppointment): HeaderActi
       hue: 'blue',
       isDisabled: !property,
       onPress: () =>
-        property && copyText(formatFullAddress(property), t('appointments.detail.addressCopied')),
+        property && copyText(formatPostalAddress(property), t('appointments.detail.addressCopied')),
     },
     {
       label: t('appointments.detail.followUp'),

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { DeletedNotice } from '@/components/detail/DeletedNotice';
-import { InfoRow } from '@/components/detail/InfoRow';
 import { TextSection } from '@/components/detail/TextSection';
+import { ValueRow } from '@/components/detail/ValueRow';
 import { FeedbackSection } from '@/components/feedback/FeedbackSection';
 import { LinkedTasksSection } from '@/components/tasks/LinkedTasksSection';
 import { ValuationSection } from '@/components/valuations/ValuationSection';
@@ -39,13 +39,13 @@ export function AppointmentSections({ appointment, links }: LinkedAppointment) {
       <AppointmentPeopleSection appointment={appointment} links={links} />
       <TextSection title={t('appointments.detail.notes')} text={appointment.notes} />
       <RowCard>
-        <InfoRow
+        <ValueRow
           icon="person-outline"
           label={t('form.assignedTo')}
           value={getMemberName(appointment.assignee_id)}
         />
         {appointment.created_by_id !== appointment.assignee_id && (
-          <InfoRow
+          <ValueRow
             icon="calendar-outline"
             label={t('appointments.detail.bookedBy')}
             value={getMemberName(appointment.created_by_id)}

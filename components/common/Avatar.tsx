@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Hue, SIZES } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { getInitials } from '@/utils/labels';
+import { abbreviateName } from '@/utils/labels';
 
 import { Text } from './Text';
 
@@ -42,7 +42,7 @@ export function Avatar({ id, name, size = SIZES.avatar, isSolid }: AvatarProps) 
         allowFontScaling={false}
         style={{ color: text, fontSize, lineHeight: fontSize * 1.25 }}
       >
-        {getInitials(name)}
+        {abbreviateName(name)}
       </Text>
     </View>
   );

@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/common/Card';
-import { InfoRow } from '@/components/detail/InfoRow';
+import { ValueRow } from '@/components/detail/ValueRow';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
 import { PERSON_ROLES, PROPERTY_KINDS, PROPERTY_STATUSES } from '@/constants/records';
 import { openSheet } from '@/hooks/sheetStore';
@@ -44,7 +44,7 @@ function OptionRow<Value>({
     );
   }
 
-  return <InfoRow icon={icon} label={label} value={formatValue(value)} onPress={openOptions} />;
+  return <ValueRow icon={icon} label={label} value={formatValue(value)} onPress={openOptions} />;
 }
 
 interface ImportOptionsCardProps {

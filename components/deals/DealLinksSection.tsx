@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
-import { InfoRow } from '@/components/detail/InfoRow';
+import { ValueRow } from '@/components/detail/ValueRow';
 import { useMemberOptions } from '@/components/form/MemberField';
 import { PersonRow } from '@/components/people/PersonRow';
 import { PropertyRow } from '@/components/properties/PropertyRow';
@@ -64,7 +64,7 @@ export function DealLinksSection({ details }: { details: DealDetails }) {
         {owner && (
           <PersonRow person={owner} subtitle={formatOwnerRole(deal.kind)} callTopic={callTopic} />
         )}
-        <InfoRow
+        <ValueRow
           icon="person-outline"
           label={t('form.assignedTo')}
           value={getMemberName(deal.assignee_id)}

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
 import { TextLink } from '@/components/common/TextLink';
-import { InfoRow } from '@/components/detail/InfoRow';
+import { ValueRow } from '@/components/detail/ValueRow';
 import { SIZES } from '@/constants/theme';
 import { openSheet } from '@/hooks/sheetStore';
 import { useToday } from '@/hooks/useClock';
@@ -32,7 +32,7 @@ function VendorToldRow({ feedback, kind }: { feedback: ViewingFeedback; kind: Pr
 
   if (feedback.vendor_told_at) {
     const toldAtText = formatDayAndTime(feedback.vendor_told_at, today);
-    return <InfoRow icon="checkmark-done-outline" label={label} value={toldAtText} />;
+    return <ValueRow icon="checkmark-done-outline" label={label} value={toldAtText} />;
   }
   return (
     <View style={styles.untoldRow}>
@@ -100,7 +100,7 @@ export function FeedbackCard({
         </FeedbackSummary>
         {property && <VendorToldRow feedback={feedback} kind={property.kind} />}
         {deal && (
-          <InfoRow
+          <ValueRow
             icon="funnel-outline"
             label={t('records.table.deals')}
             value={t(`records.stage.${deal.stage}`)}

@@ -10,6 +10,7 @@ import { TextField } from '@/components/form/TextField';
 import { TileField } from '@/components/form/TileField';
 import { INTEREST_EMBLEMS, INTEREST_LEVELS, PRICE_OPINIONS } from '@/constants/feedback';
 import { useCloseSheet } from '@/hooks/sheetStore';
+import { useRecordQuery } from '@/hooks/useLocalQuery';
 import { useWrite } from '@/hooks/useWrite';
 import { saveFeedback } from '@/services/feedback.service';
 import { createFollowUpTask } from '@/services/followUps.service';
@@ -33,6 +34,8 @@ export function FeedbackSheet({ viewing, property, viewers, feedback }: Feedback
   const { t } = useTranslation();
   const runWrite = useWrite();
   const closeSheet = useCloseSheet();
+  // `feedback` never updates, and a delete that is based on an old version would conflict.
+  const currentFeedback = useRecordQuery('viewing_feedback', feedback?.id ?? null).data ?? feedback;
   const kind = property?.kind ?? 'sale';
 
   async function saveValues(
@@ -71,7 +74,9 @@ export function FeedbackSheet({ viewing, property, viewers, feedback }: Feedback
       submitLabel={t('feedback.form.save')}
       dismissLabel={feedback ? undefined : t('appointments.form.skip')}
       secondaryActions={
-        feedback && [{ label: t('common.delete'), onPress: () => deleteFeedback(feedback) }]
+        currentFeedback && [
+          { label: t('common.delete'), onPress: () => deleteFeedback(currentFeedback) },
+        ]
       }
       schema={feedbackSchema}
       buildValues={(record) => ({

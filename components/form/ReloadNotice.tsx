@@ -1,10 +1,13 @@
 import { type FormikValues, useFormikContext } from 'formik';
+import difference from 'lodash/difference';
+import intersection from 'lodash/intersection';
 import isEqual from 'lodash/isEqual';
-import pickBy from 'lodash/pickBy';
+import pick from 'lodash/pick';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
 import { useAgencySession } from '@/context/SessionContext';
+import { requestConfirmation } from '@/hooks/dialogStore';
 import { useRecordQuery } from '@/hooks/useLocalQuery';
 import { useMemberNames } from '@/hooks/useMembers';
 import type { LocalRecord, TableName } from '@/types/records';
@@ -17,7 +20,14 @@ interface ReloadNoticeProps<Table extends TableName, Values> {
   onReload: (record: LocalRecord<Table>) => void;
 }
 
-/** Appears when someone else changes the record in the form. Reloading keeps the user's edits. */
+function listDifferingFields(first: FormikValues, second: FormikValues): string[] {
+  return Object.keys(first).filter((name) => !isEqual(first[name], second[name]));
+}
+
+/**
+ * Appears when someone else changes the record in the form. Reloading keeps the user's edits to
+ * other fields, and asks before it replaces a field that both have changed.
+ */
 export function ReloadNotice<Table extends TableName, Values extends FormikValues>({
   table,
   loadedRecord,
@@ -40,14 +50,30 @@ export function ReloadNotice<Table extends TableName, Values extends FormikValue
     return null;
   }
 
-  function reloadForm(record: LocalRecord<Table>): void {
-    const editedValues = pickBy(
-      form.values,
-      (value, name) => !isEqual(value, form.initialValues[name]),
+  async function reloadForm(record: LocalRecord<Table>): Promise<void> {
+    const editedNames = listDifferingFields(form.values, form.initialValues);
+    const conflictingNames = intersection(
+      editedNames,
+      listDifferingFields(currentValues, form.initialValues),
+      listDifferingFields(currentValues, form.values),
     );
+    // After a refusal the form keeps its old version, so saving gives an ordinary sync conflict.
+    if (conflictingNames.length > 0 && !(await confirmReplacement())) {
+      return;
+    }
+    const keptValues = pick(form.values, difference(editedNames, conflictingNames));
     form.resetForm({ values: currentValues });
-    void form.setValues({ ...currentValues, ...editedValues });
+    void form.setValues({ ...currentValues, ...keptValues });
     onReload(record);
+  }
+
+  function confirmReplacement(): Promise<boolean> {
+    return requestConfirmation({
+      title: t('form.replaceTitle'),
+      message: t('form.replaceMessage'),
+      confirmLabel: t('form.replace'),
+      cancelLabel: t('form.keepEditing'),
+    });
   }
 
   const name = getFirstName(getMemberName(currentRecord.updated_by_id));

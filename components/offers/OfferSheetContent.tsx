@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
 import { TextLink } from '@/components/common/TextLink';
-import { InfoRow } from '@/components/detail/InfoRow';
 import { TextSection } from '@/components/detail/TextSection';
+import { ValueRow } from '@/components/detail/ValueRow';
 import { useCloseSheet } from '@/hooks/sheetStore';
 import { useToday } from '@/hooks/useClock';
 import { useWrite } from '@/hooks/useWrite';
@@ -35,7 +35,7 @@ export function OfferSheetContent({ details, offer }: { details: DealDetails; of
   return (
     <>
       <RowCard>
-        <InfoRow
+        <ValueRow
           icon="flag-outline"
           label={t('offers.fields.status')}
           value={joinDetails(
@@ -43,13 +43,13 @@ export function OfferSheetContent({ details, offer }: { details: DealDetails; of
             offer.decided_at && formatRelativeDay(offer.decided_at, today),
           )}
         />
-        <InfoRow
+        <ValueRow
           icon="time-outline"
           label={t('offers.fields.received')}
           value={formatDayAndTime(offer.created_at, today)}
         />
         {offer.buyer_position && (
-          <InfoRow
+          <ValueRow
             icon="person-outline"
             label={t('offers.fields.position')}
             value={t(`records.buyerPosition.${offer.buyer_position}`)}

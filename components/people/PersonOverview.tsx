@@ -11,7 +11,7 @@ import { LinkedTasksSection } from '@/components/tasks/LinkedTasksSection';
 import { useOwnedPropertiesQuery } from '@/hooks/usePeople';
 import type { Person, RecordLink } from '@/types/records';
 
-import { ContactCard } from './ContactCard';
+import { ContactMethodsCard } from './ContactMethodsCard';
 
 export function PersonOverview({ person, onEdit }: { person: Person; onEdit?: () => void }) {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function PersonOverview({ person, onEdit }: { person: Person; onEdit?: ()
 
   return (
     <>
-      <ContactCard person={person} onEdit={onEdit} />
+      <ContactMethodsCard person={person} onEdit={onEdit} />
       {person.erased_at === null && <RequirementsSection person={person} />}
       <TextSection title={t('people.notes')} text={person.notes} />
       <LinkedSection

@@ -18,7 +18,7 @@ import { copyText } from '@/hooks/useContactActions';
 import { usePropertyMatchCount } from '@/hooks/useMatches';
 import { usePropertyPhotosQuery } from '@/hooks/usePhotos';
 import type { Property } from '@/types/records';
-import { formatFullAddress } from '@/utils/labels';
+import { formatPostalAddress } from '@/utils/labels';
 import { formatCount } from '@/utils/money';
 import { getPhotoViewerPath } from '@/utils/photos';
 import { buildPropertyPrefill } from '@/utils/properties';
@@ -49,7 +49,7 @@ function usePropertyMenuItems(property: Property, hasPhotos: boolean): MenuItem[
     {
       label: t('properties.detail.copyAddress'),
       icon: 'copy',
-      onPress: () => copyText(formatFullAddress(property), t('properties.detail.addressCopied')),
+      onPress: () => copyText(formatPostalAddress(property), t('properties.detail.addressCopied')),
     },
     ...(hasPhotos ? [photosItem] : []),
     deleteItem,

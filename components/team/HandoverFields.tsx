@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { InfoRow } from '@/components/detail/InfoRow';
+import { ValueRow } from '@/components/detail/ValueRow';
 import { MemberField } from '@/components/form/MemberField';
 import { useSyncStatus } from '@/hooks/useSync';
 import { useOpenWorkQuery } from '@/hooks/useTeam';
@@ -37,7 +37,7 @@ function OpenWorkCard({ memberId }: { memberId: string }) {
   return (
     <RowCard>
       {OPEN_WORK_ROWS.map(({ table, icon }) => (
-        <InfoRow
+        <ValueRow
           key={table}
           icon={icon}
           label={t(`team.handover.${table}`)}

@@ -4,7 +4,7 @@ import { RowCard } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
-import { InfoRow } from '@/components/detail/InfoRow';
+import { ValueRow } from '@/components/detail/ValueRow';
 import { APPOINTMENT_EMBLEMS } from '@/constants/records';
 import { openSheet } from '@/hooks/sheetStore';
 import { formatPrice } from '@/utils/money';
@@ -35,7 +35,7 @@ export function ValuationSection({ valuation, property }: ValuationProps) {
           trailing={<ValuationOutcomeBadge outcome={valuation.valuation_outcome} />}
         />
         {valuation.lost_reason ? (
-          <InfoRow
+          <ValueRow
             icon="close-circle-outline"
             label={t('valuations.loss.reason')}
             value={valuation.lost_reason}

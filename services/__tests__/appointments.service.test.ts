@@ -119,3 +119,34 @@ describe('saveAppointment', () => {
     ]);
   });
 });
+
+describe('saveAppointment with feedback', () => {
+  async function editViewing(feedbackFields, changes) {
+    const viewing = buildViewingOnDay(14, { property_id: 'alder', person_ids: [] });
+    const feedback = buildViewingFeedback({
+      appointment_id: viewing.id,
+      property_id: 'alder',
+      ...feedbackFields,
+    });
+    const { reader, runWrite } = await createTestDevice({
+      tables: { appointments: [viewing], viewing_feedback: [feedback] },
+    });
+    await runWrite((writer) => saveAppointment(writer, viewing, { ...viewing, ...changes }));
+    return listAppointmentFeedback(reader, viewing.id);
+  }
+
+  it('clears vendor_told_at when the property changes', async () => {
+    const feedback = await editViewing(
+      { vendor_told_at: '2027-01-14T12:00:00Z' },
+      { property_id: 'bloom' },
+    );
+
+    expect(feedback).toMatchObject([{ vendor_told_at: null }]);
+  });
+
+  it('keeps the person of feedback whom an earlier edit removed', async () => {
+    const feedback = await editViewing({ person_id: 'ann' }, { person_ids: ['iris'] });
+
+    expect(feedback).toMatchObject([{ person_id: 'ann' }]);
+  });
+});

@@ -1,6 +1,7 @@
 import { DEFAULT_NOW, setCurrentTime } from '@/testing/clock';
 import { buildRivalOffers } from '@/testing/dealFixtures';
 import { createTestDevice } from '@/testing/device';
+import { buildOffer } from '@/testing/factories';
 
 import { findDealDetails, listStageChanges } from '../dealDetails.service';
 import { findOpenDeal, moveDeal } from '../deals.service';
@@ -168,6 +169,20 @@ describe('deleteOffer', () => {
     await runWrite((writer) => deleteOffer(writer, details, details.offers[0]));
 
     expect(await loadDetails()).toMatchObject({ deal: { value: expectedValue }, offers: [] });
+  });
+
+  it('prefers the accepted amount to a later rejected one', async () => {
+    const { runWrite, details, loadDetails } = await createScenario();
+    const [offer] = details.offers;
+    const offers = [
+      offer,
+      buildOffer({ status: 'rejected', amount: 28_000_000 }),
+      buildOffer({ status: 'accepted', amount: 30_000_000 }),
+    ];
+
+    await runWrite((writer) => deleteOffer(writer, { ...details, offers }, offer));
+
+    expect((await loadDetails()).deal.value).toBe(30_000_000);
   });
 });
 

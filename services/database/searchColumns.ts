@@ -1,10 +1,10 @@
 import type { LocalRecord, TableName } from '@/types/records';
 import {
+  buildFreeSearchText,
   buildPersonSearchText,
   buildPersonSortKey,
   buildPropertySearchText,
   buildPropertySortKey,
-  normalizeSearchText,
 } from '@/utils/searchText';
 
 interface SearchColumns {
@@ -24,5 +24,5 @@ export const SEARCH_COLUMN_BUILDERS: {
     search_text: buildPropertySearchText(property),
     sort_key: buildPropertySortKey(property),
   }),
-  tasks: (task) => ({ search_text: normalizeSearchText(task.title) }),
+  tasks: (task) => ({ search_text: buildFreeSearchText(task.title) }),
 };

@@ -1,4 +1,4 @@
-import { formatBedrooms, formatPersonName, formatPropertyStatus, getInitials } from '../labels';
+import { formatBedrooms, formatPersonName, formatPropertyStatus, abbreviateName } from '../labels';
 
 describe('formatPersonName', () => {
   it('marks a deleted person', () => {
@@ -30,7 +30,7 @@ describe('formatPropertyStatus', () => {
   });
 });
 
-describe('getInitials', () => {
+describe('abbreviateName', () => {
   it.each([
     ['Ann Reed', 'AR'],
     ['Ann Marie de Reed', 'AR'],
@@ -38,6 +38,6 @@ describe('getInitials', () => {
     ['Ann Reed (deleted)', 'AR'],
     ['', ''],
   ])('abbreviates %j as %j', (name, expectedInitials) => {
-    expect(getInitials(name)).toBe(expectedInitials);
+    expect(abbreviateName(name)).toBe(expectedInitials);
   });
 });

@@ -7,7 +7,7 @@ import { RADII } from '@/constants/theme';
 import type { DiaryAppointment } from '@/types/diary';
 import { isOvernight } from '@/utils/appointmentTimes';
 import { formatTime } from '@/utils/dates';
-import { getInitials, joinDetails } from '@/utils/labels';
+import { abbreviateName, joinDetails } from '@/utils/labels';
 
 import type { BlockSize } from './metrics';
 import { AppointmentSurface } from '../AppointmentSurface';
@@ -99,7 +99,7 @@ function NarrowBlock({ appointment, assigneeName, size, hasInitials }: Appointme
         {!hasInlineIcons && statusMarker}
         {hasInitials && assigneeName ? (
           <Text variant="badge" color="labelText" isCompact>
-            {getInitials(assigneeName)}
+            {abbreviateName(assigneeName)}
           </Text>
         ) : null}
       </View>

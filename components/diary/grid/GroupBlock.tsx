@@ -11,7 +11,7 @@ import type { DiaryAppointment } from '@/types/diary';
 import { formatTime } from '@/utils/dates';
 import { getAppointmentHue, listSubjects } from '@/utils/diaryLabels';
 import type { DiaryBlock } from '@/utils/diaryLayout';
-import { getInitials } from '@/utils/labels';
+import { abbreviateName } from '@/utils/labels';
 
 import { GroupSheet } from './GroupSheet';
 import type { BlockSize } from './metrics';
@@ -66,7 +66,7 @@ export function GroupBlock({ block, day, size, hasInitials }: GroupBlockProps) {
         >
           {hasInitials && (
             <Text variant="badge" color="labelText" isCompact>
-              {`${getInitials(getMemberName(appointment.assignee_id))} `}
+              {`${abbreviateName(getMemberName(appointment.assignee_id))} `}
             </Text>
           )}
           {listSubjects(appointment)[0] ?? t(`records.appointmentType.${appointment.type}`)}

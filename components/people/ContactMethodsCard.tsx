@@ -9,7 +9,7 @@ import { formatPersonAddress } from '@/utils/personLabels';
 
 import { ContactRow } from './ContactRow';
 
-export function ContactCard({ person, onEdit }: { person: Person; onEdit?: () => void }) {
+export function ContactMethodsCard({ person, onEdit }: { person: Person; onEdit?: () => void }) {
   const { t } = useTranslation();
   const { startCall, composeEmail } = useContactActions();
   const { phones, emails } = person;

@@ -7,7 +7,7 @@ import { SIZES } from '@/constants/theme';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { IconName } from '@/types/icons';
 
-interface InfoRowProps {
+interface ValueRowProps {
   icon: IconName;
   label: string;
   value: string;
@@ -15,7 +15,7 @@ interface InfoRowProps {
 }
 
 /** A label and its value, for a `RowCard`. */
-export function InfoRow({ icon, label, value, onPress }: InfoRowProps) {
+export function ValueRow({ icon, label, value, onPress }: ValueRowProps) {
   const isStacked = useHasLargeText();
   const content = (
     <>
