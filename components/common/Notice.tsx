@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   },
   // A long action moves below the message instead of narrowing it.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
-  message: { flexGrow: 1, flexBasis: 165, paddingVertical: 11, fontWeight: '600' },
+  message: { flexGrow: 1, flexBasis: 135, paddingVertical: 11, fontWeight: '600' },
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,

@@ -57,6 +57,9 @@ test('settings of an only member', async ({ admin, openPhone }) => {
   await phone.pressControl('switch', 'App lock');
   await phone.page.getByTestId('system-banner').click();
   await expect(phone.getControl('switch', 'App lock')).toBeChecked();
+  // This read queues behind the write of the preference, which must precede the reload.
+  await phone.pressButton(/^Recently deleted/);
+  await expect(phone.getText('Nothing deleted recently')).toBeVisible();
   await phone.page.reload();
   await expect(phone.getText('Fanlight is locked')).toBeVisible();
   await expect(phone.page.getByTestId('system-banner')).toBeHidden();
