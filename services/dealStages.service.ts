@@ -23,7 +23,7 @@ interface DealOutcome {
   propertyStatus: PropertyStatus | null;
 }
 
-export async function closeDeal(
+export async function moveDealToClosedStage(
   writer: RecordWriter,
   { deal, property }: DealDetails,
   outcome: DealOutcome,

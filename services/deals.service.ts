@@ -149,7 +149,7 @@ export async function saveDeal(
   return getRecord(writer.transaction, 'deals', id);
 }
 
-export function updateDeal(
+export function updateDealFields(
   writer: RecordWriter,
   deal: LoadedRecord<'deals'>,
   changes: RecordChanges<'deals'>,
@@ -164,5 +164,5 @@ export function moveDeal(
   stage: DealStage,
   changes?: RecordChanges<'deals'>,
 ): Promise<void> {
-  return updateDeal(writer, deal, { stage, fall_through_reason: null, ...changes });
+  return updateDealFields(writer, deal, { stage, fall_through_reason: null, ...changes });
 }

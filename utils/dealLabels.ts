@@ -6,7 +6,7 @@ import type { Deal, DealStage, Property, PropertyKind } from '@/types/records';
 import { formatRelativeDay } from './dates';
 import { countDaysInStage, isAboveAdvertisedRent } from './deals';
 import { formatAddressLine, formatPersonName, joinDetails, type PersonName } from './labels';
-import { formatPounds, formatPoundsInput, formatPrice } from './money';
+import { formatPounds, formatPoundsInput, formatPriceOrRent } from './money';
 
 export function formatDealAddress(
   property: Pick<Property, 'address_line' | 'deleted'> | null,
@@ -26,7 +26,7 @@ export function formatAskingPrice(
     return undefined;
   }
   const { price, kind } = property;
-  return t(`deals.form.askingPrice.${kind}`, { price: formatPrice(price, kind) });
+  return t(`deals.form.askingPrice.${kind}`, { price: formatPriceOrRent(price, kind) });
 }
 
 /** "Ann Reed · 14 Alder Crescent" */
@@ -36,7 +36,7 @@ export function formatDealName({ applicant, property }: DealDetails): string {
 
 /** "£1,337,000", "£2,500 pcm" or "£0". */
 export function formatTotal(pence: number, kind: PropertyKind): string {
-  return pence === 0 ? formatPounds(0) : formatPrice(pence, kind);
+  return pence === 0 ? formatPounds(0) : formatPriceOrRent(pence, kind);
 }
 
 /** "£1,250.50 pcm". An offer is confirmed in writing, so its amount is never rounded. */

@@ -4,7 +4,7 @@ import { t } from '@/locales';
 import type { ImportColumn, ImportSummary, ImportTable, PreviewRow } from '@/types/imports';
 
 import { formatBedrooms, formatLocality, formatPersonName, joinDetails } from './labels';
-import { formatCount, formatPrice } from './money';
+import { formatCount, formatPriceOrRent } from './money';
 
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const MAX_CELL_TEXT_LENGTH = 60;
@@ -72,7 +72,7 @@ export function describePreviewRow({ person, property, row_number: rowNumber }: 
       subtitle: joinDetails(
         formatLocality(property),
         t(`records.propertyKind.${property.kind}`),
-        formatPrice(property.price, property.kind),
+        formatPriceOrRent(property.price, property.kind),
         formatBedrooms(property.bedrooms),
       ),
     };

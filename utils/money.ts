@@ -16,7 +16,7 @@ export function formatPounds(pence: number): string {
 }
 
 /** "£450,000", "£1,250 pcm" or "Price not set". */
-export function formatPrice(pence: number, kind: PropertyKind): string {
+export function formatPriceOrRent(pence: number, kind: PropertyKind): string {
   if (pence === 0) {
     return t('records.priceNotSet');
   }

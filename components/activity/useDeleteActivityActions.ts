@@ -17,7 +17,7 @@ export function useDeleteActivityActions(
   // `activity` never updates, and a delete that is based on an old version would conflict.
   const currentActivity = useRecordQuery('activities', activity?.id ?? null).data ?? activity;
 
-  async function deleteActivity(record: Activity): Promise<void> {
+  async function deleteActivityRecord(record: Activity): Promise<void> {
     const feedback = { message, canUndo: true };
     if (await runWrite((writer) => writer.deleteRecord('activities', record), feedback)) {
       closeSheet();
@@ -25,6 +25,6 @@ export function useDeleteActivityActions(
   }
 
   return currentActivity
-    ? [{ label: t('common.delete'), onPress: () => deleteActivity(currentActivity) }]
+    ? [{ label: t('common.delete'), onPress: () => deleteActivityRecord(currentActivity) }]
     : [];
 }

@@ -11,7 +11,7 @@ import { PropertyStatusBadge } from '@/components/properties/PropertyStatusBadge
 import { SIZES } from '@/constants/theme';
 import type { AppointmentProperty } from '@/services/appointments.service';
 import { formatBedrooms, formatLocality, joinDetails } from '@/utils/labels';
-import { formatPrice } from '@/utils/money';
+import { formatPriceOrRent } from '@/utils/money';
 import { getRecordPath } from '@/utils/routes';
 
 /** Leads with the price, because the screen's header has the address. */
@@ -28,7 +28,7 @@ export function AppointmentPropertyCard({ property }: { property: AppointmentPro
         <View style={styles.text}>
           <View style={styles.heading}>
             <Text variant="price" isCompact>
-              {formatPrice(property.price, property.kind)}
+              {formatPriceOrRent(property.price, property.kind)}
             </Text>
             <PropertyStatusBadge property={property} />
           </View>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipField } from '@/components/form/ChipField';
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
-import { closeDeal } from '@/services/dealStages.service';
+import { moveDealToClosedStage } from '@/services/dealStages.service';
 import type { ClosedStage, DealDetails } from '@/types/deals';
 import { formatDealName, formatStageMove } from '@/utils/dealLabels';
 import { suggestPropertyStatus } from '@/utils/deals';
@@ -36,7 +36,7 @@ export function CloseDealSheet({ details, stage }: CloseDealSheetProps) {
       })}
       buildValues={() => ({ reason: '', propertyStatus: null })}
       saveValues={(writer, { reason, propertyStatus }, loaded) =>
-        closeDeal(
+        moveDealToClosedStage(
           writer,
           { ...details, deal: loaded ?? deal },
           { stage, fallThroughReason: reason || null, propertyStatus },

@@ -11,7 +11,7 @@ import { openSheet } from '@/hooks/sheetStore';
 import { useMemberNames } from '@/hooks/useMembers';
 import { usePropertySummaryQuery } from '@/hooks/useProperties';
 import { useWrite } from '@/hooks/useWrite';
-import { updateDeal } from '@/services/deals.service';
+import { updateDealFields } from '@/services/deals.service';
 import type { DealDetails } from '@/types/deals';
 import { formatAskingPrice } from '@/utils/dealLabels';
 import { joinDetails } from '@/utils/labels';
@@ -29,7 +29,7 @@ export function DealLinksSection({ details }: { details: DealDetails }) {
 
   function reassignDeal(assigneeId: string): void {
     if (assigneeId !== deal.assignee_id) {
-      void runWrite((writer) => updateDeal(writer, deal, { assignee_id: assigneeId }), {
+      void runWrite((writer) => updateDealFields(writer, deal, { assignee_id: assigneeId }), {
         message: t('deals.detail.reassigned', { name: getMemberName(assigneeId) }),
         canUndo: true,
       });

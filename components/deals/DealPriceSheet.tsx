@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
-import { updateDeal } from '@/services/deals.service';
+import { updateDealFields } from '@/services/deals.service';
 import type { DealDetails } from '@/types/deals';
 import { formatDealName } from '@/utils/dealLabels';
 import { formatPoundsInput, parsePounds } from '@/utils/money';
@@ -23,7 +23,7 @@ export function DealPriceSheet({ details }: { details: DealDetails }) {
       schema={dealPriceSchema}
       buildValues={(record) => ({ value: formatPoundsInput(record?.value ?? null) })}
       saveValues={(writer, values, loaded) =>
-        updateDeal(writer, loaded ?? deal, { value: parsePounds(values.value) ?? 0 })
+        updateDealFields(writer, loaded ?? deal, { value: parsePounds(values.value) ?? 0 })
       }
       feedback={{ message: t('deals.price.saved'), canUndo: true }}
     >

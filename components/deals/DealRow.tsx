@@ -12,7 +12,7 @@ import { useMemberNames } from '@/hooks/useMembers';
 import type { DealSummary } from '@/services/deals.service';
 import { formatApplicantName, formatDealAddress } from '@/utils/dealLabels';
 import { getFirstName, joinDetails } from '@/utils/labels';
-import { formatPrice } from '@/utils/money';
+import { formatPriceOrRent } from '@/utils/money';
 import { getRecordPath } from '@/utils/routes';
 
 import { StageBadge } from './StageBadge';
@@ -57,7 +57,7 @@ export function DealRow({ deal, isPropertyHidden, highlightText, warning, status
           <Text variant="bodyStrong" numberOfLines={2} style={styles.lineText}>
             {isPropertyHidden ? applicantName : formatDealAddress(deal.property)}
           </Text>
-          <Text variant="section">{formatPrice(deal.value, deal.kind)}</Text>
+          <Text variant="section">{formatPriceOrRent(deal.value, deal.kind)}</Text>
         </View>
         <View style={[styles.line, styles.centered]}>
           <Text

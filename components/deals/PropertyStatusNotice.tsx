@@ -43,7 +43,7 @@ export function PropertyStatusNotice({ details }: { details: DealDetails }) {
           status: formatPropertyStatus(property).toLowerCase(),
         })}
         action={{
-          label: t('deals.detail.closeDeal'),
+          label: t('deals.detail.close'),
           onPress: () => openSheet(<CloseDealSheet details={details} stage="fallen_through" />),
         }}
       />

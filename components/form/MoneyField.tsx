@@ -5,7 +5,7 @@ import { formatPoundsInput, parsePounds } from '@/utils/money';
 
 import { TextField, type TextFieldProps } from './TextField';
 
-function formatAmount(text: string): string {
+function normalizePoundsText(text: string): string {
   const pence = parsePounds(text);
   return pence && Number.isSafeInteger(pence) ? formatPoundsInput(pence) : text;
 }
@@ -23,7 +23,7 @@ export function MoneyField(props: TextFieldProps) {
       keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad'}
       autoCapitalize="none"
       autoCorrect={false}
-      formatOnBlur={formatAmount}
+      formatOnBlur={normalizePoundsText}
       {...props}
     />
   );

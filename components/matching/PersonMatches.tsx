@@ -9,7 +9,7 @@ import { openSheet } from '@/hooks/sheetStore';
 import { usePersonMatchesQuery } from '@/hooks/useMatches';
 import type { Person } from '@/types/records';
 import { formatBedrooms, joinDetails } from '@/utils/labels';
-import { formatPrice } from '@/utils/money';
+import { formatPriceOrRent } from '@/utils/money';
 
 import { MatchCard } from './MatchCard';
 import { MatchList } from './MatchList';
@@ -71,7 +71,7 @@ export function PersonMatches({ person }: PersonMatchesProps) {
           <PropertyRow
             property={property}
             subtitle={joinDetails(
-              formatPrice(property.price, property.kind),
+              formatPriceOrRent(property.price, property.kind),
               formatBedrooms(property.bedrooms),
               property.town,
             )}

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import type { PropertySummary } from '@/services/properties.service';
 import { formatAddressLine, joinDetails } from '@/utils/labels';
-import { formatPrice } from '@/utils/money';
+import { formatPriceOrRent } from '@/utils/money';
 import { getRecordPath } from '@/utils/routes';
 
 import { PropertyStatusBadge } from './PropertyStatusBadge';
@@ -25,7 +25,7 @@ export function PropertyRow({ property, subtitle, trailing, onPress }: PropertyR
     <ListRow
       title={formatAddressLine(property)}
       subtitle={
-        subtitle ?? joinDetails(formatPrice(property.price, property.kind), property.postcode)
+        subtitle ?? joinDetails(formatPriceOrRent(property.price, property.kind), property.postcode)
       }
       leading={<PhotoThumbnail photoId={property.cover_photo_id} width={48} />}
       trailing={trailing ?? <PropertyStatusBadge property={property} />}

@@ -7,7 +7,7 @@ import { useFormField } from '@/components/form/useFormField';
 import { PropertyField } from '@/components/properties/PropertyField';
 import { usePropertySummaryQuery } from '@/hooks/useProperties';
 import { recordInstruction } from '@/services/valuations.service';
-import { formatPoundsInput, formatPrice, parsePounds } from '@/utils/money';
+import { formatPoundsInput, formatPriceOrRent, parsePounds } from '@/utils/money';
 import { instructionSchema } from '@/utils/validation/valuation';
 
 import type { ValuationProps } from './types';
@@ -18,7 +18,9 @@ function AskingPriceFields({ valuation, property: initialProperty }: ValuationPr
   const property = usePropertySummaryQuery(propertyId).data ?? initialProperty;
   const kind = property?.kind ?? 'sale';
   const suggestedPriceHint = valuation.suggested_price
-    ? t('valuations.instruction.suggested', { price: formatPrice(valuation.suggested_price, kind) })
+    ? t('valuations.instruction.suggested', {
+        price: formatPriceOrRent(valuation.suggested_price, kind),
+      })
     : undefined;
 
   return (

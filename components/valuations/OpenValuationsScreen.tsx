@@ -19,7 +19,7 @@ import {
 import type { AppointmentSummary } from '@/services/appointmentSummaries.service';
 import { formatAppointmentTitle } from '@/utils/appointments';
 import { formatPersonName, joinDetails } from '@/utils/labels';
-import { formatPrice } from '@/utils/money';
+import { formatPriceOrRent } from '@/utils/money';
 import { getRecordPath } from '@/utils/routes';
 
 function OpenValuationCard({ valuation }: { valuation: AppointmentSummary }) {
@@ -27,7 +27,9 @@ function OpenValuationCard({ valuation }: { valuation: AppointmentSummary }) {
   const { id, type, property, person, suggested_price: suggestedPrice } = valuation;
   // Without a property, the title is the person's name.
   const contactName = property && person && formatPersonName(person);
-  const priceText = suggestedPrice ? formatPrice(suggestedPrice, property?.kind ?? 'sale') : null;
+  const priceText = suggestedPrice
+    ? formatPriceOrRent(suggestedPrice, property?.kind ?? 'sale')
+    : null;
   const detailLines = [joinDetails(priceText, contactName), formatValuation(valuation)];
 
   return (

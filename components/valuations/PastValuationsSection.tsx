@@ -8,7 +8,7 @@ import { APPOINTMENT_EMBLEMS } from '@/constants/records';
 import { usePastValuationsQuery, useValuationFormatter } from '@/hooks/useValuations';
 import type { Property } from '@/types/records';
 import { joinDetails } from '@/utils/labels';
-import { formatPrice } from '@/utils/money';
+import { formatPriceOrRent } from '@/utils/money';
 import { getRecordPath } from '@/utils/routes';
 
 import { ValuationOutcomeBadge } from './ValuationOutcomeBadge';
@@ -28,7 +28,7 @@ export function PastValuationsSection({ property }: PastValuationsSectionProps) 
       query={query}
       renderRow={(valuation) => (
         <ListRow
-          title={formatPrice(valuation.suggested_price ?? 0, property.kind)}
+          title={formatPriceOrRent(valuation.suggested_price ?? 0, property.kind)}
           subtitle={joinDetails(formatValuation(valuation), valuation.lost_reason)}
           leading={<IconTile {...APPOINTMENT_EMBLEMS.valuation} />}
           trailing={<ValuationOutcomeBadge outcome={valuation.valuation_outcome} />}

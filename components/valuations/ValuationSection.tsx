@@ -7,7 +7,7 @@ import { Section } from '@/components/common/Section';
 import { ValueRow } from '@/components/detail/ValueRow';
 import { APPOINTMENT_EMBLEMS } from '@/constants/records';
 import { openSheet } from '@/hooks/sheetStore';
-import { formatPrice } from '@/utils/money';
+import { formatPriceOrRent } from '@/utils/money';
 
 import type { ValuationProps } from './types';
 import { ValuationOutcomeBadge } from './ValuationOutcomeBadge';
@@ -29,7 +29,7 @@ export function ValuationSection({ valuation, property }: ValuationProps) {
     >
       <RowCard>
         <ListRow
-          title={formatPrice(valuation.suggested_price ?? 0, kind)}
+          title={formatPriceOrRent(valuation.suggested_price ?? 0, kind)}
           subtitle={t(`valuations.suggestedPrice.${kind}`)}
           leading={<IconTile {...APPOINTMENT_EMBLEMS.valuation} />}
           trailing={<ValuationOutcomeBadge outcome={valuation.valuation_outcome} />}

@@ -5,7 +5,7 @@ import { buildOffer } from '@/testing/factories';
 
 import { findDealDetails, listStageChanges } from '../dealDetails.service';
 import { findOpenDeal, moveDeal } from '../deals.service';
-import { acceptOffer, closeDeal } from '../dealStages.service';
+import { acceptOffer, moveDealToClosedStage } from '../dealStages.service';
 import {
   closeOffer,
   deleteOffer,
@@ -186,14 +186,14 @@ describe('deleteOffer', () => {
   });
 });
 
-describe('closeDeal', () => {
+describe('moveDealToClosedStage', () => {
   it('stores the reason and the chosen property status', async () => {
     const { runWrite, details, loadDetails } = await createScenario({
       property: { status: 'under_offer' },
     });
 
     await runWrite((writer) =>
-      closeDeal(writer, details, {
+      moveDealToClosedStage(writer, details, {
         stage: 'fallen_through',
         fallThroughReason: 'Chain collapsed',
         propertyStatus: 'available',

@@ -1,4 +1,4 @@
-import { formatPounds, formatPoundsInput, formatPrice, parsePounds } from '../money';
+import { formatPounds, formatPoundsInput, formatPriceOrRent, parsePounds } from '../money';
 
 describe('parsePounds', () => {
   it.each([
@@ -26,13 +26,13 @@ describe('formatPounds', () => {
   });
 });
 
-describe('formatPrice', () => {
+describe('formatPriceOrRent', () => {
   it('adds "pcm" to a rent', () => {
-    expect(formatPrice(125_000, 'let')).toBe('£1,250 pcm');
+    expect(formatPriceOrRent(125_000, 'let')).toBe('£1,250 pcm');
   });
 
   it('shows a price of 0 as not set', () => {
-    expect(formatPrice(0, 'sale')).toBe('Price not set');
+    expect(formatPriceOrRent(0, 'sale')).toBe('Price not set');
   });
 });
 

@@ -4,7 +4,7 @@ import { t } from '@/locales';
 import type { PrintableDocument } from '@/types/device/documents';
 import type { DocumentContent, DocumentProperty } from '@/types/documents';
 
-import { formatPrice } from '../money';
+import { formatPriceOrRent } from '../money';
 import { html, type Markup } from './html';
 import {
   buildDocument,
@@ -23,7 +23,7 @@ function renderPrice({ price, kind }: DocumentProperty): Markup {
   }
   return html`
     <p class="eyebrow muted">${t(`documents.particulars.priceLabel.${kind}`)}</p>
-    <p class="figure">${formatPrice(price, kind)}</p>
+    <p class="figure">${formatPriceOrRent(price, kind)}</p>
   `;
 }
 

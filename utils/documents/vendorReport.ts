@@ -5,7 +5,7 @@ import type { PrintableDocument } from '@/types/device/documents';
 import type { DocumentContent, VendorReport } from '@/types/documents';
 
 import { joinDetails } from '../labels';
-import { formatCount, formatPrice } from '../money';
+import { formatCount, formatPriceOrRent } from '../money';
 import { countDaysListed } from '../properties';
 import { html, type Markup } from './html';
 import {
@@ -37,7 +37,7 @@ function renderHero({ property, photoUris, now }: DocumentContent, name: string 
         ${renderAddress(property)}
         <p class="badges">
           ${renderStatusBadge(property)}
-          ${property.price > 0 && renderBadge(formatPrice(property.price, property.kind))}
+          ${property.price > 0 && renderBadge(formatPriceOrRent(property.price, property.kind))}
         </p>
       </div>
     </section>

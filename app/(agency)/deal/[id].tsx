@@ -1,1 +1,1 @@
-export { DealDetailScreen as default } from '@/components/deals/DealDetailScreen';
+export { DealOverviewScreen as default } from '@/components/deals/DealOverviewScreen';

@@ -22,6 +22,6 @@ function DealDetailLoader({ dealId }: { dealId: string }) {
   );
 }
 
-export function DealDetailScreen() {
+export function DealOverviewScreen() {
   return <RecordScreen type="deal">{(deal) => <DealDetailLoader dealId={deal.id} />}</RecordScreen>;
 }

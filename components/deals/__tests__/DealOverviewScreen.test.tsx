@@ -22,7 +22,7 @@ function findCurrentStage(stage: string) {
   return screen.findByRole('button', { name: `Current stage: ${stage}` });
 }
 
-describe('DealDetailScreen', () => {
+describe('DealOverviewScreen', () => {
   it('shows a deal whose property and applicant have not synced', async () => {
     const deal = buildDeal();
     await renderApp(`/deal/${deal.id}`, { tables: { deals: [deal] } });
