@@ -143,5 +143,7 @@ export const MOTION = {
   highlightMs: 2_000,
 };
 
+export const MAX_FONT_SCALE = 2;
+
 /** Caps text scaling in bars and headers, which share the screen with the content. */
 export const COMPACT_FONT_SCALE = 1.3;

@@ -33,17 +33,20 @@ export function useTopToastClearance(): number {
   return clearance;
 }
 
-export function showToast(content: ToastContent): void {
+/** Renders the toast at the screen edge where it covers no sheet, and restarts its timer. */
+export function positionToast(content: ToastContent): void {
   const defaultDurationMs = content.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
-  // The caller often opens or closes a sheet next. At the bottom, a toast would cover that sheet.
-  // An error lasts long, and would cover "+" or a form's links.
-  setTimeout(() =>
-    Toast.show({
-      props: content,
-      position: content.tone === 'error' || hasOpenSheet() ? 'top' : 'bottom',
-      visibilityTime: content.durationMs ?? defaultDurationMs,
-    }),
-  );
+  Toast.show({
+    props: content,
+    // An error lasts long, and would cover "+" or a form's links.
+    position: content.tone === 'error' || hasOpenSheet() ? 'top' : 'bottom',
+    visibilityTime: content.durationMs ?? defaultDurationMs,
+  });
+}
+
+export function showToast(content: ToastContent): void {
+  // The caller often opens or closes a sheet next.
+  setTimeout(() => positionToast(content));
   AccessibilityInfo.announceForAccessibility(`${content.message} ${content.detail ?? ''}`);
 }
 

@@ -8,6 +8,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Reaches the size of a chip's label at 200%, and leaves a footer room for two buttons. */
+const MAX_LABEL_SCALE = 1.7;
+
 const VARIANTS = {
   primary: { fill: 'accent', border: 'accent', text: 'onAccent' },
   secondary: { fill: 'card', border: 'border', text: 'text' },
@@ -53,11 +56,11 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
-      {icon && !isBusy && <Icon name={icon} size={18} color={text} />}
+      {icon && !isBusy && <Icon name={icon} size={18} color={text} isInline />}
       <Text
         variant={variant === 'secondary' ? 'bodyStrong' : 'cardTitle'}
         color={text}
-        isCompact
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         style={styles.label}
       >
         {label}

@@ -22,6 +22,6 @@ export function ButtonRow({ secondaryActions = [], primaryAction }: ButtonRowPro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  secondary: { flexGrow: 1 },
-  primary: { flexGrow: 20 },
+  secondary: { flexGrow: 1, flexShrink: 1 },
+  primary: { flexGrow: 20, flexShrink: 1 },
 });

@@ -48,7 +48,7 @@ export function Chip({ label, onPress, isSelected, role = 'radio' }: ChipProps) 
         <Text variant="label" color={textColor} style={styles.label}>
           {label}
         </Text>
-        {role === 'button' && <Icon name="chevron-down" size={14} color={textColor} />}
+        {role === 'button' && <Icon name="chevron-down" size={14} color={textColor} isInline />}
       </View>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { TYPOGRAPHY } from '@/constants/theme';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/constants/theme';
 import { useDependencies } from '@/context/DependenciesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { SheetEntryContext } from '@/hooks/sheetStore';
@@ -15,6 +15,7 @@ export function Input({ style, ...inputProps }: TextInputProps) {
   return (
     <InputComponent
       keyboardAppearance={scheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.secondaryText}
       style={[styles.input, { color: colors.text }, style]}
       {...inputProps}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Hue, SIZES } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -32,12 +33,13 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps) {
+  const titleLineCount = useHasLargeText() ? 4 : 2;
   const hasChevron = onPress && trailing === undefined && !control;
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="bodyStrong" hue={titleHue} numberOfLines={2}>
+        <Text variant="bodyStrong" hue={titleHue} numberOfLines={titleLineCount}>
           {title}
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}

@@ -20,7 +20,7 @@ export function Notice({ message, hue = 'amber', icon = 'warning-outline', actio
   const { hues } = useTheme();
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: hues[hue].tint }]}>
-      <Icon name={icon} hue={hue} size={19} />
+      <Icon name={icon} hue={hue} size={19} isInline />
       <View style={styles.body}>
         <Text variant="label" hue={hue} style={styles.message}>
           {message}

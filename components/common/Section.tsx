@@ -38,10 +38,13 @@ const styles = StyleSheet.create({
     minHeight: 38,
     paddingHorizontal: 2,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: 8,
+    columnGap: 8,
   },
-  title: { flex: 1 },
+  // An action that does not fit moves below the title instead of narrowing it.
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
   action: { alignItems: 'flex-end', marginVertical: -3 },
   content: { gap: SIZES.cardGap },
 });

@@ -1,10 +1,14 @@
 import type { Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, COMPACT_FONT_SCALE, type Hue, TYPOGRAPHY } from '@/constants/theme';
+import {
+  type ColorName,
+  COMPACT_FONT_SCALE,
+  type Hue,
+  MAX_FONT_SCALE,
+  TYPOGRAPHY,
+} from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-
-const MAX_FONT_SCALE = 2;
 
 export interface TextProps extends NativeTextProps {
   ref?: Ref<NativeText>;

@@ -9,7 +9,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface TextLinkProps
   extends
     Action,
-    Pick<TextProps, 'variant' | 'color' | 'hue' | 'aria-label'>,
+    Pick<TextProps, 'variant' | 'color' | 'hue' | 'isCompact' | 'aria-label'>,
     Pick<TouchableProps, 'cancelable'> {
   style?: StyleProp<ViewStyle>;
 }
@@ -20,12 +20,13 @@ export function TextLink({
   variant = 'label',
   color = 'accentText',
   hue,
+  isCompact,
   style,
   ...touchableProps
 }: TextLinkProps) {
   return (
     <Touchable {...touchableProps} feedback="fade" onPress={onPress} style={[styles.link, style]}>
-      <Text variant={variant} color={color} hue={hue}>
+      <Text variant={variant} color={color} hue={hue} isCompact={isCompact}>
         {label}
       </Text>
     </Touchable>

@@ -10,6 +10,7 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { SyncBanner } from '@/components/sync/SyncBanner';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useCurrentMember } from '@/hooks/useMembers';
 import { formatCount } from '@/utils/money';
 
@@ -36,7 +37,13 @@ export function TabHeader({
 }: TabHeaderProps) {
   const { t } = useTranslation();
   const member = useCurrentMember();
+  const hasLargeText = useHasLargeText();
 
+  const subtitleText = (
+    <Text variant="secondary" color="headerSecondaryText" isCompact numberOfLines={2}>
+      {subtitle}
+    </Text>
+  );
   const heading = (
     <>
       <View style={styles.titleRow}>
@@ -53,9 +60,7 @@ export function TabHeader({
         {count ? <Badge label={formatCount(count)} /> : null}
         {titleAction && <Icon name="chevron-down" size={18} color="headerText" />}
       </View>
-      <Text variant="secondary" color="headerSecondaryText" isCompact numberOfLines={1}>
-        {subtitle}
-      </Text>
+      {!hasLargeText && subtitleText}
     </>
   );
 
@@ -89,6 +94,7 @@ export function TabHeader({
             <Avatar id={member.id} name={member.display_name} size={40} isSolid />
           </Touchable>
         </View>
+        {hasLargeText && <View style={styles.subtitleRow}>{subtitleText}</View>}
         {children}
       </HeaderSurface>
       <SyncBanner />
@@ -98,7 +104,8 @@ export function TabHeader({
 
 const styles = StyleSheet.create({
   row: { marginRight: -2, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  heading: { flex: 1, minHeight: 47 },
+  heading: { flex: 1, minHeight: 47, justifyContent: 'center' },
+  subtitleRow: { marginTop: -10 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 9 },
   title: { flexShrink: 1 },
   avatar: { padding: 2 },

@@ -5,6 +5,9 @@ import { IconButton } from '@/components/common/IconButton';
 import { Text, type TextProps } from '@/components/common/Text';
 import { useTheme } from '@/context/ThemeContext';
 
+/** Keeps the title larger than a field's label at 200%. */
+const MAX_TITLE_SCALE = 1.55;
+
 interface SheetHeaderProps {
   titleRef: TextProps['ref'];
   title: string;
@@ -20,7 +23,13 @@ export function SheetHeader({ titleRef, title, subtitle, onClose }: SheetHeaderP
       <View style={[styles.handle, { backgroundColor: colors.strongBorder }]} />
       <View style={styles.row}>
         <View style={styles.titles}>
-          <Text ref={titleRef} role="heading" variant="sheetTitle" isCompact numberOfLines={2}>
+          <Text
+            ref={titleRef}
+            role="heading"
+            variant="sheetTitle"
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            numberOfLines={2}
+          >
             {title}
           </Text>
           {subtitle ? (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Action } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
@@ -10,6 +11,8 @@ import { useTheme } from '@/context/ThemeContext';
 import type { IconName } from '@/types/icons';
 
 const MAX_BADGE_COUNT = 99;
+/** The screen width that the five labels need at their default size, with gaps between them. */
+const LABELS_WIDTH = 340;
 
 interface TabBarItemProps extends Action {
   icon: IconName;
@@ -21,6 +24,7 @@ export function TabBarItem({ label, onPress, icon, isSelected, overdueCount }: T
   const { t } = useTranslation();
   const { colors } = useTheme();
   const color = isSelected ? 'accentText' : 'secondaryText';
+  const maxLabelScale = Math.max(useSafeAreaFrame().width / LABELS_WIDTH, 1);
 
   return (
     <Touchable
@@ -31,6 +35,8 @@ export function TabBarItem({ label, onPress, icon, isSelected, overdueCount }: T
           ? `${label}, ${t('common.tabs.overdueCount', { count: overdueCount })}`
           : label
       }
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.item}
     >
@@ -50,7 +56,7 @@ export function TabBarItem({ label, onPress, icon, isSelected, overdueCount }: T
       <Text
         variant="badge"
         color={color}
-        isCompact
+        maxFontSizeMultiplier={maxLabelScale}
         adjustsFontSizeToFit
         numberOfLines={1}
         style={[styles.label, isSelected && styles.selectedLabel]}

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useEffect } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -11,8 +11,10 @@ import { TextLink } from '@/components/common/TextLink';
 import type { Emblem } from '@/constants/records';
 import { RADII, SHADOWS, SIZES } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { hideToast, type ToastContent, useTopToastStore } from '@/hooks/toast';
+import { useTopSheetId } from '@/hooks/sheetStore';
+import { hideToast, positionToast, type ToastContent, useTopToastStore } from '@/hooks/toast';
 import { useBottomLayout } from '@/hooks/useBottomLayout';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 const TONE_EMBLEMS: Record<NonNullable<ToastContent['tone']>, Emblem> = {
   success: { icon: 'checkmark-circle', hue: 'green' },
@@ -27,10 +29,11 @@ function ToastCard({
   message,
   detail,
   action,
-  isAtBottom,
-}: ToastContent & { isAtBottom: boolean }) {
+  isBesideAddButton = false,
+}: ToastContent & { isBesideAddButton?: boolean }) {
   const { colors } = useTheme();
   const { icon, hue } = TONE_EMBLEMS[tone];
+  const hasIcon = !(useIsNarrowScreen() && isBesideAddButton);
 
   function runAction(): void {
     hideToast();
@@ -43,11 +46,11 @@ function ToastCard({
       style={[
         styles.card,
         { backgroundColor: colors.toast, borderColor: colors.headerControlBorder },
-        isAtBottom && tone === 'success' && styles.besideAddButton,
+        isBesideAddButton && styles.besideAddButton,
       ]}
     >
       <View style={styles.content}>
-        <Icon name={icon} hue={hue} isOnDark />
+        {hasIcon && <Icon name={icon} hue={hue} isOnDark />}
         <View style={styles.text}>
           <Text color="headerText" isCompact style={styles.message}>
             {message}
@@ -64,6 +67,7 @@ function ToastCard({
           label={action.label}
           variant="bodyStrong"
           color="toastAction"
+          isCompact
           // The toast's swipe would otherwise take over a tap that moves by two points.
           cancelable={false}
           onPress={runAction}
@@ -73,37 +77,44 @@ function ToastCard({
   );
 }
 
-function TopToastFrame({ children }: PropsWithChildren) {
+function TopToast({ content }: { content: ToastContent }) {
   useEffect(() => () => useTopToastStore.setState({ height: 0 }), []);
   return (
     <View
       onLayout={(event) => useTopToastStore.setState({ height: event.nativeEvent.layout.height })}
       style={styles.frame}
     >
-      {children}
+      <ToastCard {...content} />
     </View>
   );
 }
 
 /** Stays above the keyboard, which the library does only on iOS. */
-function BottomToastFrame({ children }: PropsWithChildren) {
+function BottomToast({ content }: { content: ToastContent }) {
   const { aboveBarOffset } = useBottomLayout();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const paddingBottom = Math.max(keyboardHeight + SIZES.cardGap - aboveBarOffset, 0);
-  return <View style={[styles.frame, { paddingBottom }]}>{children}</View>;
+  const hasOpenSheet = useTopSheetId() !== undefined;
+  const { tone = 'success' } = content;
+
+  useEffect(() => {
+    if (hasOpenSheet) {
+      positionToast(content);
+    }
+  }, [hasOpenSheet, content]);
+
+  return (
+    <View style={[styles.frame, { paddingBottom }]}>
+      <ToastCard {...content} isBesideAddButton={tone === 'success'} />
+    </View>
+  );
 }
 
 // The library keeps a hidden toast mounted, where its button would stay focusable.
 const TOAST_CONFIG: ToastConfig = {
   success: ({ isVisible, position, props }) => {
-    const Frame = position === 'bottom' ? BottomToastFrame : TopToastFrame;
-    return (
-      isVisible && (
-        <Frame>
-          <ToastCard {...props} isAtBottom={position === 'bottom'} />
-        </Frame>
-      )
-    );
+    const PositionedToast = position === 'bottom' ? BottomToast : TopToast;
+    return isVisible && <PositionedToast content={props} />;
   },
 };
 
@@ -132,14 +143,19 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
     borderWidth: 1,
     flexDirection: 'row',
+    // A long action moves below the message instead of narrowing it.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: 10,
+    justifyContent: 'flex-end',
+    columnGap: 10,
     boxShadow: SHADOWS.floating,
     pointerEvents: 'box-none',
   },
   besideAddButton: { marginRight: SIZES.addButton + 2 * SIZES.gutter },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 120,
     paddingVertical: 10,
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,7 +15,7 @@ const PHONE_INSETS = { top: 47, bottom: 24, left: 0, right: 0 };
 function StatusBar() {
   return (
     <View aria-hidden style={styles.statusBar}>
-      <Text variant="bodyStrong" color="headerText" style={styles.clock}>
+      <Text variant="bodyStrong" color="headerText" allowFontScaling={false} style={styles.clock}>
         {formatTime(useNow())}
       </Text>
       <Icon name="cellular" size={16} color="headerText" />
