@@ -3,6 +3,7 @@ import type { RemoteRecord } from '@/types/records';
 import { buildDeal, buildOffer, buildPerson, buildProperty } from './factories';
 
 interface RivalOffersOverrides {
+  applicant?: Partial<RemoteRecord<'people'>>;
   property?: Partial<RemoteRecord<'properties'>>;
   deal?: Partial<RemoteRecord<'deals'>>;
   offer?: Partial<RemoteRecord<'offers'>>;
@@ -11,7 +12,11 @@ interface RivalOffersOverrides {
 
 /** Ann Reed offers £612,000 and Tom Ashby £605,000 for Iris Calloway's £625,000 house. */
 export function buildRivalOffers(overrides: RivalOffersOverrides = {}) {
-  const applicant = buildPerson({ emails: ['ann@example.com'], phones: ['07700 900123'] });
+  const applicant = buildPerson({
+    emails: ['ann@example.com'],
+    phones: ['07700 900123'],
+    ...overrides.applicant,
+  });
   const rivalApplicant = buildPerson({ first_name: 'Tom', last_name: 'Ashby' });
   const owner = buildPerson({ first_name: 'Iris', last_name: 'Calloway', roles: ['vendor'] });
   const property = buildProperty({ owner_person_id: owner.id, ...overrides.property });

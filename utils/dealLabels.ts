@@ -4,7 +4,7 @@ import type { DealDetails, StageTotal } from '@/types/deals';
 import type { Deal, DealStage, Property, PropertyKind } from '@/types/records';
 
 import { formatRelativeDay } from './dates';
-import { countDaysInStage, isAboveAdvertisedRent } from './deals';
+import { isTenancyStart, countDaysInStage, isAboveAdvertisedRent } from './deals';
 import { formatAddressLine, formatPersonName, joinDetails, type PersonName } from './labels';
 import { formatPounds, formatPoundsInput, formatPriceOrRent } from './money';
 
@@ -54,9 +54,16 @@ export function formatStageSummary({ stage, dealCount, totalValue, kind }: Stage
   });
 }
 
-/** "Moved to Accepted" */
-export function formatStageMove(stage: DealStage): string {
-  return t('deals.stage.moved', { stage: t(`records.stage.${stage}`) });
+/** The toast for a move to `stage`, such as "Moved to Accepted". */
+export function describeStageMove(
+  details: DealDetails,
+  stage: DealStage,
+): { message: string; detail?: string } {
+  const message = t('deals.stage.moved', { stage: t(`records.stage.${stage}`) });
+  const name = formatApplicantName(details.applicant);
+  return isTenancyStart(details, stage)
+    ? { message, detail: t('deals.stage.nowTenant', { name }) }
+    : { message };
 }
 
 /** "Today" or "16 days" for an open deal, and the closing date for a closed one. */

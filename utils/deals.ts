@@ -1,7 +1,18 @@
+import union from 'lodash/union';
+import without from 'lodash/without';
+
 import { AGREED_STAGES } from '@/constants/deals';
 import { DEAL_STAGES } from '@/constants/records';
 import type { ClosedStage, DealDetails, RivalDeal } from '@/types/deals';
-import type { Deal, DealStage, Property, PropertyStatus, StageChange } from '@/types/records';
+import type {
+  Deal,
+  DealStage,
+  Person,
+  PersonRole,
+  Property,
+  PropertyStatus,
+  StageChange,
+} from '@/types/records';
 
 import { countDaysBetween } from './dates';
 
@@ -10,6 +21,10 @@ export type DaysByStage = Partial<Record<DealStage, number>>;
 /** A deal that fell through has reached no stage. */
 export function hasReachedStage(stage: DealStage, target: DealStage): boolean {
   return stage !== 'fallen_through' && DEAL_STAGES.indexOf(stage) >= DEAL_STAGES.indexOf(target);
+}
+
+export function isAcceptingMove(fromStage: DealStage, toStage: DealStage): boolean {
+  return hasReachedStage(toStage, 'accepted') && !hasReachedStage(fromStage, 'accepted');
 }
 
 /** Never moves a deal backwards. A deal that fell through reopens at `minimum`. */
@@ -78,4 +93,21 @@ export function suggestPropertyStatus(
     property.status === 'under_offer' ||
     (property.status === 'sold_let' && hasReachedStage(deal.stage, 'accepted'));
   return isOffMarket && listAgreedRivals(rivals).length === 0 ? 'available' : null;
+}
+
+/** True if moving to `stage` completes a let whose applicant can still be edited. */
+export function isTenancyStart(
+  { deal, applicant }: Pick<DealDetails, 'deal' | 'applicant'>,
+  stage: DealStage,
+): boolean {
+  const isEditable = applicant !== null && !applicant.deleted && !applicant.erased_at;
+  return stage === 'completed' && deal.kind === 'let' && isEditable;
+}
+
+/** A new tenant stops being an applicant, unless they are looking to buy. */
+export function buildTenantFields(person: Person): Pick<Person, 'roles' | 'requirement_kind'> {
+  const roles = union<PersonRole>(person.roles, ['tenant']);
+  return person.requirement_kind === 'sale'
+    ? { roles, requirement_kind: 'sale' }
+    : { roles: without(roles, 'applicant'), requirement_kind: null };
 }

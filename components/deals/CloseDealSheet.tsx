@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/common/Notice';
 import { ChipField } from '@/components/form/ChipField';
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
-import { moveDealToClosedStage } from '@/services/dealStages.service';
+import { applyStageMove } from '@/services/dealStages.service';
 import type { ClosedStage, DealDetails } from '@/types/deals';
-import { formatDealName, formatStageMove } from '@/utils/dealLabels';
-import { suggestPropertyStatus } from '@/utils/deals';
+import { describeStageMove, formatApplicantName, formatDealName } from '@/utils/dealLabels';
+import { isTenancyStart, suggestPropertyStatus } from '@/utils/deals';
 import { formatStatusOption } from '@/utils/properties';
 import { createCloseDealSchema } from '@/utils/validation/deal';
 
@@ -36,15 +37,22 @@ export function CloseDealSheet({ details, stage }: CloseDealSheetProps) {
       })}
       buildValues={() => ({ reason: '', propertyStatus: null })}
       saveValues={(writer, { reason, propertyStatus }, loaded) =>
-        moveDealToClosedStage(
+        applyStageMove(
           writer,
           { ...details, deal: loaded ?? deal },
           { stage, fallThroughReason: reason || null, propertyStatus },
         )
       }
-      feedback={{ message: formatStageMove(stage), canUndo: true }}
+      feedback={{ ...describeStageMove(details, stage), canUndo: true }}
     >
       {hasFallenThrough && <FallThroughReasonField name="reason" kind={deal.kind} />}
+      {isTenancyStart(details, stage) && (
+        <Notice
+          hue="blue"
+          icon="key-outline"
+          message={t('deals.close.becomesTenant', { name: formatApplicantName(details.applicant) })}
+        />
+      )}
       {property && suggestedStatus && (
         <ChipField
           name="propertyStatus"

@@ -14,6 +14,7 @@ import { openSheet } from '@/hooks/sheetStore';
 import type { DealDetails } from '@/types/deals';
 import type { RecordLink } from '@/types/records';
 import { formatDealAddress } from '@/utils/dealLabels';
+import { type DetailTab, listDetailTabs } from '@/utils/detailTabs';
 
 import { DealFormSheet } from './DealFormSheet';
 import { DealHeading } from './DealHeading';
@@ -24,12 +25,10 @@ import { DealStageStrip } from './DealStageStrip';
 import { StageHistorySection } from './StageHistorySection';
 import { useStageActions } from './useStageActions';
 
-const TABS = ['overview', 'activity'] as const;
-
 export function DealDetail({ details }: { details: DealDetails }) {
   const { t } = useTranslation();
   const { deal, property } = details;
-  const [tab, setTab] = useState<(typeof TABS)[number]>('overview');
+  const [tab, setTab] = useState<DetailTab>('overview');
   const { openStagePicker } = useStageActions(details);
   const deleteMenuItem = useDeleteMenuItem('deals', deal);
   const link: RecordLink = { type: 'deal', id: deal.id };
@@ -55,13 +54,7 @@ export function DealDetail({ details }: { details: DealDetails }) {
           <DealStageStrip details={details} />
         </>
       }
-      tabs={
-        <DetailTabs
-          options={TABS.map((value) => ({ value, label: t(`deals.detail.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
-      }
+      tabs={<DetailTabs options={listDetailTabs()} value={tab} onChange={setTab} />}
       footer={
         !deal.deleted && (
           <ButtonRow

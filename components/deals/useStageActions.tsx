@@ -7,11 +7,11 @@ import { STAGE_ICONS } from '@/constants/deals';
 import { DEAL_STAGES, STAGE_HUES } from '@/constants/records';
 import { openSheet } from '@/hooks/sheetStore';
 import { useWrite } from '@/hooks/useWrite';
-import { moveDeal } from '@/services/deals.service';
+import { applyStageMove } from '@/services/dealStages.service';
 import type { DealDetails } from '@/types/deals';
 import type { DealStage } from '@/types/records';
-import { formatDealName, formatStageMove } from '@/utils/dealLabels';
-import { hasReachedStage, suggestPropertyStatus } from '@/utils/deals';
+import { describeStageMove, formatDealName } from '@/utils/dealLabels';
+import { isAcceptingMove, suggestPropertyStatus } from '@/utils/deals';
 
 import { CloseDealSheet } from './CloseDealSheet';
 import { confirmAcceptedAmount } from './rentBidding';
@@ -31,8 +31,7 @@ export function useStageActions(details: DealDetails): StageActions {
     if (stage === deal.stage || deal.deleted) {
       return;
     }
-    const isAccepting =
-      hasReachedStage(stage, 'accepted') && !hasReachedStage(deal.stage, 'accepted');
+    const isAccepting = isAcceptingMove(deal.stage, stage);
     const pendingOffer = offers.find((offer) => offer.status === 'pending');
     if (isAccepting && stage === 'accepted' && pendingOffer) {
       return openAcceptOfferSheet(details, pendingOffer);
@@ -46,8 +45,8 @@ export function useStageActions(details: DealDetails): StageActions {
     ) {
       return openSheet(<CloseDealSheet details={details} stage={stage} />);
     }
-    await runWrite((writer) => moveDeal(writer, deal, stage), {
-      message: formatStageMove(stage),
+    await runWrite((writer) => applyStageMove(writer, details, { stage }), {
+      ...describeStageMove(details, stage),
       canUndo: true,
     });
   }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Timeline } from '@/components/activity/Timeline';
-import type { Option } from '@/components/common/Chip';
 import { Notice } from '@/components/common/Notice';
 import { DeletedNotice } from '@/components/detail/DeletedNotice';
 import { DetailLayout } from '@/components/detail/DetailLayout';
@@ -17,8 +16,8 @@ import { copyText } from '@/hooks/useContactActions';
 import { usePersonMatchCount } from '@/hooks/useMatches';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Person } from '@/types/records';
+import { type DetailTab, listDetailTabs } from '@/utils/detailTabs';
 import { formatPersonName } from '@/utils/labels';
-import { formatCount } from '@/utils/money';
 import { formatContactDetails } from '@/utils/personLabels';
 
 import { PersonActions } from './PersonActions';
@@ -26,30 +25,15 @@ import { PersonFormSheet } from './PersonFormSheet';
 import { PersonOverview } from './PersonOverview';
 import { PersonSummaryHeader } from './PersonSummaryHeader';
 
-type PersonTab = 'overview' | 'activity' | 'matches';
-
-function useTabOptions(person: Person): Option<PersonTab>[] {
-  const { t } = useTranslation();
-  const matchCount = usePersonMatchCount(person);
-  const matchesLabel = matchCount
-    ? t('people.detail.matchesWithCount', { total: formatCount(matchCount) })
-    : t('people.detail.matches');
-
-  const options: Option<PersonTab>[] = [
-    { value: 'overview', label: t('people.detail.overview') },
-    { value: 'activity', label: t('people.detail.activity') },
-  ];
-  return person.erased_at ? options : [...options, { value: 'matches', label: matchesLabel }];
-}
-
 function PersonDetail({ person }: { person: Person }) {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<PersonTab>('overview');
-  const tabOptions = useTabOptions(person);
+  const [tab, setTab] = useState<DetailTab>('overview');
+  const matchCount = usePersonMatchCount(person);
   const deleteItem = useDeleteMenuItem('people', person);
 
   const isErased = person.erased_at !== null;
   const isEditable = !isErased && !person.deleted;
+  const tabOptions = listDetailTabs(isErased ? undefined : matchCount);
   const openForm = isEditable ? () => openSheet(<PersonFormSheet person={person} />) : undefined;
   const prefill: FormPrefill = {
     source: { type: 'person', id: person.id, name: formatPersonName(person) },

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Timeline } from '@/components/activity/Timeline';
-import type { Option } from '@/components/common/Chip';
 import { DeletedNotice } from '@/components/detail/DeletedNotice';
 import { RecordScreen } from '@/components/detail/RecordScreen';
 import { useDeleteMenuItem } from '@/components/detail/useDeleteMenuItem';
@@ -18,8 +17,8 @@ import { copyText } from '@/hooks/useContactActions';
 import { usePropertyMatchCount } from '@/hooks/useMatches';
 import { usePropertyPhotosQuery } from '@/hooks/usePhotos';
 import type { Property } from '@/types/records';
+import { type DetailTab, listDetailTabs } from '@/utils/detailTabs';
 import { formatPostalAddress } from '@/utils/labels';
-import { formatCount } from '@/utils/money';
 import { getPhotoViewerPath } from '@/utils/photos';
 import { buildPropertyPrefill } from '@/utils/properties';
 
@@ -28,8 +27,6 @@ import { PropertyFormSheet } from './PropertyFormSheet';
 import { PropertyHeader } from './PropertyHeader';
 import { PropertyOverview } from './PropertyOverview';
 import { PropertyStatusSheet } from './PropertyStatusSheet';
-
-type PropertyTab = 'overview' | 'activity' | 'matches';
 
 function usePropertyMenuItems(property: Property, hasPhotos: boolean): MenuItem[] {
   const { t } = useTranslation();
@@ -56,24 +53,9 @@ function usePropertyMenuItems(property: Property, hasPhotos: boolean): MenuItem[
   ];
 }
 
-function usePropertyTabOptions(property: Property): Option<PropertyTab>[] {
-  const { t } = useTranslation();
-  const matchCount = usePropertyMatchCount(property);
-  const matchesLabel =
-    matchCount > 0
-      ? t('properties.detail.matchesWithCount', { total: formatCount(matchCount) })
-      : t('properties.detail.matches');
-
-  return [
-    { value: 'overview', label: t('properties.detail.overview') },
-    { value: 'activity', label: t('properties.detail.activity') },
-    { value: 'matches', label: matchesLabel },
-  ];
-}
-
 function PropertyDetail({ property }: { property: Property }) {
-  const [tab, setTab] = useState<PropertyTab>('overview');
-  const tabOptions = usePropertyTabOptions(property);
+  const [tab, setTab] = useState<DetailTab>('overview');
+  const tabOptions = listDetailTabs(usePropertyMatchCount(property));
   const photos = usePropertyPhotosQuery(property.id).data;
   const photoCount = photos?.length ?? 0;
   const menuItems = usePropertyMenuItems(property, photoCount > 0);

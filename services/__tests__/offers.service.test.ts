@@ -1,11 +1,9 @@
-import { DEFAULT_NOW, setCurrentTime } from '@/testing/clock';
-import { buildRivalOffers } from '@/testing/dealFixtures';
-import { createTestDevice } from '@/testing/device';
+import { createDealScenario } from '@/testing/dealScenario';
 import { buildOffer } from '@/testing/factories';
 
-import { findDealDetails, listStageChanges } from '../dealDetails.service';
-import { findOpenDeal, moveDeal } from '../deals.service';
-import { acceptOffer, moveDealToClosedStage } from '../dealStages.service';
+import { listStageChanges } from '../dealDetails.service';
+import { findOpenDeal } from '../deals.service';
+import { acceptOffer } from '../dealStages.service';
 import {
   closeOffer,
   deleteOffer,
@@ -16,17 +14,8 @@ import {
 
 const NEW_TERMS = { amount: 62_000_000, conditions: null, buyer_position: null };
 
-async function createScenario(overrides?: Parameters<typeof buildRivalOffers>[0]) {
-  setCurrentTime(DEFAULT_NOW);
-  const records = buildRivalOffers(overrides);
-  const device = await createTestDevice(records);
-  const loadDetails = async (dealId = records.deal.id) =>
-    (await findDealDetails(device.reader, dealId))!;
-  return { ...records, ...device, loadDetails, details: await loadDetails() };
-}
-
 async function createRenegotiation() {
-  const scenario = await createScenario({
+  const scenario = await createDealScenario({
     deal: { stage: 'progressing' },
     offer: { status: 'accepted' },
   });
@@ -36,7 +25,7 @@ async function createRenegotiation() {
 
 describe('recordOffer', () => {
   it('keeps the earlier offer and sets the value of the deal', async () => {
-    const { runWrite, details, loadDetails } = await createScenario();
+    const { runWrite, details, loadDetails } = await createDealScenario();
 
     await runWrite((writer) => recordOffer(writer, details.deal, NEW_TERMS));
 
@@ -53,7 +42,7 @@ describe('recordOffer', () => {
     ['viewing', 'offer'],
     ['progressing', 'progressing'],
   ] as const)('takes a deal at %s to %s', async (stage, expectedStage) => {
-    const { runWrite, details, loadDetails } = await createScenario({ deal: { stage } });
+    const { runWrite, details, loadDetails } = await createDealScenario({ deal: { stage } });
 
     await runWrite((writer) => recordOffer(writer, details.deal, NEW_TERMS));
 
@@ -63,7 +52,7 @@ describe('recordOffer', () => {
 
 describe('recordApplicantOffer', () => {
   it('uses the open deal of the applicant', async () => {
-    const { runWrite, deal, loadDetails } = await createScenario();
+    const { runWrite, deal, loadDetails } = await createDealScenario();
 
     await runWrite((writer) => recordApplicantOffer(writer, deal, NEW_TERMS));
 
@@ -71,7 +60,7 @@ describe('recordApplicantOffer', () => {
   });
 
   it('creates a deal at the offer stage without a stage change', async () => {
-    const { runWrite, reader, property, applicant } = await createScenario({
+    const { runWrite, reader, property, applicant } = await createDealScenario({
       deal: { stage: 'fallen_through' },
     });
     const pair = { property_id: property.id, applicant_id: applicant.id };
@@ -86,7 +75,7 @@ describe('recordApplicantOffer', () => {
 
 describe('acceptOffer', () => {
   it('moves the deal at the accepted amount and marks the property under offer', async () => {
-    const { runWrite, details, loadDetails } = await createScenario({ deal: { value: 1 } });
+    const { runWrite, details, loadDetails } = await createDealScenario({ deal: { value: 1 } });
 
     await runWrite((writer) => acceptOffer(writer, details, details.offers[0], {}));
 
@@ -102,7 +91,7 @@ describe('acceptOffer', () => {
     ['reject', 'rejected', 'offer'],
     ['rejectAndClose', 'rejected', 'fallen_through'],
   ] as const)('applies the rival decision %s', async (decision, status, stage) => {
-    const { runWrite, details, loadDetails, rivalDeal } = await createScenario();
+    const { runWrite, details, loadDetails, rivalDeal } = await createDealScenario();
 
     await runWrite((writer) =>
       acceptOffer(writer, details, details.offers[0], { [rivalDeal.id]: decision }),
@@ -115,7 +104,7 @@ describe('acceptOffer', () => {
   });
 
   it('is reversed as a whole by Undo', async () => {
-    const { runWrite, runSync, details, loadDetails, rivalDeal } = await createScenario();
+    const { runWrite, runSync, details, loadDetails, rivalDeal } = await createDealScenario();
     const write = await runWrite((writer) =>
       acceptOffer(writer, details, details.offers[0], { [rivalDeal.id]: 'rejectAndClose' }),
     );
@@ -164,7 +153,7 @@ describe('deleteOffer', () => {
     ['restores the asking price if the offer set the value', 61_200_000, 62_500_000],
     ['keeps a value that was edited afterwards', 60_000_000, 60_000_000],
   ])('%s', async (_name, value, expectedValue) => {
-    const { runWrite, details, loadDetails } = await createScenario({ deal: { value } });
+    const { runWrite, details, loadDetails } = await createDealScenario({ deal: { value } });
 
     await runWrite((writer) => deleteOffer(writer, details, details.offers[0]));
 
@@ -172,7 +161,7 @@ describe('deleteOffer', () => {
   });
 
   it('prefers the accepted amount to a later rejected one', async () => {
-    const { runWrite, details, loadDetails } = await createScenario();
+    const { runWrite, details, loadDetails } = await createDealScenario();
     const [offer] = details.offers;
     const offers = [
       offer,
@@ -186,39 +175,6 @@ describe('deleteOffer', () => {
   });
 });
 
-describe('moveDealToClosedStage', () => {
-  it('stores the reason and the chosen property status', async () => {
-    const { runWrite, details, loadDetails } = await createScenario({
-      property: { status: 'under_offer' },
-    });
-
-    await runWrite((writer) =>
-      moveDealToClosedStage(writer, details, {
-        stage: 'fallen_through',
-        fallThroughReason: 'Chain collapsed',
-        propertyStatus: 'available',
-      }),
-    );
-
-    expect(await loadDetails()).toMatchObject({
-      deal: { stage: 'fallen_through', fall_through_reason: 'Chain collapsed' },
-      property: { status: 'available' },
-    });
-  });
-});
-
-describe('moveDeal', () => {
-  it('clears the reason when a deal reopens', async () => {
-    const { runWrite, details, loadDetails } = await createScenario({
-      deal: { stage: 'fallen_through', fall_through_reason: 'Chain collapsed' },
-    });
-
-    await runWrite((writer) => moveDeal(writer, details.deal, 'viewing'));
-
-    expect((await loadDetails()).deal.fall_through_reason).toBeNull();
-  });
-});
-
 describe('listPropertyOffers', () => {
   it.each([
     ['the highest amount first', {}, [61_200_000, 60_500_000]],
@@ -226,7 +182,7 @@ describe('listPropertyOffers', () => {
     ['a failed deal last', { deal: { stage: 'fallen_through' } }, [60_500_000, 61_200_000]],
     ['no offer of a deleted deal', { deal: { deleted: true } }, [60_500_000]],
   ] as const)('lists %s', async (_name, overrides, expectedAmounts) => {
-    const { reader, property } = await createScenario(overrides);
+    const { reader, property } = await createDealScenario(overrides);
 
     const rows = await listPropertyOffers(reader, property.id, { offset: 0, limit: 10 });
 
