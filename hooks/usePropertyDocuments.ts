@@ -1,5 +1,3 @@
-import { useRef, useState } from 'react';
-
 import { MAX_PARTICULARS_PHOTOS } from '@/constants/documents';
 import { useAgencySession } from '@/context/SessionContext';
 import { t } from '@/locales';
@@ -14,6 +12,7 @@ import { buildVendorReport } from '@/utils/documents/vendorReport';
 
 import { requestConfirmation } from './dialogStore';
 import { showErrorToast } from './toast';
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { useCurrentMember } from './useMembers';
 
 interface PropertyDocuments {
@@ -33,9 +32,6 @@ function confirmMissingPhotos(missingCount: number): Promise<boolean> {
 export function usePropertyDocuments(property: Property): PropertyDocuments {
   const session = useAgencySession();
   const agent = useCurrentMember();
-  const [isPreparing, setIsPreparing] = useState(false);
-  // A second tap can arrive before React renders `isPreparing`.
-  const isPreparingRef = useRef(false);
   const { reader } = session.database;
 
   async function readContent(photoLimit: number): Promise<DocumentContent> {
@@ -56,32 +52,23 @@ export function usePropertyDocuments(property: Property): PropertyDocuments {
     return buildVendorReport(await readContent(1), await readVendorReport(reader, property));
   }
 
-  async function shareDocument(
-    prepareDocument: () => Promise<PrintableDocument | null>,
-  ): Promise<void> {
-    if (isPreparingRef.current) {
-      return;
-    }
-    isPreparingRef.current = true;
-    setIsPreparing(true);
-    try {
+  const { runMutation: shareDocument, isPending } = useExclusiveMutation({
+    async mutationFn(prepareDocument: () => Promise<PrintableDocument | null>) {
       const document = await prepareDocument();
       // A sign-out during the downloads has already cleared the cache that the PDF would enter.
       if (document && !session.signal.aborted) {
         await session.dependencies.documentSharer.sharePdf(document);
       }
-    } catch (error) {
+    },
+    onError(error, prepareDocument) {
       session.dependencies.reportError(error);
       showErrorToast(error, () => shareDocument(prepareDocument));
-    } finally {
-      isPreparingRef.current = false;
-      setIsPreparing(false);
-    }
-  }
+    },
+  });
 
   return {
     shareParticulars: () => shareDocument(prepareParticulars),
     shareVendorReport: () => shareDocument(prepareVendorReport),
-    isPreparing,
+    isPreparing: isPending,
   };
 }

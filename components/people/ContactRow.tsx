@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
-import { SIZES } from '@/constants/theme';
+import { IconRow } from '@/components/detail/IconRow';
 import { copyText } from '@/hooks/useContactActions';
 
 const ICONS = {
@@ -28,16 +26,14 @@ export function ContactRow({ kind, value, onPress }: ContactRowProps) {
   }
 
   return (
-    <Touchable
-      feedback="fade"
+    <IconRow
+      icon={ICONS[kind]}
       accessibilityHint={t(`people.detail.${kind}Hint`)}
       accessibilityActions={[{ name: 'copy', label: t('common.copy') }]}
       onAccessibilityAction={copyValue}
       onPress={onPress ?? copyValue}
       onLongPress={copyValue}
-      style={styles.row}
     >
-      <Icon name={ICONS[kind]} size={19} />
       <Text
         variant={onPress ? 'bodyStrong' : 'body'}
         color={onPress ? 'accentText' : 'text'}
@@ -45,18 +41,10 @@ export function ContactRow({ kind, value, onPress }: ContactRowProps) {
       >
         {value}
       </Text>
-    </Touchable>
+    </IconRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZES.touchTarget,
-    paddingHorizontal: SIZES.gutter,
-    paddingVertical: 11,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-  },
   value: { flex: 1, minWidth: 0 },
 });

@@ -1,12 +1,12 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
 import { QueryResult } from '@/components/common/QueryResult';
+import { ScreenList } from '@/components/common/ScreenList';
 import { SIZES } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { useBottomLayout } from '@/hooks/useBottomLayout';
 import type { PeopleIndex, PeopleIndexQuery } from '@/hooks/usePeopleIndex';
 import { findHeadingIndex, FIRST_LETTER, isLetterHeading } from '@/utils/peopleIndex';
 
@@ -23,7 +23,6 @@ interface PeopleListProps {
 
 export function PeopleList({ query, hasRail, emptyState }: PeopleListProps) {
   const { colors } = useTheme();
-  const { tabContentPadding } = useBottomLayout();
 
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item }) =>
@@ -49,38 +48,25 @@ export function PeopleList({ query, hasRail, emptyState }: PeopleListProps) {
 
   return (
     <QueryResult query={query}>
-      {({ listKey, letter, items }) =>
-        items.length === 0 ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.empty, { paddingBottom: tabContentPadding }]}
-          >
-            {emptyState}
-          </ScrollView>
-        ) : (
-          <FlashList
-            key={listKey}
-            data={items}
-            renderItem={renderItem}
-            keyExtractor={(item) => item.id}
-            getItemType={(item) => (isLetterHeading(item) ? 'heading' : 'person')}
-            stickyHeaderIndices={items.flatMap((item, index) =>
-              isLetterHeading(item) ? index : [],
-            )}
-            initialScrollIndex={letter === FIRST_LETTER ? null : findHeadingIndex(items, letter)}
-            // It holds the list still as earlier pages load, but would hide a new first row.
-            maintainVisibleContentPosition={{ disabled: letter === FIRST_LETTER }}
-            onStartReached={query.hasPreviousPage ? () => loadPage(query.fetchPreviousPage) : null}
-            onStartReachedThreshold={1.5}
-            onEndReached={query.hasNextPage ? () => loadPage(query.fetchNextPage) : null}
-            onEndReachedThreshold={1.5}
-            contentContainerStyle={{ paddingBottom: tabContentPadding }}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            showsVerticalScrollIndicator={!hasRail}
-          />
-        )
-      }
+      {({ listKey, letter, items }) => (
+        <ScreenList
+          key={listKey}
+          data={items}
+          renderItem={renderItem}
+          emptyState={emptyState}
+          hasGutter={false}
+          getItemType={(item) => (isLetterHeading(item) ? 'heading' : 'person')}
+          stickyHeaderIndices={items.flatMap((item, index) => (isLetterHeading(item) ? index : []))}
+          initialScrollIndex={letter === FIRST_LETTER ? null : findHeadingIndex(items, letter)}
+          // It holds the list still as earlier pages load, but would hide a new first row.
+          maintainVisibleContentPosition={{ disabled: letter === FIRST_LETTER }}
+          onStartReached={query.hasPreviousPage ? () => loadPage(query.fetchPreviousPage) : null}
+          onStartReachedThreshold={1.5}
+          onEndReached={query.hasNextPage ? () => loadPage(query.fetchNextPage) : null}
+          onEndReachedThreshold={1.5}
+          showsVerticalScrollIndicator={!hasRail}
+        />
+      )}
     </QueryResult>
   );
 }
@@ -94,5 +80,4 @@ const styles = StyleSheet.create({
   },
   card: { paddingLeft: SIZES.gutter, paddingRight: SIZES.gutter, paddingBottom: SIZES.cardGap },
   besideRail: { paddingRight: RAIL_GUTTER },
-  empty: { flexGrow: 1 },
 });

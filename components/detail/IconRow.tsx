@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { Touchable, type TouchableProps } from '@/components/common/Touchable';
+import { SIZES } from '@/constants/theme';
+import type { IconName } from '@/types/icons';
+
+interface IconRowProps extends Partial<Omit<TouchableProps, 'style'>> {
+  icon: IconName;
+}
+
+/** A row of a `RowCard` that starts with a small icon. */
+export function IconRow({ icon, onPress, children, ...touchableProps }: IconRowProps) {
+  const content = (
+    <>
+      <Icon name={icon} size={19} />
+      {children}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable feedback="fade" onPress={onPress} style={styles.row} {...touchableProps}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SIZES.gutter,
+    paddingVertical: 11,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 9,
+  },
+});
