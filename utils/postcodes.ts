@@ -4,6 +4,7 @@ const DISTRICT = /^[A-Z]{1,2}\d[A-Z\d]?$/;
 const CONJUNCTIONS = /\b(?:AND|OR)\b/g;
 const SPACED_DISTRICTS = /\b([A-Z]{1,2}) +(\d[A-Z\d]?)\b/g;
 const FULL_POSTCODES = /\b([A-Z]{1,2}\d[A-Z\d]?) *\d[A-Z]{2}\b/g;
+const TRAILING_POSTCODE = /[\s,]*\b([A-Z]{1,2}\d[A-Z\d]?) *(\d[A-Z]{2})\s*$/i;
 const SEPARATORS = /[\s,;./&+]+/;
 
 export function isPostcodeDistrict(text: string): boolean {
@@ -22,4 +23,13 @@ export function parsePostcodeDistricts(text: string): string[] {
     .replace(FULL_POSTCODES, '$1')
     .split(SEPARATORS);
   return uniq(words.filter(Boolean));
+}
+
+/** Splits "9 Prior Lane, ba28qg" into "9 Prior Lane" and "BA2 8QG". Either part may be empty. */
+export function splitPostcode(text: string): { address: string; postcode: string } {
+  const match = TRAILING_POSTCODE.exec(text);
+  return {
+    address: text.slice(0, match?.index).trim(),
+    postcode: match ? `${match[1]} ${match[2]}`.toUpperCase() : '',
+  };
 }

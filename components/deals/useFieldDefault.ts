@@ -5,11 +5,11 @@ import { useEffect, useEffectEvent, useRef } from 'react';
  * Keeps the field `name` equal to `defaultValue` until the user edits it. An undefined
  * `defaultValue` is ignored. A default alone does not count as an unsaved change.
  */
-export function useFieldDefault(name: string, defaultValue: string | null | undefined): void {
+export function useFieldDefault(name: string, defaultValue: unknown): void {
   const form = useFormikContext<FormikValues>();
   const appliedDefaultRef = useRef<unknown>(form.initialValues[name]);
 
-  const applyDefault = useEffectEvent((value: string | null) => {
+  const applyDefault = useEffectEvent((value: unknown) => {
     if (form.values[name] !== appliedDefaultRef.current || form.values[name] === value) {
       return;
     }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TextLink } from '@/components/common/TextLink';
+import { useFieldDefault } from '@/components/deals/useFieldDefault';
 import { ChipField } from '@/components/form/ChipField';
 import { FieldRow } from '@/components/form/Field';
 import { MoneyField } from '@/components/form/MoneyField';
@@ -13,15 +14,24 @@ import { useFormField } from '@/components/form/useFormField';
 import { PersonField } from '@/components/people/PersonField';
 import { MAX_BEDROOMS } from '@/constants/limits';
 import { PROPERTY_KINDS, PROPERTY_STATUSES } from '@/constants/records';
+import { useRecordQuery } from '@/hooks/useLocalQuery';
 import type { PropertyKind } from '@/types/records';
 import { formatStatusOption, getOwnerRole } from '@/utils/properties';
 
+interface PropertyFormFieldsProps {
+  isNew: boolean;
+  /** If this person is a landlord, the property starts as a let. */
+  prefilledOwnerId: string | null;
+}
+
 /** A new property's form starts short, with its long text fields collapsed. */
-export function PropertyFormFields({ isNew }: { isNew: boolean }) {
+export function PropertyFormFields({ isNew, prefilledOwnerId }: PropertyFormFieldsProps) {
   const { t } = useTranslation();
   const { value: kind } = useFormField<PropertyKind>('kind');
   const [isExpanded, setIsExpanded] = useState(!isNew);
   const ownerRole = getOwnerRole(kind);
+  const prefilledOwner = useRecordQuery('people', prefilledOwnerId).data;
+  useFieldDefault('kind', prefilledOwner?.roles.includes('landlord') ? 'let' : undefined);
 
   return (
     <>

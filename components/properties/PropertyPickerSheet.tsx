@@ -43,7 +43,8 @@ export function PropertyPickerSheet({ title, onSelect }: PropertyPickerSheetProp
       }
       createAction={{
         label: t('properties.form.newTitle'),
-        onPress: () => openSheet(<PropertyFormSheet onSaved={selectProperty} />),
+        onPress: () =>
+          openSheet(<PropertyFormSheet searchText={search.text} onSaved={selectProperty} />),
       }}
     />
   );

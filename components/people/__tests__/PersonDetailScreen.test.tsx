@@ -57,6 +57,15 @@ describe('PersonDetailScreen', () => {
     expect(await screen.findByText('14 Alder Crescent')).toBeOnTheScreen();
   });
 
+  it('starts the new property of a landlord as a let', async () => {
+    await renderPerson({ ...ann, roles: ['landlord'] });
+
+    await pressButton('Quick add');
+    await pressButton('Property');
+
+    expect(await screen.findByRole('radio', { name: 'To let', checked: true })).toBeOnTheScreen();
+  });
+
   it('removes one phone and keeps the other details', async () => {
     const { server, runSync } = await renderPerson();
 

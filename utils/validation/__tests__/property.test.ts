@@ -1,6 +1,6 @@
 import { listValidationCases } from '@/testing/validationCases';
 
-import { propertySchema } from '../property';
+import { parsePropertySearch, propertySchema } from '../property';
 
 function findInvalidField(fields) {
   const values = {
@@ -25,4 +25,16 @@ describe('propertySchema', () => {
       expect(await findInvalidField(fields)).toBe(invalidField);
     },
   );
+});
+
+describe('parsePropertySearch', () => {
+  it.each([
+    ['9 prior lane', '9 Prior Lane', ''],
+    ['9 prior lane, ba28qg ', '9 Prior Lane', 'BA2 8QG'],
+    ['SW1A 1AA', '', 'SW1A 1AA'],
+    ['flat b2 McAdam house', 'Flat B2 McAdam House', ''],
+    ['', '', ''],
+  ])('reads %j as address_line=%j and postcode=%j', (searchText, addressLine, postcode) => {
+    expect(parsePropertySearch(searchText)).toEqual({ address_line: addressLine, postcode });
+  });
 });
