@@ -3,10 +3,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { readSetupProgress, type SetupProgress } from '@/services/agencySetup.service';
 import { type BranchSummary, readBranchSummary } from '@/services/branchSummary.service';
 import {
-  fetchLastSyncTimes,
   fetchOpenWork,
+  type OpenRecordLabel,
+  type OpenWork,
+  readOpenRecordLabels,
+} from '@/services/openWork.service';
+import {
+  fetchLastSyncTimes,
   type LastSyncTimes,
-  type OpenWorkCounts,
   readInviteCode,
   refreshInviteCode,
 } from '@/services/team.service';
@@ -41,11 +45,21 @@ export function useLastSyncTimes(): LastSyncTimes {
   return query.data ?? {};
 }
 
-export function useOpenWorkQuery(memberId: string): UseQueryResult<OpenWorkCounts> {
+export function useOpenWorkQuery(memberId: string): UseQueryResult<OpenWork> {
   return useServerQuery({
     key: ['openWork', memberId],
     fetchData: ({ api }) => fetchOpenWork(api, memberId),
   });
+}
+
+export function useOpenRecordLabels(table: keyof OpenWork, ids: string[]): OpenRecordLabel[] {
+  const today = useToday();
+  const query = useLocalQuery({
+    key: ['team', 'openRecordLabels', table, ids, today],
+    tables: [table, 'properties', 'people'],
+    read: (reader) => readOpenRecordLabels(reader, table, ids, today),
+  });
+  return query.data ?? [];
 }
 
 export function useInviteCode(): InviteCode {

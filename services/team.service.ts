@@ -5,18 +5,12 @@ import type { Reader } from './database/database';
 import { readDeviceState, updateDeviceState } from './deviceState.service';
 import type { AgencySession } from './session/types';
 
-export type OpenWorkCounts = ApiSchemas['OpenWorkCounts'];
-
 /** By member id. Null if none of the member's devices is signed in. */
 export type LastSyncTimes = Partial<Record<string, string | null>>;
 
 export async function fetchLastSyncTimes(api: ApiClient): Promise<LastSyncTimes> {
   const { data: members } = await api.get<ApiSchemas['TeamMember'][]>('/members');
   return Object.fromEntries(members.map((member) => [member.id, member.last_synced_at]));
-}
-
-export async function fetchOpenWork(api: ApiClient, memberId: string): Promise<OpenWorkCounts> {
-  return (await api.get<OpenWorkCounts>(`/members/${memberId}/open-work`)).data;
 }
 
 export async function changeMemberRole(

@@ -2,26 +2,21 @@ import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { ValueRow } from '@/components/detail/ValueRow';
+import { Skeleton } from '@/components/common/Skeleton';
 import { MemberField } from '@/components/form/MemberField';
 import { useSyncStatus } from '@/hooks/useSync';
 import { useOpenWorkQuery } from '@/hooks/useTeam';
-import type { OpenWorkCounts } from '@/services/team.service';
-import type { IconName } from '@/types/icons';
+import type { OpenWork } from '@/services/openWork.service';
 import { getErrorMessage } from '@/utils/errorMessages';
-import { formatCount } from '@/utils/money';
 
-const OPEN_WORK_ROWS: { table: keyof OpenWorkCounts; icon: IconName }[] = [
-  { table: 'appointments', icon: 'calendar-outline' },
-  { table: 'deals', icon: 'funnel-outline' },
-  { table: 'tasks', icon: 'checkbox-outline' },
-  { table: 'people', icon: 'people-outline' },
-];
+import { OpenWorkRow } from './OpenWorkRow';
+
+const OPEN_WORK_TABLES: (keyof OpenWork)[] = ['appointments', 'deals', 'tasks', 'people'];
 
 function OpenWorkCard({ memberId }: { memberId: string }) {
   const { t } = useTranslation();
   const isOffline = useSyncStatus((status) => status.isOffline);
-  const { data: counts, error, refetch } = useOpenWorkQuery(memberId);
+  const { data: openWork, error, refetch } = useOpenWorkQuery(memberId);
 
   if (isOffline) {
     return <Notice icon="cloud-offline-outline" message={t('team.handover.offline')} />;
@@ -34,15 +29,13 @@ function OpenWorkCard({ memberId }: { memberId: string }) {
       />
     );
   }
+  if (!openWork) {
+    return <Skeleton rowCount={OPEN_WORK_TABLES.length} />;
+  }
   return (
     <RowCard>
-      {OPEN_WORK_ROWS.map(({ table, icon }) => (
-        <ValueRow
-          key={table}
-          icon={icon}
-          label={t(`team.handover.${table}`)}
-          value={counts ? formatCount(counts[table]) : '…'}
-        />
+      {OPEN_WORK_TABLES.map((table) => (
+        <OpenWorkRow key={table} table={table} records={openWork[table]} />
       ))}
     </RowCard>
   );

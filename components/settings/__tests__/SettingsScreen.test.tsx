@@ -10,6 +10,8 @@ import { buildErrorResponse, InMemoryServer } from '@/testing/server/InMemorySer
 const PASSWORD = 'correct horse battery';
 const SOLE_MEMBER_TABLES = { members: [buildMember({ id: COLLEAGUE_ID, deleted: true })] };
 
+const NO_RECORDS = { count: 0, first_ids: [] };
+
 async function renderSettings(options: Parameters<typeof renderApp>[1] = {}) {
   const device = await renderApp('/settings', options);
   Object.assign(device.server.routes, {
@@ -18,7 +20,7 @@ async function renderSettings(options: Parameters<typeof renderApp>[1] = {}) {
     'DELETE /me/membership': () => ({ status: 204 }),
     [`GET /members/${COLLEAGUE_ID}/open-work`]: () => ({
       status: 200,
-      data: { appointments: 3, deals: 2, tasks: 5, people: 40 },
+      data: { appointments: NO_RECORDS, deals: NO_RECORDS, tasks: NO_RECORDS, people: NO_RECORDS },
     }),
   });
   return device;

@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from uuid import UUID
 
 from sqlmodel import Field, SQLModel
 
@@ -46,11 +47,16 @@ class TeamMember(MemberRecord):
     )
 
 
-class OpenWorkCounts(SQLModel):
-    appointments: int = Field(description="Booked appointments that have not ended.")
-    deals: int
-    tasks: int
-    people: int
+class OpenRecords(SQLModel):
+    count: int
+    first_ids: list[UUID] = Field(description="The ids of the first records, in display order.")
+
+
+class OpenWork(SQLModel):
+    appointments: OpenRecords = Field(description="Booked appointments that have not ended.")
+    deals: OpenRecords
+    tasks: OpenRecords
+    people: OpenRecords
 
 
 class ChangeRoleRequest(SQLModel):

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from fanlight.models.member import ChangeRoleRequest, MemberRecord, OpenWorkCounts, TeamMember
+from fanlight.models.member import ChangeRoleRequest, MemberRecord, OpenWork, TeamMember
 from fanlight.routers.dependencies import CurrentAdmin, CurrentMember, DatabaseSession
 from fanlight.services import members, open_work
 
@@ -17,12 +17,12 @@ async def list_team_members(session: DatabaseSession, admin: CurrentAdmin) -> li
 
 
 @router.get("/{member_id}/open-work")
-async def count_open_work(
+async def get_open_work(
     member_id: UUID, session: DatabaseSession, caller: CurrentMember
-) -> OpenWorkCounts:
-    """Count the records that a removal would reassign. Error code: `not_found`."""
+) -> OpenWork:
+    """Summarise the records that a removal would reassign. Error code: `not_found`."""
     member = await members.get_member(session, agency_id=caller.agency_id, member_id=member_id)
-    return await open_work.count_open_work(session, member=member)
+    return await open_work.get_open_work(session, member=member)
 
 
 @router.patch("/{member_id}")

@@ -1,5 +1,6 @@
 """The records that pass to a successor when a member leaves. All others keep the member's id."""
 
+from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
@@ -7,56 +8,84 @@ from sqlalchemy import ColumnElement, DateTime, Table, Uuid, bindparam
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import and_, col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from fanlight.models.appointment import Appointment, AppointmentStatus
 from fanlight.models.deal import CLOSED_STAGES, Deal
-from fanlight.models.member import Member, OpenWorkCounts
+from fanlight.models.member import Member, OpenRecords, OpenWork
 from fanlight.models.person import Person
 from fanlight.models.synced import TableName
 from fanlight.models.task import Task
 from fanlight.services.rows import get_table
 from fanlight.services.sync.versions import reserve_timestamps
 
+MAX_LISTED_RECORD_COUNT = 50
+
 
 class AssignableTable(NamedTuple):
     table: Table
     member_column: str
     is_open: ColumnElement[bool]
+    sort_key: ColumnElement[datetime] | ColumnElement[datetime | None]
 
 
 ASSIGNABLE_TABLES = (
     AssignableTable(
-        get_table(TableName.APPOINTMENTS),
-        "assignee_id",
-        and_(Appointment.status == AppointmentStatus.BOOKED, col(Appointment.ends_at) > func.now()),
+        table=get_table(TableName.APPOINTMENTS),
+        member_column="assignee_id",
+        is_open=and_(
+            Appointment.status == AppointmentStatus.BOOKED, col(Appointment.ends_at) > func.now()
+        ),
+        sort_key=col(Appointment.starts_at).asc(),
     ),
     AssignableTable(
-        get_table(TableName.DEALS), "assignee_id", col(Deal.stage).not_in(CLOSED_STAGES)
+        table=get_table(TableName.DEALS),
+        member_column="assignee_id",
+        is_open=col(Deal.stage).not_in(CLOSED_STAGES),
+        sort_key=col(Deal.stage_entered_at).desc(),
     ),
-    AssignableTable(get_table(TableName.TASKS), "assignee_id", col(Task.done).is_(False)),
-    AssignableTable(get_table(TableName.PEOPLE), "owner_id", col(Person.erased_at).is_(None)),
+    AssignableTable(
+        table=get_table(TableName.TASKS),
+        member_column="assignee_id",
+        is_open=col(Task.done).is_(False),
+        sort_key=col(Task.due_at).asc(),
+    ),
+    AssignableTable(
+        table=get_table(TableName.PEOPLE),
+        member_column="owner_id",
+        is_open=col(Person.erased_at).is_(None),
+        sort_key=col(Person.updated_at).desc(),
+    ),
 )
 
 
-async def list_open_ids(
-    session: AsyncSession, assignable: AssignableTable, *, member: Member
-) -> list[UUID]:
+def select_open_ids(assignable: AssignableTable, *, member: Member) -> SelectOfScalar[UUID]:
     columns = assignable.table.c
-    statement = select(columns.id).where(
+    return select(columns.id).where(
         columns.agency_id == member.agency_id,
         columns[assignable.member_column] == member.id,
         columns.deleted.is_(False),
         assignable.is_open,
     )
-    return list(await session.exec(statement))
 
 
-async def count_open_work(session: AsyncSession, *, member: Member) -> OpenWorkCounts:
-    counts = {
-        assignable.table.name: len(await list_open_ids(session, assignable, member=member))
+async def get_open_records(
+    session: AsyncSession, assignable: AssignableTable, *, member: Member
+) -> OpenRecords:
+    open_ids = select_open_ids(assignable, member=member)
+    count = await session.exec(select(func.count()).select_from(open_ids.subquery()))
+    first_ids = await session.exec(
+        open_ids.order_by(assignable.sort_key).limit(MAX_LISTED_RECORD_COUNT)
+    )
+    return OpenRecords(count=count.one(), first_ids=list(first_ids))
+
+
+async def get_open_work(session: AsyncSession, *, member: Member) -> OpenWork:
+    records_by_table = {
+        assignable.table.name: await get_open_records(session, assignable, member=member)
         for assignable in ASSIGNABLE_TABLES
     }
-    return OpenWorkCounts.model_validate(counts)
+    return OpenWork.model_validate(records_by_table)
 
 
 async def reassign_open_work(
@@ -64,7 +93,7 @@ async def reassign_open_work(
 ) -> None:
     """Assign the open records of `member` to `successor_id`. The caller holds the agency lock."""
     for assignable in ASSIGNABLE_TABLES:
-        record_ids = await list_open_ids(session, assignable, member=member)
+        record_ids = list(await session.exec(select_open_ids(assignable, member=member)))
         if not record_ids:
             continue
         timestamps = await reserve_timestamps(

@@ -29,20 +29,44 @@ async def list_assigned_ids(client, **params):
     return [record["assignee_id"] for record in records] + owner_ids
 
 
-async def test_open_work_is_counted_per_table(admin_client, leaver_client):
-    await leaver_client.insert_record("tasks", {"title": "Order board"})
+async def get_open_work(client, leaver_client):
+    return (await client.get(f"/members/{leaver_client.member_id}/open-work")).json()
 
-    response = await admin_client.get(f"/members/{leaver_client.member_id}/open-work")
 
-    assert response.json() == {"appointments": 1, "deals": 1, "tasks": 2, "people": 1}
+@pytest.mark.parametrize("table", ["appointments", "deals", "tasks", "people"])
+async def test_open_work_lists_the_records_of_each_table(admin_client, leaver_client, table):
+    [record] = await admin_client.list_records(table)
+
+    open_work = await get_open_work(admin_client, leaver_client)
+
+    assert open_work[table] == {"count": 1, "first_ids": [record["id"]]}
+
+
+async def test_open_work_lists_the_soonest_appointment_first(admin_client, negotiator_client):
+    later = await insert_appointment(negotiator_client, get_relative_time(days=2))
+    sooner = await insert_appointment(negotiator_client, get_relative_time(days=1))
+
+    open_work = await get_open_work(admin_client, negotiator_client)
+
+    assert open_work["appointments"]["first_ids"] == [sooner["id"], later["id"]]
+
+
+async def test_open_work_counts_every_record_but_lists_only_50(admin_client, negotiator_client):
+    await negotiator_client.post_changes(
+        *(build_insert("tasks", {"title": "Call"}) for _ in range(51))
+    )
+
+    tasks = (await get_open_work(admin_client, negotiator_client))["tasks"]
+
+    assert (tasks["count"], len(tasks["first_ids"])) == (51, 50)
 
 
 async def test_erased_contact_is_not_open_work(admin_client, negotiator_client):
     await erase_person(admin_client, await negotiator_client.insert_record("people", PERSON))
 
-    response = await admin_client.get(f"/members/{negotiator_client.member_id}/open-work")
+    open_work = await get_open_work(admin_client, negotiator_client)
 
-    assert response.json()["people"] == 0
+    assert open_work["people"] == {"count": 0, "first_ids": []}
 
 
 async def test_open_work_goes_to_the_removing_admin_by_default(second_admin_client, leaver_client):
