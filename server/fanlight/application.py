@@ -12,6 +12,7 @@ from fanlight.gateways import Gateways
 from fanlight.request_logging import RequestLoggingMiddleware
 from fanlight.routers.api import api_router
 from fanlight.routers.body_limit import BodyLimitMiddleware
+from fanlight.routers.cache_control import NoStoreMiddleware
 from fanlight.routers.dependencies import Resources
 from fanlight.routers.error_handlers import register_error_handlers
 from fanlight.scheduler import create_scheduler
@@ -55,6 +56,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     )
     app.state.resources = Resources(settings, gateways, session_factory, hub)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=2_000, compresslevel=1)
     app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)

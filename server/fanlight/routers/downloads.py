@@ -17,7 +17,4 @@ def describe_download(media_type: str) -> dict[int | str, dict[str, Any]]:
 def build_download_headers(*, name: str, extension: str) -> dict[str, str]:
     """`name` goes into a header without escaping, so it must not contain a user's text."""
     today = get_current_time().astimezone(UK_TIME_ZONE).date()
-    return {
-        "Content-Disposition": f'attachment; filename="fanlight-{name}-{today}.{extension}"',
-        "Cache-Control": "no-store",
-    }
+    return {"Content-Disposition": f'attachment; filename="fanlight-{name}-{today}.{extension}"'}

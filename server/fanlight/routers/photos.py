@@ -13,11 +13,7 @@ from fanlight.services.photo_encoding import encode_photo
 from fanlight.services.photos import PhotoUpload, add_photo, read_photo_file
 
 JPEG_MEDIA_TYPE = "image/jpeg"
-PHOTO_HEADERS = {
-    "Cache-Control": "private, max-age=31536000, immutable",
-    "Vary": "Authorization",
-    "X-Content-Type-Options": "nosniff",
-}
+PHOTO_HEADERS = {"X-Content-Type-Options": "nosniff"}
 
 
 class UploadRoute(APIRoute):

@@ -2,14 +2,13 @@ from tests.support.api_client import build_delete, get_error
 from tests.support.photos import build_image
 
 
-async def test_photo_is_a_privately_cached_jpeg(gallery, negotiator_client):
+async def test_photo_is_an_uncacheable_jpeg(gallery, negotiator_client):
     photo = await gallery.add_photo()
 
     response = await negotiator_client.get(f"/photos/{photo['id']}")
 
     assert response.headers["content-type"] == "image/jpeg"
-    assert response.headers["cache-control"] == "private, max-age=31536000, immutable"
-    assert response.headers["vary"] == "Authorization"
+    assert response.headers["cache-control"] == "no-store"
 
 
 async def test_another_agency_cannot_replace_a_photo(gallery, create_gallery, other_agency_client):
