@@ -31,9 +31,14 @@ def read_csv(content: bytes, *, table: ImportTable) -> Sheet:
 
 
 def decode_text(content: bytes) -> str:
-    # The library's default encodings and threshold misread "£".
     match = charset_normalizer.from_bytes(
-        content, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=1.0
+        content,
+        cp_isolation=["utf_8", "utf_16", "cp1252"],
+        # Scoring a sample misreads "£" and "€". With an empty sample, valid UTF-8 is always chosen.
+        steps=1,
+        chunk_size=0,
+        # Text such as "charset=windows-1252" in a cell does not declare the file's encoding.
+        preemptive_behaviour=False,
     ).best()
     if match is None:
         raise UnreadableFileError("the file is not XLSX, or text in UTF-8, UTF-16 or Windows-1252")
