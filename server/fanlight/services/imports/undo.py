@@ -11,11 +11,11 @@ from fanlight.models.synced import TableName
 from fanlight.services.imports import history
 from fanlight.services.imports.errors import ImportRunningError
 from fanlight.services.imports.records import CHUNK_ROW_COUNT
+from fanlight.services.members import lock_agency_as_admin
 from fanlight.services.realtime.notifications import publish_sync_required
 from fanlight.services.rows import select_rows
 from fanlight.services.server_writes import update_rows
 from fanlight.services.sync.tables import SYNCED_TABLES
-from fanlight.services.sync.versions import lock_agency
 
 
 async def undo_import(
@@ -56,7 +56,7 @@ async def list_live_record_ids(session: AsyncSession, run: ImportRun) -> list[UU
 async def delete_unused_records(
     session: AsyncSession, run: ImportRun, *, author_id: UUID, record_ids: list[UUID]
 ) -> int:
-    await lock_agency(session, agency_id=run.agency_id)
+    await lock_agency_as_admin(session, agency_id=run.agency_id, admin_id=author_id)
     linked_ids = await find_linked_ids(session, run, record_ids=record_ids)
     rows = await select_rows(
         session, agency_id=run.agency_id, table_name=run.table_name, ids={*record_ids} - linked_ids

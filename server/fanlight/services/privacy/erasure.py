@@ -9,17 +9,17 @@ from fanlight.models.deal import CLOSED_STAGES, Deal
 from fanlight.models.field_types import get_current_time
 from fanlight.models.property import Property
 from fanlight.models.synced import TableName
+from fanlight.services.members import lock_agency_as_admin
 from fanlight.services.privacy.erased_values import ERASED_VALUES
 from fanlight.services.privacy.person_records import load_person_records
 from fanlight.services.server_writes import update_rows
-from fanlight.services.sync.versions import lock_agency
 
 
 async def erase_person(
     session: AsyncSession, *, agency_id: UUID, author_id: UUID, person_id: UUID
 ) -> datetime:
     """Blank the person and the text about them. Return `erased_at`, which is set only once."""
-    await lock_agency(session, agency_id=agency_id)
+    await lock_agency_as_admin(session, agency_id=agency_id, admin_id=author_id)
     records = await load_person_records(session, agency_id=agency_id, person_id=person_id)
     await check_no_open_deal(session, agency_id=agency_id, person_id=person_id)
 
