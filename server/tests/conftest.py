@@ -1,4 +1,4 @@
-"""All tests share one database and one server. Each test creates its own agency."""
+"""The tests of one process share a database and a server. Each test creates its own agency."""
 
 from contextlib import AsyncExitStack
 from ipaddress import ip_network

@@ -1,17 +1,7 @@
-from contextlib import asynccontextmanager
-
 import pytest
 
-from tests.support.api_client import ApiClient
+from tests.support.api_client import open_admin_client
 from tests.support.files import build_csv, import_file
-
-
-@asynccontextmanager
-async def open_admin_client(base_url):
-    async with ApiClient(base_url) as client:
-        await client.register_account()
-        await client.create_agency()
-        yield client
 
 
 @pytest.fixture(scope="session")

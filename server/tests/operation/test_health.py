@@ -38,30 +38,34 @@ async def test_outdated_database_is_unhealthy(anonymous_client, private_connecti
     assert get_error(await anonymous_client.get("/health")) == (503, "migration_required")
 
 
-async def test_unmigrated_database_is_unhealthy(client, private_connection):
+async def test_unmigrated_database_is_unhealthy(private_client, private_connection):
     private_connection.execute("DROP TABLE alembic_version")
 
-    assert get_error(await client.get("/health")) == (503, "migration_required")
+    assert get_error(await private_client.get("/health")) == (503, "migration_required")
 
 
-async def test_database_of_a_newer_release_is_healthy(client, private_connection):
+async def test_database_of_a_newer_release_is_healthy(private_client, private_connection):
     private_connection.execute("UPDATE alembic_version SET version_num = 'newer'")
 
-    assert (await client.get("/health")).status_code == 200
+    assert (await private_client.get("/health")).status_code == 200
 
 
-async def test_server_is_unhealthy_only_during_a_database_outage(client, set_database_available):
+async def test_server_is_unhealthy_only_during_a_database_outage(
+    private_client, set_database_available
+):
     set_database_available(False)
-    assert get_error(await client.get("/health")) == (503, "service_unavailable")
+    assert get_error(await private_client.get("/health")) == (503, "service_unavailable")
 
     set_database_available(True)
-    assert (await client.get("/health")).status_code == 200
+    assert (await private_client.get("/health")).status_code == 200
 
 
-async def test_socket_is_told_to_retry_during_a_database_outage(client, set_database_available):
+async def test_socket_is_told_to_retry_during_a_database_outage(
+    private_client, set_database_available
+):
     set_database_available(False)
 
-    async with connect_socket(client) as socket:
-        await socket.send(json.dumps({"token": client.token}))
+    async with connect_socket(private_client) as socket:
+        await socket.send(json.dumps({"token": private_client.token}))
 
         assert await wait_for_close_code(socket) == 1013

@@ -7,15 +7,12 @@ import psycopg
 import pytest
 
 from dev.databases import create_temporary_database
-from dev.settings import DevSettings
-from fanlight.application import create_app
-from fanlight.gateways import Gateways
 from fanlight.models.synced import TableName
 from fanlight.schema import migrate_database
 from tests.support.accounts import post_login
 from tests.support.api_client import ApiClient, build_insert
 from tests.support.files import select_fields
-from tests.support.live_server import serve_app
+from tests.support.live_server import serve_database
 from tests.support.pages import get_page
 from tests.support.records import get_outcome, send_update
 
@@ -44,14 +41,13 @@ def insert_snapshot(database_url):
 
 
 @pytest.fixture(scope="module")
-async def upgraded_client(settings, gateways):
+async def upgraded_client(settings):
     """A device that signed in before the upgrade. The tests leave the snapshot's values alone."""
     with create_temporary_database(settings.database_url, revision=SNAPSHOT["revision"]) as url:
         insert_snapshot(url)
         migrate_database(url)
-        upgraded_settings = DevSettings(database_url=url, jwt_secret=SNAPSHOT["jwt_secret"])
-        app = create_app(upgraded_settings, Gateways(gateways.photo_storage))
-        async with serve_app(app) as base_url, ApiClient(base_url) as client:
+        server = serve_database(url, settings.photo_directory, jwt_secret=SNAPSHOT["jwt_secret"])
+        async with server as base_url, ApiClient(base_url) as client:
             client.headers["Authorization"] = f"Bearer {SNAPSHOT['token']}"
             yield client
 

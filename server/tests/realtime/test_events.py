@@ -34,8 +34,7 @@ async def test_every_table_sends_events(admin_client):
         records = await populate_every_table(admin_client)
         await update_record(admin_client, "members", records["members"], {"display_name": "Priya"})
 
-        # The deal is written twice, because its stage move creates the stage change.
-        events = await receive_events(socket, len(TableName) + 1)
+        events = await receive_events(socket, len(TableName))
 
     tables = {event["table"]: [event["record"]] for event in events}
     assert tables == (await get_page(admin_client))["tables"]

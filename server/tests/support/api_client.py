@@ -1,4 +1,5 @@
 import json
+from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from uuid import uuid4
 
@@ -97,3 +98,11 @@ class ApiClient(httpx.AsyncClient):
         self.member_id = identity["member"]["id"]
         self.agency_id = identity["agency"]["id"]
         self.invite_code = identity["agency"]["invite_code"]
+
+
+@asynccontextmanager
+async def open_admin_client(base_url):
+    async with ApiClient(base_url) as client:
+        await client.register_account()
+        await client.create_agency()
+        yield client

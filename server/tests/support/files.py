@@ -1,9 +1,12 @@
 """Builds import files and reads exported ones."""
 
 import csv
+import errno
 from io import BytesIO, StringIO
 
 from openpyxl import Workbook
+
+DISK_FULL_ERROR = OSError(errno.ENOSPC, "No space left on device")
 
 
 def build_csv(*rows):

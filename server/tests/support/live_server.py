@@ -4,6 +4,11 @@ from contextlib import asynccontextmanager
 
 import uvicorn
 
+from dev.settings import DevSettings
+from fanlight.application import create_app
+from fanlight.gateways import Gateways
+from fanlight.gateways.photo_storage import DiskPhotoStorage
+
 
 @asynccontextmanager
 async def serve_app(app):
@@ -17,3 +22,9 @@ async def serve_app(app):
         finally:
             server.should_exit = True
             await server_task
+
+
+def serve_database(database_url, photo_directory, **overrides):
+    """Like `serve_app`, for a new app on `database_url` with the settings in `overrides`."""
+    settings = DevSettings(database_url=database_url, **overrides)
+    return serve_app(create_app(settings, Gateways(DiskPhotoStorage(photo_directory))))

@@ -1,6 +1,6 @@
 from datetime import UTC, datetime, timedelta
 
-from tests.support.api_client import build_update
+from tests.support.api_client import build_change, build_insert, build_update, generate_id
 from tests.support.photos import Gallery
 
 PERSON = {"first_name": "Ann", "last_name": "Reed"}
@@ -79,10 +79,20 @@ async def list_values(client, table, column):
 
 async def populate_every_table(client):
     """Give the agency of `client` a record in each synced table, and return them by table."""
-    records = {"members": (await client.get("/me")).json()["member"]}
-    for table, build_payload in PAYLOAD_BUILDERS.items():
-        records[table] = await client.insert_record(table, build_payload(records))
-    records["deals"] = await update_record(client, "deals", records["deals"], {"stage": "viewing"})
+    references = {table: {"id": generate_id()} for table in PAYLOAD_BUILDERS}
+    inserts = [
+        build_insert(table, build_payload(references), record_id=references[table]["id"])
+        for table, build_payload in PAYLOAD_BUILDERS.items()
+    ]
+    stage_move = build_change(
+        "deals", "update", record_id=references["deals"]["id"], payload={"stage": "viewing"}
+    )
+    response = await client.post_changes(*inserts, stage_move)
+    assert set(list_outcomes(response)) == {("applied", None)}, response.text
+
+    *inserted_records, _ = (result["record"] for result in response.json()["results"])
+    records = dict(zip(PAYLOAD_BUILDERS, inserted_records, strict=True))
+    records["members"] = (await client.get("/me")).json()["member"]
     [records["stage_changes"]] = await client.list_records("stage_changes")
     records["photos"] = await Gallery(client, records["properties"]["id"]).add_photo()
     return records
