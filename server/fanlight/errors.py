@@ -184,6 +184,11 @@ class PhotoTooLargeError(DomainError):
     code = "photo_too_large"
 
 
+class ServiceUnavailableError(DomainError):
+    status_code = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "service_unavailable"
+
+
 class StorageUnavailableError(DomainError):
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
     code = "storage_unavailable"

@@ -9,7 +9,12 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from fanlight.database import OUTAGE_ERRORS
-from fanlight.errors import DomainError, InvalidInputError, describe_validation_errors
+from fanlight.errors import (
+    DomainError,
+    InvalidInputError,
+    ServiceUnavailableError,
+    describe_validation_errors,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -26,6 +31,8 @@ def build_error_response(*, status_code: int, code: str, detail: str) -> JSONRes
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(DomainError)
     async def handle_domain_error(_request: Request, error: DomainError) -> JSONResponse:
+        if error.status_code is HTTPStatus.SERVICE_UNAVAILABLE:
+            logger.warning(error.detail)
         return build_error_response(
             status_code=error.status_code, code=error.code, detail=error.detail
         )
@@ -38,7 +45,11 @@ def register_error_handlers(app: FastAPI) -> None:
         return await handle_domain_error(request, InvalidInputError(detail))
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI gives 400 for an upload that it cannot spool, which a device would not retry.
+        if isinstance(error.__cause__, OSError):
+            detail = f"cannot spool the request body: {error.__cause__.strerror}"
+            return await handle_domain_error(request, ServiceUnavailableError(detail))
         code = HTTP_ERROR_CODES.get(error.status_code, "bad_request")
         response = build_error_response(
             status_code=error.status_code, code=code, detail=error.detail
@@ -47,12 +58,9 @@ def register_error_handlers(app: FastAPI) -> None:
         return response
 
     # 503 tells a device to keep its queue and retry; it treats a repeated 500 as a bad change.
-    async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
+    async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
         detail = f"the database failed with {type(error.__cause__ or error).__name__}"
-        logger.warning(detail)
-        return build_error_response(
-            status_code=HTTPStatus.SERVICE_UNAVAILABLE, code="service_unavailable", detail=detail
-        )
+        return await handle_domain_error(request, ServiceUnavailableError(detail))
 
     for error_class in OUTAGE_ERRORS:
         app.add_exception_handler(error_class, handle_database_outage)

@@ -1,12 +1,8 @@
-from collections.abc import Callable, Coroutine
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Request, Response, UploadFile
-from fastapi.routing import APIRoute
-from starlette.exceptions import HTTPException
+from fastapi import APIRouter, Form, Response, UploadFile
 
-from fanlight.errors import StorageUnavailableError
 from fanlight.models.photo import MAX_POSITION, Photo, PhotoRecord, PhotoSize
 from fanlight.routers.dependencies import AppResources, CurrentMember, DatabaseSession
 from fanlight.services.photo_encoding import encode_photo
@@ -15,29 +11,7 @@ from fanlight.services.photos import PhotoUpload, add_photo, read_photo_file
 JPEG_MEDIA_TYPE = "image/jpeg"
 PHOTO_HEADERS = {"X-Content-Type-Options": "nosniff"}
 
-
-class UploadRoute(APIRoute):
-    """Answers 503 when an upload cannot be spooled to a temporary file.
-
-    FastAPI reports that failure as 400, which a device would not retry.
-    """
-
-    def get_route_handler(self) -> Callable[[Request], Coroutine[None, None, Response]]:
-        default_handler = super().get_route_handler()
-
-        async def handle_request(request: Request) -> Response:
-            try:
-                return await default_handler(request)
-            except HTTPException as error:
-                if isinstance(error.__cause__, OSError):
-                    detail = f"cannot spool the request body: {error.__cause__.strerror}"
-                    raise StorageUnavailableError(detail) from error
-                raise
-
-        return handle_request
-
-
-router = APIRouter(tags=["photos"], route_class=UploadRoute)
+router = APIRouter(tags=["photos"])
 
 
 @router.post("/properties/{property_id}/photos", response_model=PhotoRecord)

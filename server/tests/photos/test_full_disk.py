@@ -1,4 +1,3 @@
-import errno
 from unittest.mock import patch
 
 import pytest
@@ -6,9 +5,8 @@ import pytest
 from fanlight.errors import StorageUnavailableError
 from fanlight.gateways.photo_storage import DiskPhotoStorage
 from tests.support.api_client import generate_id, get_error
+from tests.support.files import DISK_FULL_ERROR
 from tests.support.photos import build_image
-
-DISK_FULL_ERROR = OSError(errno.ENOSPC, "No space left on device")
 
 
 # Each of the two sizes syncs its file, its directory and the root directory.
@@ -38,7 +36,14 @@ async def test_failure_to_spool_the_request_is_retryable(gallery):
     with patch("tempfile.TemporaryFile", side_effect=DISK_FULL_ERROR):
         response = await gallery.post_photo(build_image().ljust(2_000_000, b"\0"))
 
-    assert get_error(response) == (503, "storage_unavailable")
+    assert get_error(response) == (503, "service_unavailable")
+
+
+async def test_failed_write_logs_its_cause(gallery, caplog):
+    with patch("os.fsync", side_effect=DISK_FULL_ERROR):
+        await gallery.post_photo()
+
+    assert "No space left on device" in caplog.text
 
 
 async def test_failed_write_keeps_the_previous_content(tmp_path):
