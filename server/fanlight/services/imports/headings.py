@@ -42,7 +42,9 @@ HEADING_PATTERNS: dict[ImportTable, dict[ImportField, str]] = {
         ),
         ImportField.POSTCODE: f"(home|address1)?({POSTCODE})",
         ImportField.NOTES: NOTES,
-        ImportField.REQUIREMENT_KIND: "requirementkind|lookingto|buy(or)?rent",
+        ImportField.REQUIREMENT_KIND: (
+            "requirementkind|lookingto|buy(ing)?(or)?rent(ing)?|sales?(or)?let(tings?)?"
+        ),
         ImportField.MIN_PRICE: "min(imum)?(price|budget)|(price|budget)(min|from)",
         ImportField.MAX_PRICE: "max(imum)?(price|budget)|(price|budget)(max|to)|budget",
         ImportField.MIN_BEDROOMS: f"(min|minimum)?{BEDROOMS}",

@@ -2,14 +2,14 @@
 
 from uuid import UUID
 
-from fanlight.limits import MAX_CONTACT_METHODS, MAX_POSTCODE_DISTRICTS
-from fanlight.models.import_report import ImportField, SkipCode, WarningCode
+from fanlight.limits import MAX_CONTACT_METHODS
+from fanlight.models.import_report import ImportField, SkipCode
 from fanlight.models.person import MarketingConsent, PersonRole
 from fanlight.services.imports import choices, values
 from fanlight.services.imports.errors import UnusableRowError
 from fanlight.services.imports.names import Name, parse_full_name
 from fanlight.services.imports.phones import parse_phone, remove_phone_label, split_phones
-from fanlight.services.imports.prices import parse_price
+from fanlight.services.imports.requirements import read_requirements
 from fanlight.services.imports.row_reader import RowReader
 from fanlight.services.rows import Row
 
@@ -89,27 +89,6 @@ def read_phones(reader: RowReader) -> list[str]:
 def read_emails(reader: RowReader) -> list[str]:
     cells = reader.split_cells(ImportField.EMAILS, values.split_emails)
     return reader.parse_cells(cells, values.parse_email, max_count=MAX_CONTACT_METHODS)
-
-
-def read_requirements(reader: RowReader) -> Row:
-    min_price = reader.read_value(ImportField.MIN_PRICE, parse_price)
-    max_price = reader.read_value(ImportField.MAX_PRICE, parse_price)
-    if min_price and max_price and min_price.pence > max_price.pence:
-        for cell in reader.list_cells(ImportField.MIN_PRICE, ImportField.MAX_PRICE):
-            reader.reject_cell(cell, WarningCode.REVERSED_PRICE_RANGE)
-        min_price = max_price = None
-
-    district_cells = reader.split_cells(ImportField.POSTCODE_DISTRICTS, values.split_districts)
-    return {
-        "requirement_kind": reader.read_choice(ImportField.REQUIREMENT_KIND, choices.KINDS),
-        "min_price": min_price.pence if min_price else None,
-        "max_price": max_price.pence if max_price else None,
-        "min_bedrooms": reader.read_value(ImportField.MIN_BEDROOMS, values.parse_bedroom_count),
-        "postcode_districts": reader.parse_cells(
-            district_cells, values.parse_district, max_count=MAX_POSTCODE_DISTRICTS
-        ),
-        "buyer_position": reader.read_choice(ImportField.BUYER_POSITION, choices.BUYER_POSITIONS),
-    }
 
 
 def read_consent(reader: RowReader) -> MarketingConsent:
