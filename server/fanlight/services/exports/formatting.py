@@ -17,14 +17,16 @@ def format_value(value: object) -> str:
     match value:
         case None:
             return ""
-        case bool():
-            return "Yes" if value else "No"
         case StrEnum():
             return format_identifier(value)
-        case datetime():
-            return f"{value.astimezone(UK_TIME_ZONE):%Y-%m-%d %H:%M}"
+        case str():
+            return value
         case list():
             return "; ".join(map(format_value, value))
+        case bool():
+            return "Yes" if value else "No"
+        case datetime():
+            return f"{value.astimezone(UK_TIME_ZONE):%Y-%m-%d %H:%M}"
         case _:
             return str(value)
 

@@ -76,8 +76,11 @@ def encode_rows(
 
 
 def format_csv_cell(row: Row, column: ExportColumn, linked_rows: dict[RowKey, Row]) -> str:
-    if column.name in EXACT_TIMESTAMP_COLUMNS and row[column.name]:
-        return format_exact_timestamp(row[column.name])
+    value = row[column.name]
+    if value is None:
+        return ""
+    if column.name in EXACT_TIMESTAMP_COLUMNS:
+        return format_exact_timestamp(value)
     return escape_cell(format_cell(row, column, linked_rows))
 
 

@@ -51,12 +51,14 @@ class RowReader:
         cells = self._cells.get(field, ())
         return [Cell(cell.column, item) for cell in cells for item in split(cell.text)]
 
-    def select_cell(self, *fields: ImportField) -> Cell | None:
-        """Return the first cell of `fields`, which together hold at most one value."""
-        cells = self.list_cells(*fields)
-        for cell in cells[1:]:
+    def select_cell(self, field: ImportField) -> Cell | None:
+        """Return the first cell of `field`, which holds at most one value."""
+        if field not in self._cells:
+            return None
+        first_cell, *extra_cells = self._cells[field]
+        for cell in extra_cells:
             self.reject_cell(cell, WarningCode.EXTRA_VALUE)
-        return cells[0] if cells else None
+        return first_cell
 
     def parse_cell(
         self, cell: Cell, parse: Callable[[str], Value], *, max_length: int = MAX_SHORT_TEXT_LENGTH
