@@ -28,8 +28,12 @@ export const browserSystemEvents: SystemEvents = {
   },
 };
 
-/** React Native for Web has neither function. */
-export const browserSystemUi: SystemUi = { setAppearance: noop, moveScreenReaderFocus: noop };
+/** React Native for Web has none of these functions. */
+export const browserSystemUi: SystemUi = {
+  setAppearance: noop,
+  moveScreenReaderFocus: noop,
+  announceMessage: noop,
+};
 
 /** A browser has no dialler or share sheet, so a banner shows what a phone would open. */
 export const browserSystemLinks: SystemLinks = {

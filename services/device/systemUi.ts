@@ -11,4 +11,8 @@ export const systemUi: SystemUi = {
       AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
     }
   },
+
+  // Without `queue`, VoiceOver drops the message when the focus moves, as it does after a sheet closes.
+  announceMessage: (message) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
 };

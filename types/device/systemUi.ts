@@ -6,4 +6,5 @@ export interface SystemUi {
   /** Applies `appearance` to what the system draws: pickers, share sheets and the navigation bar. */
   setAppearance: (appearance: Appearance) => void;
   moveScreenReaderFocus: (element: HostInstance | null) => void;
+  announceMessage: (message: string) => void;
 }
