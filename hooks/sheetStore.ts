@@ -30,10 +30,6 @@ export function openSheet(element: ReactElement): void {
   });
 }
 
-export function hasOpenSheet(): boolean {
-  return useSheetStore.getState().sheets.some((sheet) => !sheet.isClosing);
-}
-
 export function removeSheet(id: string): void {
   useSheetStore.setState(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.id !== id) }));
 }
@@ -69,4 +65,8 @@ export function useDismissSheet(hasUnsavedChanges: boolean): () => Promise<void>
 
 export function useTopSheetId(): string | undefined {
   return useSheetStore(({ sheets }) => sheets.findLast((sheet) => !sheet.isClosing)?.id);
+}
+
+export function useHasOpenSheet(): boolean {
+  return useTopSheetId() !== undefined;
 }

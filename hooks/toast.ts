@@ -6,8 +6,6 @@ import { create } from 'zustand';
 import { t } from '@/locales';
 import { getErrorMessage } from '@/utils/errorMessages';
 
-import { hasOpenSheet } from './sheetStore';
-
 const TOAST_DURATION_MS = 3_000;
 const ACTION_TOAST_DURATION_MS = 5_000;
 const ERROR_TOAST_DURATION_MS = 8_000;
@@ -20,12 +18,17 @@ export interface ToastContent {
   durationMs?: number;
 }
 
-/** The height of the toast at the top of the screen, or 0 without one. */
-export const useTopToastStore = create<{ height: number }>(() => ({ height: 0 }));
+interface ToastState {
+  content: ToastContent | null;
+  /** The height of the toast at the top of the screen, or 0 without one. */
+  topHeight: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ content: null, topHeight: 0 }));
 
 /** Returns the space to leave for a top toast. It never shrinks, so nothing moves as one hides. */
 export function useTopToastClearance(): number {
-  const height = useTopToastStore((state) => state.height);
+  const height = useToastStore((state) => state.topHeight);
   const [clearance, setClearance] = useState(height);
   if (height > clearance) {
     setClearance(height);
@@ -33,20 +36,10 @@ export function useTopToastClearance(): number {
   return clearance;
 }
 
-/** Renders the toast at the screen edge where it covers no sheet, and restarts its timer. */
-export function positionToast(content: ToastContent): void {
-  const defaultDurationMs = content.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
-  Toast.show({
-    props: content,
-    // An error lasts long, and would cover "+" or a form's links.
-    position: content.tone === 'error' || hasOpenSheet() ? 'top' : 'bottom',
-    visibilityTime: content.durationMs ?? defaultDurationMs,
-  });
-}
-
 export function showToast(content: ToastContent): void {
-  // The caller often opens or closes a sheet next.
-  setTimeout(() => positionToast(content));
+  const defaultDurationMs = content.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
+  const durationMs = content.durationMs ?? defaultDurationMs;
+  useToastStore.setState({ content: { ...content, durationMs } });
   AccessibilityInfo.announceForAccessibility(`${content.message} ${content.detail ?? ''}`);
 }
 
@@ -57,6 +50,10 @@ export function showErrorToast(error: unknown, onRetry?: () => void): void {
     action: onRetry && { label: t('common.retry'), onPress: onRetry },
     durationMs: ERROR_TOAST_DURATION_MS,
   });
+}
+
+export function clearToastContent(): void {
+  useToastStore.setState({ content: null });
 }
 
 export function hideToast(): void {

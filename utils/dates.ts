@@ -15,17 +15,9 @@ export function getStartOfWeek(date: DateInput): Date {
   return moment(new Date(date)).startOf('isoWeek').toDate();
 }
 
-export function getStartOfMonth(date: DateInput): Date {
-  return moment(new Date(date)).startOf('month').toDate();
-}
-
 /** Keeps the time of day across a clock change. */
 export function addDays(date: DateInput, dayCount: number): Date {
   return moment(new Date(date)).add(dayCount, 'days').toDate();
-}
-
-export function addMonths(date: DateInput, monthCount: number): Date {
-  return moment(new Date(date)).add(monthCount, 'months').toDate();
 }
 
 /** Adds elapsed time, so the clock time jumps across a clock change. */

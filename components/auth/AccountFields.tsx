@@ -13,7 +13,7 @@ export function DisplayNameField() {
     <TextField
       name="display_name"
       label={t('auth.name')}
-      leading={<Icon name="person-outline" size={19} />}
+      leading={<Icon name="person-outline" size={19} isInline />}
       autoCapitalize="words"
       autoComplete="name"
       {...NEXT_FIELD_PROPS}

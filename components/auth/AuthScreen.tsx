@@ -1,11 +1,11 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/common/Text';
 import { HeaderSurface } from '@/components/header/HeaderSurface';
-import { RADII } from '@/constants/theme';
+import { FIXED_COLORS, RADII } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useBottomLayout } from '@/hooks/useBottomLayout';
 
@@ -26,36 +26,43 @@ export function AuthScreen({ title, subtitle, children }: AuthScreenProps) {
   const { colors } = useTheme();
   const { bottomInset } = useBottomLayout();
   const isTall = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_LARGE_HERO;
+  const { top } = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      bounces={false}
-      keyboardShouldPersistTaps="handled"
-      style={{ backgroundColor: colors.card }}
-      contentContainerStyle={styles.content}
-    >
-      <HeaderSurface style={styles.hero}>
-        <BrandMark size={isTall ? 124 : 56} />
-        <Text
-          role="heading"
-          variant={isTall ? 'display' : 'title'}
-          color="headerText"
-          isCompact
-          style={styles.centered}
-        >
-          {title}
-        </Text>
-        <Text color="headerSecondaryText" style={styles.centered}>
-          {subtitle}
-        </Text>
-      </HeaderSurface>
-      <View
-        style={[styles.panel, { backgroundColor: colors.card, paddingBottom: bottomInset + 12 }]}
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        style={{ backgroundColor: colors.card }}
+        contentContainerStyle={styles.content}
       >
-        {children}
-      </View>
-    </KeyboardAwareScrollView>
+        <HeaderSurface style={styles.hero}>
+          <BrandMark size={isTall ? 124 : 56} />
+          <Text
+            role="heading"
+            variant={isTall ? 'display' : 'title'}
+            color="headerText"
+            isCompact
+            style={styles.centered}
+          >
+            {title}
+          </Text>
+          <Text color="headerSecondaryText" isCompact style={styles.centered}>
+            {subtitle}
+          </Text>
+        </HeaderSurface>
+        <View
+          style={[styles.panel, { backgroundColor: colors.card, paddingBottom: bottomInset + 12 }]}
+        >
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {/* The status bar's white text would be invisible on the panel. */}
+      {isScrolled && <View style={[styles.statusBarBackground, { height: top }]} />}
+    </>
   );
 }
 
@@ -69,7 +76,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 4,
   },
-  centered: { textAlign: 'center' },
+  centered: { alignSelf: 'stretch', textAlign: 'center' },
+  statusBarBackground: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: FIXED_COLORS.header,
+  },
   panel: {
     marginTop: -RADII.sheet,
     paddingHorizontal: 20,

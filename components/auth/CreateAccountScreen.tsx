@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 
@@ -17,8 +17,9 @@ import { useRequestForm } from './useRequestForm';
 export function CreateAccountScreen() {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const form = useRequestForm({
-    initialValues: { display_name: '', email: '', password: '' },
+    initialValues: { display_name: '', email, password: '' },
     schema: createAccountSchema,
     errorFields: { email_taken: 'email' },
     onSubmit: (values) => createAccount(runtime, values),
@@ -37,7 +38,6 @@ export function CreateAccountScreen() {
         <NewPasswordField
           name="password"
           label={t('auth.password')}
-
           enterKeyHint="go"
           onSubmitEditing={form.submitForm}
         />

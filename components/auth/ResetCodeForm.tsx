@@ -43,7 +43,7 @@ export function ResetCodeForm({ email, onChangeEmail }: ResetCodeFormProps) {
         name="code"
         label={t('auth.reset.code')}
         hint={t('auth.reset.codeHint')}
-        leading={<Icon name="keypad-outline" size={19} />}
+        leading={<Icon name="keypad-outline" size={19} isInline />}
         inputMode="numeric"
         autoComplete="one-time-code"
         {...NEXT_FIELD_PROPS}
@@ -51,7 +51,6 @@ export function ResetCodeForm({ email, onChangeEmail }: ResetCodeFormProps) {
       <NewPasswordField
         name="new_password"
         label={t('auth.newPassword')}
-
         enterKeyHint="go"
         onSubmitEditing={form.submitForm}
       />

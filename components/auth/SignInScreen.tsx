@@ -28,6 +28,10 @@ export function SignInScreen() {
     onSubmit: (values) => signIn(runtime, values),
   });
 
+  function openWithEmail(pathname: string): void {
+    router.navigate({ pathname, params: { email: form.values.email } });
+  }
+
   return (
     <AuthScreen title={t('auth.appName')} subtitle={t('auth.tagline')}>
       <FormikProvider value={form}>
@@ -52,9 +56,7 @@ export function SignInScreen() {
         />
         <TextLink
           label={t('auth.forgottenPassword')}
-          onPress={() =>
-            router.navigate({ pathname: '/reset-password', params: { email: form.values.email } })
-          }
+          onPress={() => openWithEmail('/reset-password')}
           style={styles.resetLink}
         />
         <Button label={t('auth.signIn')} isBusy={form.isSubmitting} onPress={form.submitForm} />
@@ -62,7 +64,7 @@ export function SignInScreen() {
           question={t('auth.newHere')}
           action={{
             label: t('auth.createAccountLink'),
-            onPress: () => router.navigate('/create-account'),
+            onPress: () => openWithEmail('/create-account'),
           }}
         />
       </FormikProvider>

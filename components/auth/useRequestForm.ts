@@ -22,7 +22,6 @@ export function createRequestHandler<Values, ValidValues>(
   showError: (error: unknown, retrySubmit: () => void) => void,
 ): (values: ValidValues, helpers: FormikHelpers<Values>) => Promise<void> {
   return async (values, helpers) => {
-    // The keyboard would cover an error toast.
     Keyboard.dismiss();
     hideToast();
     try {

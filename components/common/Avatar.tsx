@@ -18,7 +18,7 @@ interface AvatarProps {
   isSolid?: boolean;
 }
 
-export function getAvatarHue(id: string): Hue {
+function getAvatarHue(id: string): Hue {
   return AVATAR_HUES[sumBy([...id], (character) => character.charCodeAt(0)) % AVATAR_HUES.length];
 }
 

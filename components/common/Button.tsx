@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: SIZES.control,
     paddingHorizontal: 14,
-    paddingVertical: 4,
+    paddingVertical: 8,
     borderRadius: RADII.button,
     borderWidth: 1,
     flexDirection: 'row',

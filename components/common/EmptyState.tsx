@@ -9,7 +9,7 @@ import { type Action, Button } from './Button';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-/** On a shorter screen, the icon would push the button under the tab bar. */
+/** On a shorter screen, or with larger text, the icon would push the button under the tab bar. */
 const MIN_HEIGHT_FOR_ICON = 640;
 
 interface EmptyStateProps {
@@ -21,7 +21,8 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, hue = 'blue', title, message, action }: EmptyStateProps) {
-  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
+  const { height, fontScale } = useWindowDimensions();
+  const hasIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
   return (
     <View style={[styles.container, !hasIcon && styles.short]}>
       {hasIcon && <IconTile icon={icon} hue={hue} size={84} />}
@@ -49,6 +50,19 @@ export function NoResultsState({ onClear }: { onClear: () => void }) {
   );
 }
 
+export function NotFoundState({ action }: { action: Action }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="help-circle-outline"
+      hue="slate"
+      title={t('common.notFoundTitle')}
+      message={t('common.notFoundMessage')}
+      action={action}
+    />
+  );
+}
+
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
   return (
@@ -63,9 +77,15 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, padding: 28, alignItems: 'center', justifyContent: 'center' },
+  container: {
+    flexGrow: 1,
+    paddingHorizontal: 20,
+    paddingVertical: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   short: { paddingTop: 0, paddingBottom: 16 },
   title: { marginTop: 16, textAlign: 'center' },
-  message: { marginTop: 5, maxWidth: 290, textAlign: 'center' },
+  message: { marginTop: 5, maxWidth: 310, textAlign: 'center' },
   action: { marginTop: 18, paddingHorizontal: 22 },
 });

@@ -15,8 +15,11 @@ interface ListRowProps extends Pick<
   title: string;
   titleHue?: Hue;
   subtitle?: string;
+  /** A decorative tile. Large text takes its space if the row also has a `control`. */
   leading?: ReactNode;
-  /** Inside the pressable area. A pressable row without `trailing` or `control` has a chevron. */
+  /** After the text, or below it with large text. */
+  badge?: ReactNode;
+  /** Inside the pressable area. A pressable row with nothing after its text has a chevron. */
   trailing?: ReactNode;
   /** A separate control beside the pressable area, such as a call button or a switch. */
   control?: ReactNode;
@@ -28,22 +31,25 @@ export function ListRow({
   titleHue,
   subtitle,
   leading,
+  badge,
   trailing,
   control,
   onPress,
   ...touchableProps
 }: ListRowProps) {
-  const titleLineCount = useHasLargeText() ? 4 : 2;
-  const hasChevron = onPress && trailing === undefined && !control;
+  const hasLargeText = useHasLargeText();
+  const hasChevron = onPress && trailing === undefined && !control && !badge;
   const content = (
     <>
-      {leading}
+      {hasLargeText && control ? null : leading}
       <View style={styles.text}>
-        <Text variant="bodyStrong" hue={titleHue} numberOfLines={titleLineCount}>
+        <Text variant="bodyStrong" hue={titleHue} numberOfLines={hasLargeText ? 4 : 2}>
           {title}
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {hasLargeText && badge ? <View style={styles.stackedBadge}>{badge}</View> : null}
       </View>
+      {!hasLargeText && badge}
       {hasChevron ? <Icon name="chevron-forward" size={18} /> : trailing}
     </>
   );
@@ -74,5 +80,6 @@ const styles = StyleSheet.create({
     gap: 11,
   },
   text: { flex: 1, gap: 1 },
+  stackedBadge: { marginTop: 4, alignItems: 'flex-start' },
   control: { marginLeft: -6, paddingRight: 12 },
 });

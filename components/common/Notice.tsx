@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Hue, RADII, SIZES } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
@@ -9,6 +9,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MIN_MESSAGE_WIDTH = 135;
+
 interface NoticeProps {
   message: string;
   hue?: Hue;
@@ -18,11 +20,12 @@ interface NoticeProps {
 
 export function Notice({ message, hue = 'amber', icon = 'warning-outline', action }: NoticeProps) {
   const { hues } = useTheme();
+  const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: hues[hue].tint }]}>
       <Icon name={icon} hue={hue} size={19} isInline />
       <View style={styles.body}>
-        <Text variant="label" hue={hue} style={styles.message}>
+        <Text variant="label" hue={hue} style={[styles.message, { flexBasis }]}>
           {message}
         </Text>
         {action && (
@@ -47,7 +50,7 @@ const styles = StyleSheet.create({
   },
   // A long action moves below the message instead of narrowing it.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
-  message: { flexGrow: 1, flexBasis: 135, paddingVertical: 11, fontWeight: '600' },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 11, fontWeight: '600' },
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,

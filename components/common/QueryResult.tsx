@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ErrorState } from './EmptyState';
+import { ScreenState } from './Screen';
 import { Skeleton } from './Skeleton';
 
 export interface QueryState<Data> {
@@ -12,13 +13,21 @@ export interface QueryState<Data> {
 interface QueryResultProps<Data> {
   query: QueryState<Data>;
   skeletonRowCount?: number;
+  /** True if no scroll view encloses the result, so that its error needs its own. */
+  isFullScreen?: boolean;
   children: (data: Data) => ReactNode;
 }
 
-export function QueryResult<Data>({ query, skeletonRowCount, children }: QueryResultProps<Data>) {
+export function QueryResult<Data>({
+  query,
+  skeletonRowCount,
+  isFullScreen,
+  children,
+}: QueryResultProps<Data>) {
   const { data, error } = query;
   if (error) {
-    return <ErrorState error={error} onRetry={() => query.refetch()} />;
+    const errorState = <ErrorState error={error} onRetry={() => query.refetch()} />;
+    return isFullScreen ? <ScreenState>{errorState}</ScreenState> : errorState;
   }
   return data === undefined ? <Skeleton rowCount={skeletonRowCount} /> : children(data);
 }

@@ -1,9 +1,10 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SIZES } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useBottomLayout } from '@/hooks/useBottomLayout';
+import { useToastAnchor } from '@/hooks/useToastAnchor';
 
 export function Screen({ children }: PropsWithChildren) {
   const { colors } = useTheme();
@@ -25,12 +26,29 @@ export function ScreenContent({ children }: PropsWithChildren) {
   );
 }
 
+/** Centres an empty or error state, and lets its button scroll clear of the tab bar and "+". */
+export function ScreenState({ children }: PropsWithChildren) {
+  const { tabContentPadding } = useBottomLayout();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.scrollContent, { paddingBottom: tabContentPadding }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 /** A bar of buttons fixed to the bottom of a screen. */
 export function ScreenFooter({ children }: PropsWithChildren) {
   const { colors } = useTheme();
   const { bottomInset } = useBottomLayout();
+  const [height, setHeight] = useState(0);
+  useToastAnchor({ type: 'footer', bottomOffset: height + SIZES.cardGap });
+
   return (
     <View
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       style={[
         styles.footer,
         { backgroundColor: colors.card, borderColor: colors.border, paddingBottom: bottomInset },

@@ -1,9 +1,10 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { SIZES } from '@/constants/theme';
 import { useBottomLayout } from '@/hooks/useBottomLayout';
+
+import { ScreenState } from './Screen';
 
 export interface ScreenListProps<Item> extends FlashListProps<Item> {
   data: Item[];
@@ -21,14 +22,7 @@ export function ScreenList<Item extends { id: string }>({
   const { tabContentPadding } = useBottomLayout();
 
   if (listProps.data.length === 0) {
-    return (
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.empty, { paddingBottom: tabContentPadding }]}
-      >
-        {emptyState}
-      </ScrollView>
-    );
+    return <ScreenState>{emptyState}</ScreenState>;
   }
   return (
     <FlashList
@@ -45,7 +39,3 @@ export function ScreenList<Item extends { id: string }>({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
-});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -19,7 +20,7 @@ const PULSE_DURATION_MS = 700;
 export function Skeleton({ rowCount = 6 }: { rowCount?: number }) {
   const { t } = useTranslation();
   const fill = { backgroundColor: useTheme().colors.border };
-  const opacity = useSharedValue(0.4);
+  const opacity = useSharedValue(useReducedMotion() ? 1 : 0.4);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {

@@ -55,6 +55,7 @@ export function DealDetail({ details }: { details: DealDetails }) {
         </>
       }
       tabs={<DetailTabs options={listDetailTabs()} value={tab} onChange={setTab} />}
+      selectedTab={tab}
       footer={
         !deal.deleted && (
           <ButtonRow

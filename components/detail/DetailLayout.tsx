@@ -1,5 +1,11 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import { ContentColumn, ScreenFooter } from '@/components/common/Screen';
 import { HeaderSurface } from '@/components/header/HeaderSurface';
@@ -18,6 +24,8 @@ interface DetailLayoutProps extends PropsWithChildren<NavigationBarProps> {
   scrolledTitle?: string;
   /** Stays in view once the header has scrolled away. */
   tabs?: ReactNode;
+  /** A change scrolls back to the start of the content. */
+  selectedTab?: string;
   /** The buttons of the fixed footer. */
   footer?: ReactNode;
   /** Floats over the content, above the footer. */
@@ -29,6 +37,7 @@ export function DetailLayout({
   scrolledTitle = title,
   header,
   tabs,
+  selectedTab,
   footer,
   floatingButton,
   children,
@@ -37,6 +46,20 @@ export function DetailLayout({
   const { bottomInset } = useBottomLayout();
   const [barHeight, setBarHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollOffsetRef = useRef(0);
+  const headerHeightRef = useRef(0);
+
+  useEffect(() => {
+    if (scrollOffsetRef.current > headerHeightRef.current) {
+      scrollViewRef.current?.scrollTo({ y: headerHeightRef.current, animated: false });
+    }
+  }, [selectedTab]);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    scrollOffsetRef.current = nativeEvent.contentOffset.y;
+    setIsScrolled(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET);
+  }
 
   return (
     <>
@@ -47,18 +70,19 @@ export function DetailLayout({
       </View>
       <View style={styles.body}>
         <ScrollView
+          ref={scrollViewRef}
           bounces={false}
-          onScroll={(event) =>
-            setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
-          }
+          onScroll={handleScroll}
           scrollEventThrottle={SCROLL_THROTTLE_MS}
           keyboardShouldPersistTaps="handled"
           stickyHeaderIndices={STICKY_CHILD_INDICES}
           contentContainerStyle={styles.content}
         >
-          <HeaderSurface offsetTop={barHeight} style={styles.header}>
-            {header}
-          </HeaderSurface>
+          <View onLayout={(event) => (headerHeightRef.current = event.nativeEvent.layout.height)}>
+            <HeaderSurface offsetTop={barHeight} style={styles.header}>
+              {header}
+            </HeaderSurface>
+          </View>
           <View>
             <SyncBanner />
             {tabs}

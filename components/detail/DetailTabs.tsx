@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Option } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { TAB_LIST_PROPS, TAB_ROLE } from '@/constants/accessibility';
 import { useTheme } from '@/context/ThemeContext';
 
 interface DetailTabsProps<Value> {
@@ -19,7 +20,7 @@ export function DetailTabs<Value extends string>({
   const { colors } = useTheme();
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border }]}
     >
       {options.map((option) => {
@@ -27,7 +28,7 @@ export function DetailTabs<Value extends string>({
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             feedback="fade"
             onPress={() => onChange(option.value)}

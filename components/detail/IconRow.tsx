@@ -13,7 +13,7 @@ interface IconRowProps extends Partial<Omit<TouchableProps, 'style'>> {
 export function IconRow({ icon, onPress, children, ...touchableProps }: IconRowProps) {
   const content = (
     <>
-      <Icon name={icon} size={19} />
+      <Icon name={icon} size={19} isInline />
       {children}
     </>
   );

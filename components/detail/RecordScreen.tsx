@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/common/EmptyState';
+import { NotFoundState } from '@/components/common/EmptyState';
 import { QueryResult } from '@/components/common/QueryResult';
-import { Screen } from '@/components/common/Screen';
+import { Screen, ScreenState } from '@/components/common/Screen';
 import { goBack } from '@/components/header/NavigationBar';
 import { StackHeader } from '@/components/header/StackHeader';
 import { LINK_TABLES } from '@/constants/records';
@@ -31,15 +31,11 @@ export function RecordScreen<Type extends LinkType>({ type, children }: RecordSc
   return (
     <Screen>
       <StackHeader title={t(`records.table.${LINK_TABLES[linkType]}`)} />
-      <QueryResult query={query}>
+      <QueryResult query={query} isFullScreen>
         {() => (
-          <EmptyState
-            icon="help-circle-outline"
-            hue="slate"
-            title={t('common.notFoundTitle')}
-            message={t('common.notFoundMessage')}
-            action={{ label: t('common.goBack'), onPress: goBack }}
-          />
+          <ScreenState>
+            <NotFoundState action={{ label: t('common.goBack'), onPress: goBack }} />
+          </ScreenState>
         )}
       </QueryResult>
     </Screen>

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
-import { SIZES } from '@/constants/theme';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { IconName } from '@/types/icons';
+
+import { IconRow } from './IconRow';
 
 interface ValueRowProps {
   icon: IconName;
@@ -17,9 +17,8 @@ interface ValueRowProps {
 /** A label and its value, for a `RowCard`. */
 export function ValueRow({ icon, label, value, onPress }: ValueRowProps) {
   const isStacked = useHasLargeText();
-  const content = (
-    <>
-      <Icon name={icon} size={19} />
+  return (
+    <IconRow icon={icon} onPress={onPress}>
       <View style={[styles.texts, !isStacked && styles.sideBySide]}>
         <Text color="secondaryText" style={!isStacked && styles.label}>
           {label}
@@ -28,33 +27,12 @@ export function ValueRow({ icon, label, value, onPress }: ValueRowProps) {
           {value}
         </Text>
       </View>
-    </>
-  );
-
-  if (!onPress) {
-    return (
-      <View accessible style={styles.row}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Touchable feedback="fade" onPress={onPress} style={styles.row}>
-      {content}
-      <Icon name="chevron-forward" size={18} />
-    </Touchable>
+      {onPress && <Icon name="chevron-forward" size={18} />}
+    </IconRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZES.touchTarget,
-    paddingHorizontal: SIZES.gutter,
-    paddingVertical: 11,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 9,
-  },
   texts: { flex: 1 },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 9 },
   label: { maxWidth: '50%' },

@@ -5,7 +5,7 @@ import { TextField, type TextFieldProps } from './TextField';
 export function EmailField(props: TextFieldProps) {
   return (
     <TextField
-      leading={<Icon name="mail-outline" size={19} />}
+      leading={<Icon name="mail-outline" size={19} isInline />}
       inputMode="email"
       autoCapitalize="none"
       autoCorrect={false}

@@ -1,10 +1,12 @@
-import type { PropsWithChildren, Ref } from 'react';
+import { type PropsWithChildren, type RefObject, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { RADII, SIZES } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+
+import { useScrollToError } from './useScrollToError';
 
 export interface FieldProps {
   label: string;
@@ -25,10 +27,14 @@ export function Field({
   error,
   flex,
   children,
-}: PropsWithChildren<FieldProps> & { ref?: Ref<View> }) {
+}: PropsWithChildren<FieldProps> & { ref?: RefObject<View | null> }) {
   const isStacked = useHasLargeText() && flex !== undefined;
+  const ownRef = useRef<View>(null);
+  const fieldRef = ref ?? ownRef;
+  useScrollToError(fieldRef, Boolean(error));
+
   return (
-    <View ref={ref} style={[styles.field, isStacked ? styles.stacked : { flex }]}>
+    <View ref={fieldRef} style={[styles.field, isStacked ? styles.stacked : { flex }]}>
       {!isLabelHidden && (
         <Text variant="label" color="labelText">
           {label}

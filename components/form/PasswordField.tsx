@@ -14,7 +14,7 @@ export function PasswordField(
 
   return (
     <TextField
-      leading={<Icon name="lock-closed-outline" size={19} />}
+      leading={<Icon name="lock-closed-outline" size={19} isInline />}
       trailing={
         <IconButton
           label={isVisible ? t('form.hidePassword') : t('form.showPassword')}

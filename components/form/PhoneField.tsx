@@ -8,7 +8,7 @@ import type { TextFieldProps } from './TextField';
 export function PhoneField(props: TextFieldProps) {
   return (
     <MaskedField
-      leading={<Icon name="call-outline" size={19} />}
+      leading={<Icon name="call-outline" size={19} isInline />}
       inputMode="tel"
       applyMask={maskPhone}
       {...props}

@@ -6,6 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Field, FieldBox, type FieldProps } from './Field';
 
@@ -33,6 +34,7 @@ export function SelectField({
   ...fieldProps
 }: SelectFieldProps) {
   const { t } = useTranslation();
+  const lineCount = useHasLargeText() ? 4 : 2;
   const displayedText = valueText ?? placeholder ?? t('form.choose');
   const canClear = onClear !== undefined && valueText !== null && !isDisabled;
 
@@ -49,7 +51,7 @@ export function SelectField({
           {leading}
           <Text
             color={valueText === null || isDisabled ? 'secondaryText' : 'text'}
-            numberOfLines={2}
+            numberOfLines={lineCount}
             style={styles.text}
           >
             {displayedText}

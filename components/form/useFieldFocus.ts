@@ -1,7 +1,7 @@
 import { type RefObject, useContext, useEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
 
-import { FocusedFieldContext } from '@/components/sheet/SheetScrollView';
+import { RevealFieldContext } from '@/components/sheet/SheetScrollView';
 
 interface FieldFocus {
   fieldRef: RefObject<View | null>;
@@ -11,7 +11,7 @@ interface FieldFocus {
 
 /** In a sheet, scrolls to the focused field, and again as its `text` makes it grow. */
 export function useFieldFocus(text: string): FieldFocus {
-  const revealField = useContext(FocusedFieldContext);
+  const revealField = useContext(RevealFieldContext);
   const fieldRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
 

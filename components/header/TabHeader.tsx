@@ -38,9 +38,17 @@ export function TabHeader({
   const { t } = useTranslation();
   const member = useCurrentMember();
   const hasLargeText = useHasLargeText();
+  const headingStyle = [styles.heading, hasLargeText && styles.centered];
 
+  const countBadge = count ? <Badge label={formatCount(count)} /> : null;
   const subtitleText = (
-    <Text variant="secondary" color="headerSecondaryText" isCompact numberOfLines={2}>
+    <Text
+      variant="secondary"
+      color="headerSecondaryText"
+      isCompact
+      numberOfLines={2}
+      style={styles.text}
+    >
       {subtitle}
     </Text>
   );
@@ -53,11 +61,11 @@ export function TabHeader({
           color="headerText"
           isCompact
           numberOfLines={1}
-          style={styles.title}
+          style={styles.text}
         >
           {title}
         </Text>
-        {count ? <Badge label={formatCount(count)} /> : null}
+        {!hasLargeText && countBadge}
         {titleAction && <Icon name="chevron-down" size={18} color="headerText" />}
       </View>
       {!hasLargeText && subtitleText}
@@ -73,12 +81,12 @@ export function TabHeader({
               aria-label={titleAction.label}
               feedback="fade"
               onPress={titleAction.onPress}
-              style={styles.heading}
+              style={headingStyle}
             >
               {heading}
             </Touchable>
           ) : (
-            <View style={styles.heading}>{heading}</View>
+            <View style={headingStyle}>{heading}</View>
           )}
           {accessory}
           <HeaderButton
@@ -94,7 +102,12 @@ export function TabHeader({
             <Avatar id={member.id} name={member.display_name} size={40} isSolid />
           </Touchable>
         </View>
-        {hasLargeText && <View style={styles.subtitleRow}>{subtitleText}</View>}
+        {hasLargeText && (
+          <View style={[styles.titleRow, styles.subtitleRow]}>
+            {countBadge}
+            {subtitleText}
+          </View>
+        )}
         {children}
       </HeaderSurface>
       <SyncBanner />
@@ -104,9 +117,10 @@ export function TabHeader({
 
 const styles = StyleSheet.create({
   row: { marginRight: -2, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  heading: { flex: 1, minHeight: 47, justifyContent: 'center' },
+  heading: { flex: 1, minHeight: 47 },
+  centered: { justifyContent: 'center' },
   subtitleRow: { marginTop: -10 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 9 },
-  title: { flexShrink: 1 },
+  text: { flexShrink: 1 },
   avatar: { padding: 2 },
 });

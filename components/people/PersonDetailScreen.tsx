@@ -58,6 +58,7 @@ function PersonDetail({ person }: { person: Person }) {
         </>
       }
       tabs={<DetailTabs options={tabOptions} value={tab} onChange={setTab} />}
+      selectedTab={tab}
       floatingButton={isEditable && <QuickAddButton prefill={prefill} isAboveBar={false} />}
     >
       {isErased ? (

@@ -6,6 +6,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { FIXED_COLORS, SHADOWS, SIZES } from '@/constants/theme';
 import { openSheet } from '@/hooks/sheetStore';
 import { useBottomLayout } from '@/hooks/useBottomLayout';
+import { useToastAnchor } from '@/hooks/useToastAnchor';
 import type { FormPrefill } from '@/types/quickAdd';
 
 import { QuickAddSheet } from './QuickAddSheet';
@@ -20,12 +21,14 @@ interface QuickAddButtonProps {
 export function QuickAddButton({ prefill, isAboveBar = true }: QuickAddButtonProps) {
   const { t } = useTranslation();
   const { bottomInset, aboveBarOffset } = useBottomLayout();
+  const bottomOffset = isAboveBar ? aboveBarOffset : bottomInset + SIZES.cardGap;
+  useToastAnchor({ type: 'addButton', bottomOffset });
 
   return (
     <Touchable
       aria-label={t('quickAdd.open')}
       onPress={() => openSheet(<QuickAddSheet prefill={prefill} />)}
-      style={[styles.button, { bottom: isAboveBar ? aboveBarOffset : bottomInset + 8 }]}
+      style={[styles.button, { bottom: bottomOffset }]}
     >
       <Icon name="add" size={30} color="onAccent" />
     </Touchable>

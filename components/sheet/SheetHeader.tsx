@@ -8,6 +8,12 @@ import { useTheme } from '@/context/ThemeContext';
 /** Keeps the title larger than a field's label at 200%. */
 const MAX_TITLE_SCALE = 1.55;
 
+export function SheetTitle(props: TextProps) {
+  return (
+    <Text role="heading" variant="sheetTitle" maxFontSizeMultiplier={MAX_TITLE_SCALE} {...props} />
+  );
+}
+
 interface SheetHeaderProps {
   titleRef: TextProps['ref'];
   title: string;
@@ -23,15 +29,9 @@ export function SheetHeader({ titleRef, title, subtitle, onClose }: SheetHeaderP
       <View style={[styles.handle, { backgroundColor: colors.strongBorder }]} />
       <View style={styles.row}>
         <View style={styles.titles}>
-          <Text
-            ref={titleRef}
-            role="heading"
-            variant="sheetTitle"
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
-            numberOfLines={2}
-          >
+          <SheetTitle ref={titleRef} numberOfLines={2}>
             {title}
-          </Text>
+          </SheetTitle>
           {subtitle ? (
             <Text variant="secondary" isCompact numberOfLines={2}>
               {subtitle}

@@ -6,13 +6,13 @@ import {
   removeAllSheets,
   SheetEntryContext,
   useSheetStore,
-  useTopSheetId,
+  useHasOpenSheet,
 } from '@/hooks/sheetStore';
 
 /** Renders the open sheets above `children`, which screen readers then skip. */
 export function SheetHost({ children }: PropsWithChildren) {
   const sheets = useSheetStore((state) => state.sheets);
-  const hasOpenSheet = useTopSheetId() !== undefined;
+  const hasOpenSheet = useHasOpenSheet();
 
   useEffect(() => removeAllSheets, []);
 

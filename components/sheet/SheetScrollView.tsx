@@ -11,8 +11,8 @@ import {
 import { SIZES } from '@/constants/theme';
 import { getRevealingOffset } from '@/utils/scrolling';
 
-/** Receives the field that has the keyboard, or null once it has lost it. */
-export const FocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
+/** Scrolls to `field`, and again whenever the sheet shrinks, until it is called with null. */
+export const RevealFieldContext = createContext<((field: View | null) => void) | null>(null);
 
 interface SheetScrollViewProps extends PropsWithChildren {
   onContentHeightChange: (height: number) => void;
@@ -22,11 +22,11 @@ interface SheetScrollViewProps extends PropsWithChildren {
 export function SheetScrollView({ onContentHeightChange, children }: SheetScrollViewProps) {
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
-  const focusedFieldRef = useRef<View>(null);
+  const revealedFieldRef = useRef<View>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
 
   const revealField = useCallback((field: View | null) => {
-    focusedFieldRef.current = field;
+    revealedFieldRef.current = field;
     if (!field || !contentRef.current) {
       return;
     }
@@ -46,7 +46,7 @@ export function SheetScrollView({ onContentHeightChange, children }: SheetScroll
     const hasShrunk = nativeEvent.layout.height < viewportRef.current.height;
     viewportRef.current.height = nativeEvent.layout.height;
     if (hasShrunk) {
-      revealField(focusedFieldRef.current);
+      revealField(revealedFieldRef.current);
     }
   }
 
@@ -64,7 +64,7 @@ export function SheetScrollView({ onContentHeightChange, children }: SheetScroll
         style={styles.content}
         onLayout={(event) => onContentHeightChange(event.nativeEvent.layout.height)}
       >
-        <FocusedFieldContext value={revealField}>{children}</FocusedFieldContext>
+        <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
       </View>
     </BottomSheetScrollView>
   );

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, type Text as NativeText, View } from 'react-nat
 import { Button } from '@/components/common/Button';
 import { CoverableView } from '@/components/common/CoverableView';
 import { Text } from '@/components/common/Text';
+import { SheetTitle } from '@/components/sheet/SheetHeader';
 import { FIXED_COLORS, RADII } from '@/constants/theme';
 import { useDependencies } from '@/context/DependenciesContext';
 import { useTheme } from '@/context/ThemeContext';
@@ -26,11 +27,7 @@ function Dialog({
   useBackButton(dismissDialog);
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={[StyleSheet.absoluteFill, styles.backdrop]}
-      contentContainerStyle={styles.centered}
-    >
+    <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <View
         role="alertdialog"
         aria-modal
@@ -39,12 +36,12 @@ function Dialog({
         onLayout={() => systemUi.moveScreenReaderFocus(titleRef.current)}
         style={[styles.dialog, { backgroundColor: colors.card, borderColor: colors.border }]}
       >
-        <Text ref={titleRef} role="heading" variant="sheetTitle">
-          {title}
-        </Text>
-        <Text color="secondaryText" style={styles.message}>
-          {message}
-        </Text>
+        <ScrollView alwaysBounceVertical={false} persistentScrollbar style={styles.texts}>
+          <SheetTitle ref={titleRef}>{title}</SheetTitle>
+          <Text color="secondaryText" style={styles.message}>
+            {message}
+          </Text>
+        </ScrollView>
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}
@@ -56,7 +53,7 @@ function Dialog({
           onPress={dismissDialog}
         />
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
@@ -72,8 +69,13 @@ export function DialogHost({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: FIXED_COLORS.backdrop },
-  centered: { flexGrow: 1, paddingHorizontal: 28, paddingVertical: 60, justifyContent: 'center' },
-  dialog: { padding: 20, borderRadius: RADII.sheet, borderWidth: 1, gap: 8 },
-  message: { marginBottom: 10 },
+  backdrop: {
+    paddingHorizontal: 28,
+    paddingVertical: 60,
+    justifyContent: 'center',
+    backgroundColor: FIXED_COLORS.backdrop,
+  },
+  dialog: { flexShrink: 1, padding: 20, borderRadius: RADII.sheet, borderWidth: 1, gap: 8 },
+  texts: { flexGrow: 0 },
+  message: { marginTop: 8, marginBottom: 10 },
 });

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TAB_LIST_PROPS } from '@/constants/accessibility';
 import { RADII, SHADOWS, SIZES } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useBottomLayout } from '@/hooks/useBottomLayout';
@@ -32,7 +33,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         ]}
       />
       <View
-        role="tablist"
+        {...TAB_LIST_PROPS}
         style={[
           styles.bar,
           { bottom: bottomInset, backgroundColor: colors.card, borderColor: colors.border },

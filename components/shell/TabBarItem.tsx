@@ -6,6 +6,7 @@ import type { Action } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { TAB_ROLE } from '@/constants/accessibility';
 import { RADII } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import type { IconName } from '@/types/icons';
@@ -28,7 +29,7 @@ export function TabBarItem({ label, onPress, icon, isSelected, overdueCount }: T
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={
         overdueCount > 0

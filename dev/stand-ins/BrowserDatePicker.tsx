@@ -7,11 +7,9 @@ import { useCloseSheet } from '@/hooks/sheetStore';
 import type { DatePickerProps } from '@/types/dependencies';
 import {
   addDays,
-  addMonths,
   formatDate,
   formatTime,
   getMinuteOfDay,
-  getStartOfMonth,
   getStartOfWeek,
   isSameDay,
   setMinuteOfDay,
@@ -32,6 +30,10 @@ function padNumber(value: number): string {
   return String(value).padStart(2, '0');
 }
 
+function getStartOfMonth(date: Date, monthOffset = 0): Date {
+  return new Date(date.getFullYear(), date.getMonth() + monthOffset);
+}
+
 function MonthPicker({ value, onChange }: PartPickerProps) {
   const [month, setMonth] = useState(getStartOfMonth(value));
   const days = range(42).map((index) => addDays(getStartOfWeek(month), index));
@@ -42,20 +44,20 @@ function MonthPicker({ value, onChange }: PartPickerProps) {
         <IconButton
           label="Previous month"
           icon="chevron-back"
-          onPress={() => setMonth(addMonths(month, -1))}
+          onPress={() => setMonth(getStartOfMonth(month, -1))}
         />
-        <Text variant="cardTitle" style={styles.centered}>
+        <Text variant="cardTitle" isCompact style={styles.centered}>
           {formatDate(month, 'MMMM YYYY')}
         </Text>
         <IconButton
           label="Next month"
           icon="chevron-forward"
-          onPress={() => setMonth(addMonths(month, 1))}
+          onPress={() => setMonth(getStartOfMonth(month, 1))}
         />
       </View>
       <View style={styles.row}>
         {days.slice(0, 7).map((day) => (
-          <Text key={day.getDay()} variant="caption" style={styles.centered}>
+          <Text key={day.getDay()} variant="caption" isCompact style={styles.centered}>
             {formatDate(day, 'ddd')}
           </Text>
         ))}

@@ -39,6 +39,7 @@ export function PickerGrid({
             <Text
               variant={cell.isMuted ? 'body' : 'bodyStrong'}
               color={cell.isSelected ? 'onAccent' : unselectedColor}
+              isCompact
             >
               {cell.text}
             </Text>

@@ -8,6 +8,7 @@ import type { Phone } from '../support/Phone';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', '..', 'screenshots');
 const MAX_CAPTURE_ATTEMPTS = 6;
+const IDLE_FRAME_COUNT = 6;
 
 const SMALL_PHONE = { width: 320, height: 568 };
 const STANDARD_PHONE = { width: 390, height: 844 };
@@ -20,8 +21,20 @@ const VARIANTS = [
   { colorScheme: 'light', viewport: STANDARD_PHONE },
 ] as const;
 
-/** Repeats until two captures are equal, so that layout and images have settled. */
+/** Runs in the page. A resize starts a chain of `onLayout` renders, each a frame or more apart. */
+async function waitForIdleDom(idleFrameCount: number): Promise<void> {
+  let remainingFrameCount = idleFrameCount;
+  const observer = new MutationObserver(() => (remainingFrameCount = idleFrameCount));
+  observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+  while (remainingFrameCount-- > 0) {
+    await new Promise(requestAnimationFrame);
+  }
+  observer.disconnect();
+}
+
+/** Repeats until two captures are equal, so that images have loaded. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
+  await page.evaluate(waitForIdleDom, IDLE_FRAME_COUNT);
   let screenshot = await page.screenshot();
   for (let attempt = 1; attempt < MAX_CAPTURE_ATTEMPTS; attempt++) {
     const previousScreenshot = screenshot;

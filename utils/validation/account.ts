@@ -14,11 +14,11 @@ import { emailSchema, phoneSchema, shortTextSchema } from './fields';
 
 const RESET_CODE_LENGTH = 8;
 
-export const accountEmailSchema = emailSchema.required(t('auth.errors.emailRequired'));
+const accountEmailSchema = emailSchema.required(t('auth.errors.emailRequired'));
 
-export const displayNameSchema = shortTextSchema.required(t('auth.errors.nameRequired'));
+const displayNameSchema = shortTextSchema.required(t('auth.errors.nameRequired'));
 
-export const currentPasswordSchema = string().required(t('auth.errors.passwordRequired'));
+const currentPasswordSchema = string().required(t('auth.errors.passwordRequired'));
 
 export const newPasswordSchema = string()
   .defined()

@@ -21,23 +21,23 @@ const PHONE_DIGITS = new RegExp(`^\\d{${MIN_PHONE_DIGITS},${MAX_PHONE_DIGITS}}$`
 const EMAIL_PATTERN = /^[^@]+@[^@]+\.[^@]+$/;
 
 /** Removes control and invisible characters and surrounding space. Line breaks are kept. */
-export function cleanText(text: string): string {
+function cleanText(text: string): string {
   return stripLow(text.replace(/[\t\u00A0]/g, ' '), true)
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(LONE_SURROGATES, '')
     .trim();
 }
 
-export function isValidPhone(phone: string): boolean {
+function isValidPhone(phone: string): boolean {
   return PHONE_DIGITS.test(phone.replace(PHONE_SYMBOLS, ''));
 }
 
-export function isValidEmail(email: string): boolean {
+function isValidEmail(email: string): boolean {
   return EMAIL_PATTERN.test(email);
 }
 
 /** Counts code points, as the server does. */
-export function countCharacters(text: string): number {
+function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 

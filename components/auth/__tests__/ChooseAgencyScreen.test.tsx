@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
 import { ADMIN_ID } from '@/testing/factories';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
 import { renderSignedOutApp } from '@/testing/renderApp';
@@ -33,7 +34,7 @@ describe('ChooseAgencyScreen', () => {
 
     await submitAgencyName('Test Lettings');
 
-    expect(await screen.findByRole('tab', { name: 'Diary' })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Diary' })).toBeOnTheScreen();
   });
 
   it('refuses an agency name of one character', async () => {
@@ -49,7 +50,7 @@ describe('ChooseAgencyScreen', () => {
 
     await submitInviteCode(' k7m p4x ');
 
-    await screen.findByRole('tab', { name: 'Diary' });
+    await screen.findByRole(TAB_ROLE, { name: 'Diary' });
     expect(server.requests[0].body).toEqual({ invite_code: 'K7MP4X' });
   });
 

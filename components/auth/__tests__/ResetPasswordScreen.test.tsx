@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
 import { ADMIN_ID } from '@/testing/factories';
 import { fillField, pressButton } from '@/testing/interactions';
 import { renderSignedOutApp } from '@/testing/renderApp';
@@ -27,7 +28,7 @@ describe('ResetPasswordScreen', () => {
 
     await submitCode('1234 5678');
 
-    expect(await screen.findByRole('tab', { name: 'Diary' })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Diary' })).toBeOnTheScreen();
   });
 
   it('shows a wrong code as a field error', async () => {

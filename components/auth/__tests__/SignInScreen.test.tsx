@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
 import { fillField, pressButton } from '@/testing/interactions';
 import { renderSignedOutApp } from '@/testing/renderApp';
 
@@ -15,7 +16,7 @@ describe('SignInScreen', () => {
 
     await submitCredentials('priya@example.com');
 
-    expect(await screen.findByRole('tab', { name: 'Diary', selected: true })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Diary', selected: true })).toBeOnTheScreen();
   });
 
   it('shows a toast for wrong credentials', async () => {
@@ -33,7 +34,7 @@ describe('SignInScreen', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByRole('tab', { name: 'Diary' })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Diary' })).toBeOnTheScreen();
   });
 
   it('shows a field error for a blank e-mail', async () => {

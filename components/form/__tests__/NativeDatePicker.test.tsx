@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { hasOpenSheet, openSheet } from '@/hooks/sheetStore';
+import { openSheet } from '@/hooks/sheetStore';
 import { pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
@@ -62,11 +62,11 @@ describe('NativeDatePicker', () => {
     expect(onSelect.mock.calls).toEqual([[new Date('2027-03-27T14:30:00Z')]]);
   });
 
-  it('leaves no open sheet when dismissed', async () => {
+  it('uncovers the screen when dismissed', async () => {
     await openPicker('date');
 
     await systemPicker.dismissPicker();
 
-    expect(hasOpenSheet()).toBe(false);
+    expect(screen.getByRole('button', { name: 'Quick add' })).toBeOnTheScreen();
   });
 });

@@ -44,6 +44,23 @@ describe('RecordFormSheet', () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 278, animated: false });
   });
 
+  it('scrolls to the first invalid field after a rejected save', async () => {
+    await startNewPerson();
+    await fillField('First name', '');
+    await fillField('E-mail', 'ann@mail');
+    await resizeSheet(300);
+    jest
+      .mocked(View.prototype.measureLayout)
+      .mockImplementation((_ancestor, onSuccess) => onSuccess(0, 900, 358, 70))
+      .mockImplementationOnce((_ancestor, onSuccess) => onSuccess(0, 400, 358, 70));
+
+    await pressButton('Save person');
+
+    await waitFor(() =>
+      expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 178, animated: false }),
+    );
+  });
+
   it('announces a rejected save to screen readers', async () => {
     await startNewPerson();
     await fillField('First name', '');
