@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gte, isNull, lt, ne, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, gte, isNull, lt, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Person, PersonRole } from '@/types/records';
 import { getLetterSortKey } from '@/utils/peopleIndex';
@@ -72,28 +72,22 @@ export function listPeople(
   range: PageRange,
 ): Promise<PersonSummary[]> {
   const [firstTerm = ''] = getSearchTerms(filter.searchText);
-  const matchesWordStart = sql`instr(${people.search_text}, ${` ${firstTerm}`}) > 0`;
-  const matches = reader
-    .select({
-      id: people.id,
-      position: sql`row_number() OVER (ORDER BY ${people.sort_key})`.as('position'),
-    })
-    .from(people)
-    .where(matchesFilter(filter))
-    .orderBy(people.sort_key)
-    .limit(Math.max(MAX_RANKED_MATCHES, range.offset + range.limit))
-    .as('matches');
+  // Matching and ranking read only the index, so the table is read for one page of people.
+  const matches = sql`
+    SELECT rowid AS row_id, instr(search_text, ${` ${firstTerm}`}) > 0 AS is_word_start,
+      row_number() OVER (ORDER BY sort_key) AS position
+    FROM people WHERE ${matchesFilter(filter)}
+    ORDER BY sort_key LIMIT ${Math.max(MAX_RANKED_MATCHES, range.offset + range.limit)}`;
+  const page = sql`
+    SELECT row_id, position, is_word_start AND position <= ${MAX_RANKED_MATCHES} AS is_preferred
+    FROM (${matches})
+    ORDER BY is_preferred DESC, position LIMIT ${range.limit} OFFSET ${range.offset}`;
 
   return reader
     .select(PERSON_SUMMARY_COLUMNS)
-    .from(matches)
-    .innerJoin(people, eq(people.id, matches.id))
-    .orderBy(
-      desc(sql`${matches.position} <= ${MAX_RANKED_MATCHES} AND ${matchesWordStart}`),
-      asc(matches.position),
-    )
-    .limit(range.limit)
-    .offset(range.offset);
+    .from(people)
+    .innerJoin(sql`(${page}) AS page`, sql`people.rowid = page.row_id`)
+    .orderBy(sql`page.is_preferred DESC, page.position`);
 }
 
 export interface LetterPage {

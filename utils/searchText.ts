@@ -19,7 +19,7 @@ export const NON_LETTER_SORT_PREFIX = '~';
 
 export type ContactMethodField = 'phones' | 'emails';
 
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return deburr(text).toLowerCase().replace(IGNORED_CHARACTERS, '');
 }
 
