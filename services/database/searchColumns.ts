@@ -12,6 +12,8 @@ interface SearchColumns {
   sort_key?: string;
 }
 
+export const SEARCH_COLUMN_NAMES = ['search_text', 'sort_key'];
+
 /** Text is normalised once, on write, so that SQLite alone can search and order it. */
 export const SEARCH_COLUMN_BUILDERS: {
   [Table in TableName]?: (record: LocalRecord<Table>) => SearchColumns;

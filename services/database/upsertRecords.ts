@@ -1,43 +1,16 @@
-import { getTableColumns, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
 import map from 'lodash/map';
-import memoize from 'lodash/memoize';
 
 import type { LocalRecord, TableName } from '@/types/records';
 
 import { isOneOf } from './conditions';
 import type { Transaction } from './database';
 import { refreshDealSearchText } from './dealSearchText';
-import { appointments, deals } from './schema';
+import { buildUpsertStatement, buildVersionUpdateStatement } from './recordStatements';
+import { appointments } from './schema';
 import { SEARCH_COLUMN_BUILDERS } from './searchColumns';
-import { SYNCED_TABLES } from './syncedTables';
 
-function buildColumnExpression(column: SQLiteColumn): string {
-  const jsonValue = `value ->> '$.${column.name}'`;
-  const isTimestamp = column.dataType === 'custom';
-  return isTimestamp ? `round(unixepoch(${jsonValue}, 'subsec') * 1000)` : jsonValue;
-}
-
-const getUpsertClauses = memoize((tableName: TableName) => {
-  const tableColumns: SQLiteColumn[] = Object.values(getTableColumns(SYNCED_TABLES[tableName]));
-  const columns = tableColumns.filter((column) => column !== deals.search_text);
-  const storedColumns = columns.map((column) => `"${column.name}"`).join();
-  const incomingColumns = columns.map((column) => `excluded."${column.name}"`).join();
-  return {
-    insert: sql.raw(
-      `INSERT INTO ${tableName} (${storedColumns}) SELECT ${columns.map(buildColumnExpression).join()}`,
-    ),
-    onConflict: sql.raw(`
-      ON CONFLICT (id) DO UPDATE SET (${storedColumns}) = (${incomingColumns})
-      WHERE ifnull(excluded.updated_at, 0) >= ifnull(updated_at, 0)
-        AND (${storedColumns}) IS NOT (${incomingColumns})`),
-  };
-});
-
-/**
- * Stores whole records. An older version never replaces a newer one; an equal version does.
- * SQLite unpacks one JSON parameter, which keeps the work per column off the JavaScript thread.
- */
+/** Stores whole records. An older version never replaces a newer one; an equal version does. */
 export async function upsertRecords<Table extends TableName>(
   transaction: Transaction,
   tableName: Table,
@@ -56,18 +29,34 @@ export async function upsertRecords<Table extends TableName>(
   await refreshDealSearchText(transaction, tableName, map(records, 'id'));
 }
 
+/**
+ * Has the result of `upsertRecords`, and is faster if most records differ only in their version.
+ * An update rewrites the index entries of every column that it sets, changed or not.
+ */
+export async function upsertConfirmedRecords<Table extends TableName>(
+  transaction: Transaction,
+  tableName: Table,
+  records: LocalRecord<Table>[],
+): Promise<void> {
+  const updatedRows = await transaction.values<[string]>(
+    buildVersionUpdateStatement(tableName, records),
+  );
+  const updatedIds = new Set(updatedRows.flat());
+  if (updatedIds.size > 0) {
+    transaction.markChanged(tableName);
+  }
+  const otherRecords = records.filter((record) => !updatedIds.has(record.id));
+  if (otherRecords.length > 0) {
+    await upsertRecords(transaction, tableName, otherRecords);
+  }
+}
+
 async function upsertRows(
   transaction: Transaction,
   tableName: TableName,
   rows: object[],
 ): Promise<void> {
-  const { insert, onConflict } = getUpsertClauses(tableName);
-  // `json_each` would render and parse a record's text again for each column that reads it.
-  const incomingRows = sql`
-    WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(rows)}))`;
-  // Without a WHERE clause, SQLite reads the ON of ON CONFLICT as a join constraint.
-  await transaction.run(sql`${incomingRows} ${insert} FROM incoming WHERE true ${onConflict}`);
-
+  await transaction.run(buildUpsertStatement(tableName, rows));
   const [[changedRowCount]] = await transaction.values<[number]>(sql`SELECT changes()`);
   if (changedRowCount > 0) {
     transaction.markChanged(tableName);

@@ -5,6 +5,8 @@ import pickBy from 'lodash/pickBy';
 import type { LocalRecord, TableName } from '@/types/records';
 import type { ChangePayload } from '@/types/sync';
 
+import { SEARCH_COLUMN_NAMES } from '../database/searchColumns';
+
 const UNWRITABLE_COLUMNS = [
   'id',
   'created_at',
@@ -12,8 +14,7 @@ const UNWRITABLE_COLUMNS = [
   'updated_at',
   'updated_by_id',
   'deleted_at',
-  'search_text',
-  'sort_key',
+  ...SEARCH_COLUMN_NAMES,
 ];
 
 const SERVER_SET_COLUMNS: { [Table in TableName]?: (keyof LocalRecord<Table>)[] } = {

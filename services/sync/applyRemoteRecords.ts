@@ -5,18 +5,20 @@ import { noteErasedPeople } from './erasure';
 import type { Reader, Transaction } from '../database/database';
 import { pendingChanges } from '../database/schema';
 import { SYNCED_TABLE_NAMES } from '../database/syncedTables';
-import { upsertRecords } from '../database/upsertRecords';
+import { upsertConfirmedRecords, upsertRecords } from '../database/upsertRecords';
 
-export interface ApplyOptions {
+interface ApplyOptions {
   /** The member whose colleagues' changes to return, or null to skip that comparison. */
   reportChangesFor: string | null;
+  /** Whether the copies answer this device's changes, so that most differ only in their version. */
+  isPushResult?: boolean;
 }
 
 /** The only way in which server copies enter the database. Unknown tables and fields are ignored. */
 export async function applyRemoteRecords(
   transaction: Transaction,
   incomingTables: RemoteTables,
-  { reportChangesFor }: ApplyOptions,
+  { reportChangesFor, isPushResult }: ApplyOptions,
 ): Promise<ColleagueChange[]> {
   await noteErasedPeople(transaction, incomingTables.people ?? []);
   const tables = await omitQueuedRecords(transaction, incomingTables);
@@ -24,10 +26,11 @@ export async function applyRemoteRecords(
     ? await findColleagueChanges(transaction, tables, reportChangesFor)
     : [];
 
+  const storeRecords = isPushResult ? upsertConfirmedRecords : upsertRecords;
   for (const tableName of SYNCED_TABLE_NAMES) {
     const records: RemoteRecord[] = tables[tableName] ?? [];
     if (records.length > 0) {
-      await upsertRecords<TableName>(transaction, tableName, records);
+      await storeRecords<TableName>(transaction, tableName, records);
     }
   }
   return colleagueChanges;

@@ -5,6 +5,7 @@ import type { ColleagueChange } from './colleagueChanges';
 import type { SyncContext } from './context';
 import { beginRestore, reconcileRestoredPage } from './restore';
 import { deleteUnconfirmedHistory } from './revertChanges';
+import { waitForBoth } from './waitForBoth';
 import { ApiError } from '../api/ApiError';
 import type { Transaction } from '../database/database';
 import type { DeviceState, FailedChange } from '../database/schema';
@@ -60,11 +61,8 @@ async function storePagesAndFetchNext(
   }
 
   const storing = storePages(context, pages).finally(() => (isStoring = false));
-  const fetching = fetchNextPages();
-  // If one fails, the other must end before the next sync starts.
-  await Promise.allSettled([storing, fetching]);
-  await storing;
-  return fetching;
+  const [, nextPages] = await waitForBoth(storing, fetchNextPages());
+  return nextPages;
 }
 
 async function fetchPage({ api }: SyncContext, cursor: string | null): Promise<SyncPage> {

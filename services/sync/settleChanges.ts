@@ -3,7 +3,7 @@ import map from 'lodash/map';
 import type { RemoteRecord } from '@/types/records';
 import type { ChangeResult } from '@/types/sync';
 
-import { type ApplyOptions, applyRemoteRecords } from './applyRemoteRecords';
+import { applyRemoteRecords } from './applyRemoteRecords';
 import type { SyncContext } from './context';
 import { discardErasedChanges } from './discardErasedChanges';
 import { insertFailedChanges } from './failedChanges';
@@ -11,13 +11,18 @@ import { deleteChangedRecords, revertChanges } from './revertChanges';
 import { isOneOf } from '../database/conditions';
 import type { Transaction } from '../database/database';
 import { type FailedChange, type PendingChange, pendingChanges } from '../database/schema';
+import { readDeviceState } from '../deviceState.service';
 
-/** Takes `changes` off the queue and stores the server's copies. `results` has the same order. */
+export interface SentChanges {
+  changes: PendingChange[];
+  /** In the order of `changes`. */
+  results: ChangeResult[];
+}
+
+/** Takes `changes` off the queue and stores the server's copies. */
 export async function settleChanges(
   context: SyncContext,
-  changes: PendingChange[],
-  results: ChangeResult[],
-  applyOptions: ApplyOptions,
+  { changes, results }: SentChanges,
 ): Promise<void> {
   const failures: FailedChange[] = [];
   const changesWithoutRecord: PendingChange[] = [];
@@ -38,7 +43,11 @@ export async function settleChanges(
   const settlement = await context.database.runTransaction(async (transaction) => {
     const keptFailures = await dequeueChanges(transaction, changes, failures);
     await deleteChangedRecords(transaction, changesWithoutRecord);
-    const colleagueChanges = await applyRemoteRecords(transaction, serverCopies, applyOptions);
+    const isFirstSync = (await readDeviceState(transaction)).last_synced_at === null;
+    const colleagueChanges = await applyRemoteRecords(transaction, serverCopies, {
+      reportChangesFor: isFirstSync ? null : context.memberId,
+      isPushResult: true,
+    });
     return { keptFailures, colleagueChanges };
   });
 

@@ -41,6 +41,15 @@ function refuseRequestsWithTitle(server, title, status) {
       : handleNormally(request);
 }
 
+/** Prevents the pull, which would also bring the server's copies. */
+function disconnectAfterNextPush(server) {
+  runBeforeNextResponse(server, 'POST /changes', () => (server.isReachable = false));
+}
+
+function buildFullBatch(...steps) {
+  return buildGroup(...steps, ...times(500 - steps.length, () => buildTaskInsert('Task')));
+}
+
 async function runSyncs(device, syncCount) {
   for (let index = 0; index < syncCount; index++) {
     await device.runSync();
@@ -64,6 +73,33 @@ describe('applied changes', () => {
     ]);
     expect(await listFailedChanges(reader)).toEqual([]);
     expect(await listQueuedChanges(reader)).toEqual([]);
+  });
+
+  it('gives an applied edit the version of the server copy', async () => {
+    const { server, reader, runWrite, runSync } = await createDevice();
+    await runWrite(buildUpdate('people', person.id, { notes: 'After 4 pm only' }));
+    disconnectAfterNextPush(server);
+
+    await runSync();
+
+    const [{ updated_at: serverVersion }] = server.store.listRecords('people');
+    expect(await findRecord(reader, 'people', person.id)).toMatchObject({
+      updated_at: serverVersion,
+    });
+  });
+
+  it('stores a value that the server changed in an applied edit', async () => {
+    const { server, reader, runWrite, runSync } = await createDevice();
+    await runWrite(buildUpdate('people', person.id, { postcode: 'ba1 5lp' }));
+    server.interceptOnce('POST /changes', (request, handleNormally) => {
+      request.body.changes[0].payload.postcode = 'BA1 5LP';
+      return handleNormally(request);
+    });
+    disconnectAfterNextPush(server);
+
+    await runSync();
+
+    expect(await findRecord(reader, 'people', person.id)).toMatchObject({ postcode: 'BA1 5LP' });
   });
 
   it('applies two offline edits of one price without a conflict', async () => {
@@ -241,6 +277,28 @@ describe('batches', () => {
     await runSync();
 
     expect(listBatchSizes(server)).toEqual([499, 3]);
+  });
+
+  it('keeps only the second batch queued when its request fails', async () => {
+    const { server, reader, runWrite, runSync } = await createDevice();
+    await runWrite(buildFullBatch());
+    await runWrite(buildTaskInsert('Collect keys'));
+    disconnectAfterNextPush(server);
+
+    await runSync();
+
+    expect(await listQueuedChanges(reader)).toMatchObject([{ payload: { title: 'Collect keys' } }]);
+  });
+
+  it('keeps the local value of a record whose later edit is in the second batch', async () => {
+    const { server, reader, runWrite, runSync } = await createDevice();
+    await runWrite(buildFullBatch(buildUpdate('people', person.id, { notes: 'First' })));
+    await runWrite(buildUpdate('people', person.id, { notes: 'Second' }));
+    disconnectAfterNextPush(server);
+
+    await runSync();
+
+    expect(await findRecord(reader, 'people', person.id)).toMatchObject({ notes: 'Second' });
   });
 
   it('ends a batch at 250,000 characters', async () => {
