@@ -21,6 +21,14 @@ from fanlight.services.realtime.listener import run_listener
 
 API_TITLE = "Fanlight"
 API_VERSION = "1.0.0"
+GARBAGE_COLLECTION_THRESHOLD = 20_000
+
+
+def tune_garbage_collector() -> None:
+    # A full collection would otherwise pause the worker to scan every imported module.
+    gc.freeze()
+    # The default, 700 new objects, starts dozens of collections during one batch of changes.
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
 
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
@@ -37,8 +45,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
         )
         scheduler = create_scheduler(session_factory, gateways)
         scheduler.start()
-        # A full collection would otherwise pause the worker to scan every imported module.
-        gc.freeze()
+        tune_garbage_collector()
         yield
         scheduler.shutdown()
         listener.cancel()

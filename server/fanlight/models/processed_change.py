@@ -11,7 +11,8 @@ class ProcessedChange(SQLModel, table=True):
 
     __tablename__ = "processed_changes"
 
-    agency_id: UUID = Field(primary_key=True, foreign_key="agencies.id")
+    # A foreign key would double the insert time. The writer holds the lock on the agency's row.
+    agency_id: UUID = Field(primary_key=True)
     id: UUID = Field(primary_key=True)
     status: ChangeStatus = Field(sa_type=create_enum_type(ChangeStatus))
     error_code: str | None = None

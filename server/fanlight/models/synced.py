@@ -8,6 +8,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
+from pydantic import BaseModel
 from sqlalchemy import ForeignKeyConstraint, Index, PrimaryKeyConstraint
 from sqlalchemy.schema import SchemaItem
 from sqlmodel import Field, SQLModel
@@ -29,11 +30,12 @@ class TableName(StrEnum):
     OFFERS = "offers"
 
 
-class SyncedFields(SQLModel, json_schema_serialization_defaults_required=True):
+# `SQLModel` joins in `SyncedRecord`, because its constructor doubles the time to validate a change.
+class SyncedFields(BaseModel):
     deleted: bool = False
 
 
-class SyncedRecord(SyncedFields):
+class SyncedRecord(SyncedFields, SQLModel):
     agency_id: UUID = Field(foreign_key="agencies.id")
     id: UUID
     created_at: datetime

@@ -3,12 +3,12 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Header, Query, Response
-from pydantic_core import to_json
 
 from fanlight.limits import DEFAULT_PAGE_ROWS, MAX_PAGE_ROWS
 from fanlight.models.field_types import Timestamp
 from fanlight.models.sync import ChangesRequest, ChangesResponse, ChangeStatus, SyncPage
-from fanlight.routers.dependencies import CurrentMember, DatabaseSession
+from fanlight.routers.dependencies import CurrentCaller, CurrentMember, DatabaseSession
+from fanlight.services.rows import encode_json
 from fanlight.services.sync.preconditions import (
     MIN_PROTOCOL_VERSION,
     check_database_epoch,
@@ -42,13 +42,14 @@ async def get_sync_page(
 async def post_changes(
     body: ChangesRequest,
     session: DatabaseSession,
+    caller: CurrentCaller,
     member: CurrentMember,
     protocol_version: ProtocolVersion = MIN_PROTOCOL_VERSION,
     database_epoch: DatabaseEpoch = None,
 ) -> Response:
     check_protocol_version(protocol_version)
     if database_epoch:
-        await check_database_epoch(session, database_epoch=database_epoch)
+        check_database_epoch(database_epoch, current_epoch=caller.database_epoch)
     results = await process_changes(
         session,
         agency_id=member.agency_id,
@@ -60,7 +61,7 @@ async def post_changes(
 
     has_conflict = any(result["status"] is ChangeStatus.CONFLICT for result in results)
     return Response(
-        to_json({"results": results}),
+        encode_json({"results": results}),
         status_code=HTTPStatus.CONFLICT if has_conflict else HTTPStatus.OK,
         media_type="application/json",
     )

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, ScalarSelect
+from sqlalchemy import ColumnElement, ScalarSelect, bindparam
 from sqlalchemy.orm import Mapped
 from sqlmodel import and_, col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -30,12 +30,22 @@ AUTH_SESSION_LIFETIME = timedelta(days=30)
 # `last_seen_at` is written at most this often, so that most requests need no extra commit.
 RENEWAL_INTERVAL = timedelta(seconds=10)
 
+# Every request runs this statement, and building it takes as long as running it.
+CALLER_STATEMENT = (
+    select(AuthSession, Account, Member, select(DatabaseState.epoch).scalar_subquery())
+    # The rows of a deleted account are revoked, so `check_auth_session` refuses them.
+    .outerjoin(Account, col(Account.id) == AuthSession.account_id)
+    .outerjoin(Member, and_(Member.id == Account.id, Member.agency_id == Account.agency_id))
+    .where(col(AuthSession.id) == bindparam("auth_session_id"))
+)
+
 
 @dataclass(frozen=True)
 class Caller:
     auth_session: AuthSession
     account: Account
     member: Member | None
+    database_epoch: UUID
 
     def require_member(self) -> Member:
         if self.member is None:
@@ -78,15 +88,8 @@ async def verify_token(session: AsyncSession, *, token: str, jwt_secret: str) ->
 
 
 async def load_caller(session: AsyncSession, *, auth_session_id: UUID) -> Caller:
-    is_current_member = and_(Member.id == Account.id, Member.agency_id == Account.agency_id)
-    statement = (
-        select(AuthSession, Account, Member)
-        # The rows of a deleted account are revoked, so `check_auth_session` refuses them.
-        .outerjoin(Account, col(Account.id) == AuthSession.account_id)
-        .outerjoin(Member, is_current_member)
-        .where(AuthSession.id == auth_session_id)
-    )
-    row = (await session.exec(statement)).first()
+    result = await session.exec(CALLER_STATEMENT, params={"auth_session_id": auth_session_id})
+    row = result.first()
     if row is None:
         raise InvalidTokenError(f"auth_session_id={auth_session_id} does not exist")
     caller = Caller(*row)

@@ -5,13 +5,18 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from pydantic_core import to_json
+import orjson
 from sqlalchemy import Table, TextClause, TextualSelect, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanlight.models import metadata
 
 Row = dict[str, Any]
+
+
+def encode_json(value: object) -> bytes:
+    """orjson encodes rows with UUIDs, enums and timestamps five times faster than pydantic."""
+    return orjson.dumps(value, option=orjson.OPT_UTC_Z)
 
 
 def get_table(table_name: str) -> Table:
@@ -25,9 +30,9 @@ def build_select_statement(table_name: str, id_column: str) -> TextualSelect:
     # `OFFSET 0` forces one index lookup per id. With `= ANY(:ids)`, PostgreSQL scans all of the
     # agency's rows whenever its statistics predate the agency's growth.
     return text(f"""
-        SELECT found.* FROM unnest(CAST(:ids AS uuid[])) AS requested_id, LATERAL (
+        SELECT found.* FROM json_array_elements_text(CAST(:ids AS json)) AS requested_id, LATERAL (
             SELECT {column_list} FROM {table_name}
-            WHERE agency_id = :agency_id AND {id_column} = requested_id OFFSET 0
+            WHERE agency_id = :agency_id AND {id_column} = CAST(requested_id AS uuid) OFFSET 0
         ) AS found
     """).columns(*columns)
 
@@ -46,9 +51,9 @@ async def select_rows(
     connection = await session.connection()
     result = await connection.execute(
         build_select_statement(table_name, id_column),
-        {"agency_id": agency_id, "ids": list(set(ids))},
+        {"agency_id": agency_id, "ids": encode_json(list(set(ids))).decode()},
     )
-    # SQLAlchemy's names are a subclass of `str`, which makes dictionaries and `to_json` slower.
+    # SQLAlchemy's names are a subclass of `str`, which orjson refuses as a key.
     columns = tuple(map(str, result.keys()))
     return [dict(zip(columns, values, strict=True)) for values in result.all()]
 
@@ -81,5 +86,6 @@ async def upsert_rows(
     if rows:
         connection = await session.connection()
         await connection.execute(
-            build_upsert_statement(table_name, preserved_columns), {"rows": to_json(rows).decode()}
+            build_upsert_statement(table_name, preserved_columns),
+            {"rows": encode_json(rows).decode()},
         )

@@ -152,10 +152,6 @@ def upgrade() -> None:
         ),
         sa.Column("error_code", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("error_detail", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["agency_id"],
-            ["agencies.id"],
-        ),
         sa.PrimaryKeyConstraint("agency_id", "id"),
     )
     op.create_table(

@@ -57,7 +57,7 @@ def parse_row(source: ImportSource, row: SheetRow, read_fields: ReadFields) -> P
     fields = read_fields(reader)
     # A stored record that fails the sync rules could never be edited.
     try:
-        validated = SYNCED_TABLES[TableName(source.table)].fields_adapter.validate_python(fields)
+        validated = SYNCED_TABLES[TableName(source.table)].fields_model.model_validate(fields)
     except ValidationError:
         raise UnusableRowError(SkipCode.MALFORMED_ROW) from None
     return ParsedRow(row.number, fields | vars(validated), reader.warnings)

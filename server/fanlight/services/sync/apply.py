@@ -71,7 +71,7 @@ def merge_payload(batch: ChangeBatch, change: Change, previous_row: Row | None) 
 
     defaults = previous_row or {"assignee_id": batch.author_id, "owner_id": batch.author_id}
     try:
-        fields = table.fields_adapter.validate_python(defaults | payload)
+        fields = table.fields_model.model_validate(defaults | payload)
     except ValidationError as error:
         raise InvalidInputError(describe_validation_errors(error.errors())) from None
     return (previous_row or {}) | vars(fields)

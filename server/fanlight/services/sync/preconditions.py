@@ -2,11 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import select
-from sqlmodel.ext.asyncio.session import AsyncSession
-
 from fanlight.errors import AppUpdateRequiredError, DatabaseRestoredError
-from fanlight.models.database_state import DatabaseState
 
 # `services/api/protocol.ts` holds the version that the current app sends.
 MIN_PROTOCOL_VERSION = 1
@@ -19,8 +15,7 @@ def check_protocol_version(protocol_version: int) -> None:
         )
 
 
-async def check_database_epoch(session: AsyncSession, *, database_epoch: UUID) -> None:
+def check_database_epoch(database_epoch: UUID, *, current_epoch: UUID) -> None:
     """A change's result would overwrite the device's copy of work that the backup lacks."""
-    current_epoch = (await session.exec(select(DatabaseState.epoch))).one()
     if database_epoch != current_epoch:
         raise DatabaseRestoredError(f"database_epoch={database_epoch} is not {current_epoch}")

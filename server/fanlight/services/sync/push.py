@@ -169,4 +169,5 @@ def find_public_record(batch: ChangeBatch, change: SubmittedChange) -> Row | Non
     row = batch.find_row(change.table, change.record_id)
     if row is None:
         return None
-    return {column: row.get(column) for column in SYNCED_TABLES[change.table].public_columns}
+    columns = SYNCED_TABLES[change.table].public_columns
+    return dict(zip(columns, map(row.get, columns), strict=True))

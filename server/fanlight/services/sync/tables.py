@@ -3,8 +3,6 @@
 from dataclasses import dataclass
 from functools import cached_property
 
-from pydantic import TypeAdapter
-
 from fanlight.models.activity import ActivityFields, ActivityRecord
 from fanlight.models.appointment import AppointmentFields, AppointmentRecord
 from fanlight.models.deal import DealFields, DealRecord
@@ -35,11 +33,6 @@ class SyncedTable:
     history_table: TableName | None = None
     # Columns that other routes write without the agency lock, so a loaded value can be stale.
     unlocked_columns: tuple[str, ...] = ()
-
-    @cached_property
-    def fields_adapter(self) -> TypeAdapter[SyncedFields]:
-        """Validates like `fields_model.model_validate`, without SQLModel's per-call overhead."""
-        return TypeAdapter(self.fields_model)
 
     @cached_property
     def public_columns(self) -> tuple[str, ...]:
