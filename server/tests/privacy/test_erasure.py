@@ -37,6 +37,17 @@ async def test_next_sync_brings_the_blanked_person(admin_client, person):
     assert erased_person["erased_at"] is not None
 
 
+async def test_imported_owner_details_leave_the_notes_of_an_owned_property(admin_client, person):
+    fields = {"address_line": "2 Mill Road", "postcode": "BA1 1AA", "owner_person_id": person["id"]}
+    notes = "Damp cellar\n[Personal] Vendor Tel: 07700 900999\nEPC: D"
+    home = await admin_client.insert_record("properties", {**fields, "notes": notes})
+
+    await erase_person(admin_client, person)
+
+    erased_home = await get_record(admin_client, "properties", home["id"])
+    assert erased_home["notes"] == "Damp cellar\nEPC: D"
+
+
 @pytest.mark.usefixtures("records")
 async def test_no_text_about_the_person_remains(admin_client, person):
     await erase_person(admin_client, person)

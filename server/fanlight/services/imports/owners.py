@@ -11,7 +11,7 @@ from fanlight.services.imports.duplicates import build_contact_keys, build_name_
 from fanlight.services.imports.errors import UnusableValueError
 from fanlight.services.imports.names import parse_full_name
 from fanlight.services.imports.phones import parse_phone, split_phones
-from fanlight.services.imports.row_reader import Cell, RowReader
+from fanlight.services.imports.row_reader import OWNER_FIELDS, Cell, RowReader
 from fanlight.services.imports.values import parse_email, split_emails
 from fanlight.services.rows import Row
 
@@ -45,9 +45,7 @@ class OwnerIndex:
 
 
 def read_owner_id(reader: RowReader, index: OwnerIndex) -> UUID | None:
-    cells = reader.list_cells(
-        ImportField.OWNER_NAME, ImportField.OWNER_EMAILS, ImportField.OWNER_PHONES
-    )
+    cells = reader.list_cells(*OWNER_FIELDS)
     if not cells:
         return None
     name_keys = list_name_keys(reader.list_cells(ImportField.OWNER_NAME))

@@ -13,9 +13,11 @@ from fanlight.services.imports.dates import parse_timestamp
 from fanlight.services.imports.errors import UnusableValueError
 from fanlight.services.imports.sheets import SheetRow
 from fanlight.services.imports.source import ImportSource
+from fanlight.services.privacy.owner_notes import mark_owner_lines
 
 Value = TypeVar("Value")
 
+OWNER_FIELDS = (ImportField.OWNER_NAME, ImportField.OWNER_EMAILS, ImportField.OWNER_PHONES)
 TRAILING_HOUSE_NUMBER = re.compile(r"(?:^|, )[0-9]\S*$")
 # Outlook writes these values, under these headings, wherever nothing was entered.
 OUTLOOK_PLACEHOLDERS = {
@@ -118,7 +120,10 @@ class RowReader:
 
     def keep_in_notes(self, cell: Cell) -> None:
         heading = cell.column.heading.removesuffix(":")
-        self._note_cells.append(Cell(cell.column, f"{heading}: {cell.text}") if heading else cell)
+        note = f"{heading}: {cell.text}" if heading else cell.text
+        if cell.column.field in OWNER_FIELDS:
+            note = mark_owner_lines(note)
+        self._note_cells.append(Cell(cell.column, note))
 
     def reject_cell(self, cell: Cell, code: WarningCode) -> None:
         self.keep_in_notes(cell)

@@ -11,6 +11,7 @@ from fanlight.models.property import Property
 from fanlight.models.synced import TableName
 from fanlight.services.members import lock_agency_as_admin
 from fanlight.services.privacy.erased_values import ERASED_VALUES
+from fanlight.services.privacy.owner_notes import remove_owner_lines
 from fanlight.services.privacy.person_records import load_person_records
 from fanlight.services.server_writes import update_rows
 
@@ -22,6 +23,9 @@ async def erase_person(
     await lock_agency_as_admin(session, agency_id=agency_id, admin_id=author_id)
     records = await load_person_records(session, agency_id=agency_id, person_id=person_id)
     await check_no_open_deal(session, agency_id=agency_id, person_id=person_id)
+
+    for owned_property in records[TableName.PROPERTIES]:
+        owned_property["notes"] = remove_owner_lines(owned_property["notes"])
 
     [person] = records[TableName.PEOPLE]
     erased_at: datetime = person["erased_at"] or get_current_time()
