@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 
@@ -40,7 +39,6 @@ export function showToast(content: ToastContent): void {
   const defaultDurationMs = content.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
   const durationMs = content.durationMs ?? defaultDurationMs;
   useToastStore.setState({ content: { ...content, durationMs } });
-  AccessibilityInfo.announceForAccessibility(`${content.message} ${content.detail ?? ''}`);
 }
 
 export function showErrorToast(error: unknown, onRetry?: () => void): void {

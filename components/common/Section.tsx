@@ -22,7 +22,7 @@ export function Section({ title, action, note, children }: SectionProps) {
           {title}
         </Text>
         {note ? (
-          <Text variant="label" color="secondaryText">
+          <Text variant="label" color="secondaryText" style={styles.note}>
             {note}
           </Text>
         ) : null}
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
   },
   // An action that does not fit moves below the title instead of narrowing it.
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
+  note: { flexShrink: 1, paddingVertical: 6 },
   action: { alignItems: 'flex-end', marginVertical: -3 },
   content: { gap: SIZES.cardGap },
 });

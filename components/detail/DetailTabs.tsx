@@ -5,6 +5,9 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { TAB_LIST_PROPS, TAB_ROLE } from '@/constants/accessibility';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+
+const LABEL_INSET = 16;
 
 interface DetailTabsProps<Value> {
   options: Option<Value>[];
@@ -18,10 +21,18 @@ export function DetailTabs<Value extends string>({
   onChange,
 }: DetailTabsProps<Value>) {
   const { colors } = useTheme();
+  const padding = useIsNarrowScreen() ? 6 : 12;
   return (
     <View
       {...TAB_LIST_PROPS}
-      style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border }]}
+      style={[
+        styles.bar,
+        {
+          paddingLeft: LABEL_INSET - padding,
+          backgroundColor: colors.card,
+          borderColor: colors.border,
+        },
+      ]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -32,7 +43,7 @@ export function DetailTabs<Value extends string>({
             aria-selected={isSelected}
             feedback="fade"
             onPress={() => onChange(option.value)}
-            style={styles.tab}
+            style={[styles.tab, { paddingHorizontal: padding }]}
           >
             <Text
               variant="bodyStrong"
@@ -43,7 +54,12 @@ export function DetailTabs<Value extends string>({
               {option.label}
             </Text>
             {isSelected && (
-              <View style={[styles.underline, { backgroundColor: colors.accentText }]} />
+              <View
+                style={[
+                  styles.underline,
+                  { left: padding, right: padding, backgroundColor: colors.accentText },
+                ]}
+              />
             )}
           </Touchable>
         );
@@ -53,7 +69,7 @@ export function DetailTabs<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: 6, borderBottomWidth: 1, flexDirection: 'row' },
-  tab: { flexShrink: 1, minHeight: 46, paddingHorizontal: 12, justifyContent: 'center' },
-  underline: { position: 'absolute', left: 12, right: 12, bottom: 0, height: 3, borderRadius: 1.5 },
+  bar: { borderBottomWidth: 1, flexDirection: 'row' },
+  tab: { flexShrink: 1, minHeight: 46, justifyContent: 'center' },
+  underline: { position: 'absolute', bottom: 0, height: 3, borderRadius: 1.5 },
 });

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Option } from '@/components/common/Chip';
+import { ColumnGrid } from '@/components/common/ColumnGrid';
 import { TileButton } from '@/components/common/TileButton';
 import type { Emblem } from '@/constants/records';
 import { playSelectionHaptic } from '@/services/device/haptics';
@@ -25,21 +26,19 @@ export function TileField<Value>({ name, label, options }: TileFieldProps<Value>
 
   return (
     <Field label={label} error={error}>
-      <View role="radiogroup" aria-label={label} style={styles.row}>
-        {options.map(({ value, ...tileProps }) => (
-          <TileButton
-            key={tileProps.label}
-            {...tileProps}
-            isCompact
-            isSelected={value === selectedValue}
-            onPress={() => selectValue(value)}
-          />
-        ))}
+      <View role="radiogroup" aria-label={label}>
+        <ColumnGrid columnCount={options.length} minColumnWidth={72} gap={6}>
+          {options.map(({ value, ...tileProps }) => (
+            <TileButton
+              key={tileProps.label}
+              {...tileProps}
+              isCompact
+              isSelected={value === selectedValue}
+              onPress={() => selectValue(value)}
+            />
+          ))}
+        </ColumnGrid>
       </View>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
-});

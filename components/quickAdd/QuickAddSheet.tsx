@@ -1,10 +1,9 @@
-import chunk from 'lodash/chunk';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { NoteFormSheet } from '@/components/activity/NoteFormSheet';
 import { AppointmentFormSheet } from '@/components/appointments/AppointmentFormSheet';
+import { ColumnGrid } from '@/components/common/ColumnGrid';
 import { TileButton } from '@/components/common/TileButton';
 import { DealFormSheet } from '@/components/deals/DealFormSheet';
 import { PersonFormSheet } from '@/components/people/PersonFormSheet';
@@ -25,7 +24,6 @@ interface QuickAddChoice {
   Form: ComponentType<QuickAddSheetProps>;
 }
 
-const CHOICES_PER_ROW = 3;
 const CHOICES: QuickAddChoice[] = [
   { table: 'appointments', Form: AppointmentFormSheet },
   { table: 'tasks', Form: TaskFormSheet },
@@ -50,22 +48,16 @@ export function QuickAddSheet({ prefill }: QuickAddSheetProps) {
       title={source ? t('quickAdd.titleFor', { name: source.name }) : t('quickAdd.title')}
       subtitle={source && t(`quickAdd.linkedTo.${source.type}`)}
     >
-      {chunk(CHOICES, CHOICES_PER_ROW).map((choices, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
-          {choices.map((choice) => (
-            <TileButton
-              key={choice.table}
-              label={t(`records.table.${choice.table}`)}
-              {...TABLE_EMBLEMS[choice.table]}
-              onPress={() => openForm(choice)}
-            />
-          ))}
-        </View>
-      ))}
+      <ColumnGrid columnCount={3} minColumnWidth={100} gap={10}>
+        {CHOICES.map((choice) => (
+          <TileButton
+            key={choice.table}
+            label={t(`records.table.${choice.table}`)}
+            {...TABLE_EMBLEMS[choice.table]}
+            onPress={() => openForm(choice)}
+          />
+        ))}
+      </ColumnGrid>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 10 },
-});

@@ -71,9 +71,8 @@ export function Sheet({
   const { bottomInset } = useBottomLayout();
   const topInset = useSafeAreaInsets().top + TOP_GAP;
   const maxHeight = useSafeAreaFrame().height - topInset - useTopToastClearance();
-  const height = isFullHeight
-    ? maxHeight
-    : Math.min(Math.ceil(headerHeight + contentHeight + footerHeight + bottomInset), maxHeight);
+  const totalHeight = Math.ceil(headerHeight + contentHeight + footerHeight + bottomInset);
+  const height = isFullHeight ? maxHeight : Math.min(totalHeight, maxHeight);
   const snapPoints = useMemo(() => [height], [height]);
 
   const animatedIndex = useSharedValue(-1);
@@ -147,7 +146,10 @@ export function Sheet({
           <View
             style={[
               styles.footer,
-              { marginBottom: isKeyboardVisible ? FOOTER_PADDING : bottomInset },
+              {
+                marginBottom: isKeyboardVisible ? FOOTER_PADDING : bottomInset,
+                borderColor: totalHeight > maxHeight ? colors.border : colors.card,
+              },
             ]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
@@ -165,5 +167,10 @@ const styles = StyleSheet.create({
   backdrop: { backgroundColor: FIXED_COLORS.backdrop },
   sheet: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   header: { paddingHorizontal: SIZES.headerGutter, paddingBottom: 8, gap: 8 },
-  footer: { paddingHorizontal: SIZES.headerGutter, paddingTop: FOOTER_PADDING, gap: 8 },
+  footer: {
+    paddingHorizontal: SIZES.headerGutter,
+    paddingTop: FOOTER_PADDING,
+    borderTopWidth: 1,
+    gap: 8,
+  },
 });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastAnimationConfig, type ToastConfig } from 'react-native-toast-message';
 
 import { SIZES } from '@/constants/theme';
+import { useDependencies } from '@/context/DependenciesContext';
 import { useHasOpenSheet } from '@/hooks/sheetStore';
 import { clearToastContent, type ToastContent, useToastStore } from '@/hooks/toast';
 import { useBottomLayout } from '@/hooks/useBottomLayout';
@@ -56,6 +57,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Moves the toast as sheets open and close, so that it covers neither a form nor a header. */
 export function ToastHost() {
+  const { systemUi } = useDependencies();
   const { top } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const content = useToastStore((state) => state.content);
@@ -67,6 +69,12 @@ export function ToastHost() {
       Toast.show({ props: content, position, visibilityTime: content.durationMs });
     }
   }, [content, position]);
+
+  useEffect(() => {
+    if (content) {
+      systemUi.announceMessage(`${content.message} ${content.detail ?? ''}`.trim());
+    }
+  }, [content, systemUi]);
 
   useEffect(() => clearToastContent, []);
 
