@@ -9,7 +9,7 @@ export function useLastContactText(personId: string | null): string | null {
   const today = useToday();
   const { data: contactedAt } = useLocalQuery({
     key: ['activities', 'lastContact', personId],
-    tables: ['activities', 'appointments'],
+    tables: ['activities', 'appointments', 'viewing_feedback', 'pending_changes'],
     read: async (reader) => (personId === null ? null : findLastContactAt(reader, personId)),
   });
   return contactedAt ? formatLastContact(contactedAt, today) : null;

@@ -1,4 +1,4 @@
-import { and, eq, max } from 'drizzle-orm';
+import { and, eq, max, sql } from 'drizzle-orm';
 import compact from 'lodash/compact';
 
 import { t } from '@/locales';
@@ -12,6 +12,7 @@ import { findRecord, getRecord } from './database/queries';
 import { activities, appointmentPeople, appointments } from './database/schema';
 import { createFollowUpTask } from './followUps.service';
 import type { RecordWriter } from './records/RecordWriter';
+import { ATTENDANCE_TIME } from './timelineEvents';
 
 export interface CallLinks extends Pick<Activity, 'property_id' | 'deal_id'> {
   person_id: string;
@@ -91,7 +92,7 @@ export async function findLastContactAt(reader: Reader, personId: string): Promi
       ),
     );
   const [{ attendedAt }] = await reader
-    .select({ attendedAt: max(appointments.starts_at) })
+    .select({ attendedAt: sql`max(${ATTENDANCE_TIME})`.mapWith(appointments.starts_at) })
     .from(appointmentPeople)
     .innerJoin(appointments, eq(appointments.id, appointmentPeople.appointment_id))
     .where(

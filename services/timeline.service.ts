@@ -29,6 +29,7 @@ export const TIMELINE_TABLES: LocalTableName[] = [
   'offers',
   'people',
   'properties',
+  'pending_changes',
 ];
 
 function listEvents(reader: Reader, link: RecordLink, range: PageRange) {

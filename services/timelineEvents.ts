@@ -11,6 +11,25 @@ interface TimelineScope {
   feedback: SQL;
 }
 
+/**
+ * When an attended or no-show appointment took place. Its status can be set before `starts_at`, at
+ * a time that is not stored, but that is no later than its latest write or its first feedback.
+ */
+export const ATTENDANCE_TIME = sql`min(
+  appointments.starts_at,
+  coalesce(
+    (SELECT max(queued.created_at) FROM pending_changes AS queued
+      WHERE queued."table" = 'appointments' AND queued.record_id = appointments.id),
+    appointments.updated_at,
+    appointments.starts_at
+  ),
+  coalesce(
+    (SELECT min(feedback.created_at) FROM viewing_feedback AS feedback
+      WHERE feedback.appointment_id = appointments.id AND NOT feedback.deleted),
+    appointments.starts_at
+  )
+)`;
+
 function hasAttendee(personId: SQL | string): SQL {
   return sql`id IN (SELECT appointment_id FROM appointment_people WHERE person_id = ${personId})`;
 }
@@ -81,7 +100,7 @@ export function buildTimelineEventsQuery(link: RecordLink): SQL {
     WHERE ((${scope.activities}) OR deal_id IN (SELECT deal_id FROM scope_deals)) AND NOT deleted
     UNION ALL
     SELECT 'appointment', id,
-      iif(status IN ('attended', 'no_show'), starts_at, min(created_at, starts_at)),
+      iif(status IN ('attended', 'no_show'), ${ATTENDANCE_TIME}, min(created_at, starts_at)),
       iif(status IN ('attended', 'no_show'), assignee_id, created_by_id),
       person_ids ->> 0, property_id
     FROM appointments WHERE (${scope.appointments}) AND NOT deleted

@@ -114,7 +114,7 @@ function describeAppointment(
   };
 }
 
-function describeFeedback(feedback: ViewingFeedback): EntryDescription {
+function describeFeedback(feedback: ViewingFeedback, kind: PropertyKind): EntryDescription {
   const {
     interest,
     price_opinion: opinion,
@@ -128,8 +128,8 @@ function describeFeedback(feedback: ViewingFeedback): EntryDescription {
     body: comment && t('activity.timeline.comment', { text: comment }),
     footnote: compact([
       opinion &&
-        t('activity.timeline.priceOpinion', { opinion: t(`feedback.priceOpinion.${opinion}`) }),
-      note && t('activity.timeline.privateNote', { text: note }),
+        t(`feedback.priceSummary.${kind}`, { opinion: t(`feedback.priceOpinion.${opinion}`) }),
+      note && t('feedback.privateSummary', { note }),
     ]).join('\n'),
   };
 }
@@ -177,7 +177,7 @@ export function describeEntry(entry: TimelineEntry, today: Date): EntryDescripti
     case 'appointment':
       return describeAppointment(entry.record, propertyKind, today);
     case 'feedback':
-      return describeFeedback(entry.record);
+      return describeFeedback(entry.record, propertyKind);
     case 'offer':
       return describeOffer(entry.record, propertyKind);
     case 'offer_decision':

@@ -82,8 +82,16 @@ describe('findLastContactAt', () => {
     ['a no-show', { appointments: [{ ...viewing, status: 'no_show' }] }, null],
     ['a deleted viewing', { appointments: [{ ...viewing, deleted: true }] }, null],
   ])('reads %s', async (_name, tables, expectedTime) => {
+    setCurrentTime(DEFAULT_NOW);
     const { reader } = await createTestDevice({ tables });
 
     expect(await findLastContactAt(reader, person.id)).toBe(expectedTime);
+  });
+
+  it('does not read the future start of a viewing that was marked attended early', async () => {
+    setCurrentTime('2027-01-11T15:00:00Z');
+    const { reader } = await createTestDevice({ tables: { appointments: [viewing] } });
+
+    expect(await findLastContactAt(reader, person.id)).toContain('2027-01-11T15:00');
   });
 });

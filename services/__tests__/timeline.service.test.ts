@@ -1,3 +1,4 @@
+import { setCurrentTime } from '@/testing/clock';
 import { createTestDevice } from '@/testing/device';
 import {
   buildActivity,
@@ -107,6 +108,8 @@ async function readTitles(tables: RemoteTables, link: RecordLink, range = FIRST_
 }
 
 describe('listTimeline', () => {
+  beforeEach(() => setCurrentTime('2027-01-20T09:00:00Z'));
+
   const OFFER_TITLES = [
     'Moved from Offer to Accepted',
     'Offer of £612,000 accepted',
@@ -169,6 +172,60 @@ describe('listTimeline', () => {
       expect(formatEntrySubject(entry, link)).toBe(expectedSubject);
     },
   );
+
+  it.each([
+    ['2027-01-13T16:00:00Z', '2027-01-13T16:00'],
+    ['2027-01-14T10:35:00Z', '2027-01-14T10:00'],
+  ])('dates a viewing whose attendance was synced at %s as %s', async (syncedAt, expectedTime) => {
+    setCurrentTime(syncedAt);
+
+    const [entry] = await readTimeline({ appointments: [viewing] }, PROPERTY_LINK);
+
+    expect(entry.occurred_at).toContain(expectedTime);
+  });
+
+  it.each([
+    ['2027-01-13T16:00:00Z', '2027-01-13T16:00'],
+    ['2027-01-14T10:35:00Z', '2027-01-14T10:00'],
+  ])('dates a viewing marked attended offline at %s as %s', async (writtenAt, expectedTime) => {
+    setCurrentTime('2027-01-04T09:00:00Z');
+    const booked = buildAppointment({ property_id: property.id });
+    const { reader, runWrite } = await createTestDevice({ tables: { appointments: [booked] } });
+    setCurrentTime(writtenAt);
+
+    await runWrite((writer) => writer.updateRecord('appointments', booked, { status: 'attended' }));
+
+    const [entry] = await listTimeline(reader, PROPERTY_LINK, FIRST_PAGE);
+    expect(entry.occurred_at).toContain(expectedTime);
+  });
+
+  it('lists a viewing below feedback that was given before its start', async () => {
+    const feedback = buildViewingFeedback({
+      appointment_id: viewing.id,
+      property_id: property.id,
+      created_at: '2027-01-14T09:50:00.000Z',
+    });
+    const tables = { appointments: [viewing], viewing_feedback: [feedback] };
+
+    expect(await readTitles(tables, PROPERTY_LINK)).toEqual(['Feedback', 'Viewing']);
+  });
+
+  it('describes the opinion of a let as one of its rent', async () => {
+    const tables: RemoteTables = {
+      properties: [{ ...property, kind: 'let' }],
+      viewing_feedback: [
+        buildViewingFeedback({
+          appointment_id: viewing.id,
+          property_id: property.id,
+          price_opinion: 'too_high',
+        }),
+      ],
+    };
+
+    const [entry] = await readTimeline(tables, PROPERTY_LINK);
+
+    expect(describeEntry(entry, TODAY).footnote).toBe('Rent: Too high');
+  });
 
   it('lists an event whose person is not on the device yet', async () => {
     const entries = await readTimeline({ appointments: [viewing] }, PROPERTY_LINK);
