@@ -55,6 +55,19 @@ test('the grid opens at the current time and points to a late appointment', asyn
   await expect(phone.getControl('button', 'Meeting · 23:30–00:00')).toBeInViewport();
 });
 
+test('the grid returns to the current time when the app resumes hours later', async ({
+  admin,
+  openPhone,
+}) => {
+  const phone = await openPhone(admin, { now: NOW });
+  await expect(phone.getControl('button', 'Book 11:00, Thu 7 Jan')).toBeInViewport();
+
+  await phone.page.clock.setSystemTime(new Date('2027-01-07T15:45:00Z'));
+  await phone.returnToForeground();
+
+  await expect(phone.getControl('button', 'Book 16:00, Thu 7 Jan')).toBeInViewport();
+});
+
 test("a colleague's booking appears in Branch without a reload", async ({
   admin,
   colleague,

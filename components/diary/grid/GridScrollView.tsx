@@ -5,7 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useBottomLayout } from '@/hooks/useBottomLayout';
-import { getMinuteOfDay } from '@/utils/dates';
+import { useNow } from '@/hooks/useClock';
+import { countMinutesBetween, getMinuteOfDay } from '@/utils/dates';
 import type { DiaryColumn } from '@/utils/diaryColumns';
 import { getInitialTopMinute, getTopMinute } from '@/utils/diaryScroll';
 
@@ -15,6 +16,8 @@ import { FloatingButton } from '../FloatingButton';
 const TOP_PADDING = 18;
 /** The scroll position is rounded to this step, so that few scroll events cause a render. */
 const SCROLL_STEP_MINUTES = 10;
+/** A shorter time in the background, such as a call, keeps the scroll position. */
+const SCROLL_RESET_MINUTES = 15;
 
 interface GridScrollViewProps extends PropsWithChildren {
   days: Date[];
@@ -68,6 +71,16 @@ export function GridScrollView({ days, columns, includesToday, children }: GridS
       scrollToInitialTime();
     }
   }, [isMeasured, firstDayMs]);
+
+  // `now` does not advance in the background, so it jumps when the app resumes.
+  const now = useNow();
+  const previousNowRef = useRef(now);
+  useEffect(() => {
+    if (includesToday && countMinutesBetween(previousNowRef.current, now) >= SCROLL_RESET_MINUTES) {
+      scrollToInitialTime();
+    }
+    previousNowRef.current = now;
+  }, [includesToday, now]);
 
   return (
     <View style={styles.container}>
