@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { FIXED_COLORS, HEADER_HUES, RADII } from '@/constants/theme';
+import { FIXED_COLORS, HEADER_HUES, RADII, SIZES } from '@/constants/theme';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { playSelectionHaptic } from '@/services/device/haptics';
 import type { TaskCounts } from '@/services/tasks.service';
@@ -71,13 +71,17 @@ export function TaskTabs({ counts, selectedTab, onSelect }: TaskTabsProps) {
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', gap: 7 },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    minWidth: SIZES.touchTarget,
     paddingHorizontal: 9,
     paddingVertical: 8,
     borderRadius: RADII.input,
     backgroundColor: FIXED_COLORS.headerControl,
   },
-  narrowTile: { paddingHorizontal: 2, alignItems: 'center' },
+  // Equal widths would truncate the longest label.
+  narrowTile: { flexBasis: 'auto', paddingHorizontal: 2, alignItems: 'center' },
   selectedTile: { backgroundColor: FIXED_COLORS.headerText },
   warning: { color: HEADER_HUES.red.text },
   selectedWarning: { color: FIXED_COLORS.dangerFill },
