@@ -88,29 +88,27 @@ export function useLinkCandidatesQuery(filter: LinkCandidateFilter): PagedQuery<
   });
 }
 
-/** Each action offers Undo, and resolves to whether it was saved. */
+/** Each action offers Undo. */
 interface TaskActions {
-  toggleTask: (task: Task) => Promise<boolean>;
-  deleteTask: (task: Task) => Promise<boolean>;
+  toggleTask: (task: Task) => Promise<void>;
+  deleteTask: (task: Task) => Promise<void>;
 }
 
 export function useTaskActions(): TaskActions {
   const runWrite = useWrite();
   return {
     async toggleTask(task) {
-      const write = await runWrite((writer) => setTaskDone(writer, task, !task.done), {
+      await runWrite((writer) => setTaskDone(writer, task, !task.done), {
         message: task.done ? t('tasks.reopened') : t('tasks.completed'),
         canUndo: true,
       });
-      return write !== null;
     },
 
     async deleteTask(task) {
-      const write = await runWrite((writer) => writer.deleteRecord('tasks', task), {
-        message: t('common.recordDeleted', { name: t('records.table.tasks') }),
+      await runWrite((writer) => writer.deleteRecord('tasks', task), {
+        message: t('tasks.deleted'),
         canUndo: true,
       });
-      return write !== null;
     },
   };
 }

@@ -4,6 +4,7 @@ import { FollowUpField } from '@/components/form/FollowUpField';
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
 import { TextField } from '@/components/form/TextField';
 import { TileField } from '@/components/form/TileField';
+import { useDeleteActions } from '@/components/form/useDeleteActions';
 import { CALL_OUTCOME_EMBLEMS, CALL_OUTCOMES } from '@/constants/activities';
 import type { CallSubject } from '@/hooks/useContactActions';
 import { useRecordQuery } from '@/hooks/useLocalQuery';
@@ -11,8 +12,6 @@ import { logCall, updateCall } from '@/services/activities.service';
 import type { Activity } from '@/types/records';
 import { formatAddressLine, formatPersonName, joinDetails } from '@/utils/labels';
 import { callSchema } from '@/utils/validation/activity';
-
-import { useDeleteActivityActions } from './useDeleteActivityActions';
 
 interface CallFormSheetProps {
   subject: CallSubject;
@@ -29,7 +28,7 @@ export function CallFormSheet({ subject, call }: CallFormSheetProps) {
   };
   const person = useRecordQuery('people', links.person_id).data;
   const property = useRecordQuery('properties', links.property_id).data;
-  const deleteActions = useDeleteActivityActions(call, t('activity.call.deleted'));
+  const deleteActions = useDeleteActions('activities', call, t('activity.call.deleted'));
 
   return (
     <RecordFormSheet

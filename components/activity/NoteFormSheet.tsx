@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
 import { TextField } from '@/components/form/TextField';
+import { useDeleteActions } from '@/components/form/useDeleteActions';
 import { PersonField } from '@/components/people/PersonField';
 import { PropertyField } from '@/components/properties/PropertyField';
 import { saveNote } from '@/services/activities.service';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Activity } from '@/types/records';
 import { buildNoteValues, noteSchema } from '@/utils/validation/activity';
-
-import { useDeleteActivityActions } from './useDeleteActivityActions';
 
 interface NoteFormSheetProps {
   note?: Activity;
@@ -18,7 +17,7 @@ interface NoteFormSheetProps {
 
 export function NoteFormSheet({ note, prefill = {} }: NoteFormSheetProps) {
   const { t } = useTranslation();
-  const deleteActions = useDeleteActivityActions(note, t('activity.note.deleted'));
+  const deleteActions = useDeleteActions('activities', note, t('activity.note.deleted'));
   const isAboutDeal = note ? note.deal_id !== null : prefill.source?.type === 'deal';
 
   return (

@@ -8,10 +8,8 @@ import { FollowUpField } from '@/components/form/FollowUpField';
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
 import { TextField } from '@/components/form/TextField';
 import { TileField } from '@/components/form/TileField';
+import { useDeleteActions } from '@/components/form/useDeleteActions';
 import { INTEREST_EMBLEMS, INTEREST_LEVELS, PRICE_OPINIONS } from '@/constants/feedback';
-import { useCloseSheet } from '@/hooks/sheetStore';
-import { useRecordQuery } from '@/hooks/useLocalQuery';
-import { useWrite } from '@/hooks/useWrite';
 import { saveFeedback } from '@/services/feedback.service';
 import { createFollowUpTask } from '@/services/followUps.service';
 import type { PersonSummary } from '@/services/people.service';
@@ -32,10 +30,7 @@ interface FeedbackSheetProps {
 
 export function FeedbackSheet({ viewing, property, viewers, feedback }: FeedbackSheetProps) {
   const { t } = useTranslation();
-  const runWrite = useWrite();
-  const closeSheet = useCloseSheet();
-  // `feedback` never updates, and a delete that is based on an old version would conflict.
-  const currentFeedback = useRecordQuery('viewing_feedback', feedback?.id ?? null).data ?? feedback;
+  const deleteActions = useDeleteActions('viewing_feedback', feedback, t('feedback.form.deleted'));
   const kind = property?.kind ?? 'sale';
 
   async function saveValues(
@@ -55,13 +50,6 @@ export function FeedbackSheet({ viewing, property, viewers, feedback }: Feedback
     });
   }
 
-  async function deleteFeedback(record: ViewingFeedback): Promise<void> {
-    const toast = { message: t('feedback.form.deleted'), canUndo: true };
-    if (await runWrite((writer) => writer.deleteRecord('viewing_feedback', record), toast)) {
-      closeSheet();
-    }
-  }
-
   return (
     <RecordFormSheet
       table="viewing_feedback"
@@ -73,11 +61,7 @@ export function FeedbackSheet({ viewing, property, viewers, feedback }: Feedback
       )}
       submitLabel={t('feedback.form.save')}
       dismissLabel={feedback ? undefined : t('appointments.form.skip')}
-      secondaryActions={
-        currentFeedback && [
-          { label: t('common.delete'), onPress: () => deleteFeedback(currentFeedback) },
-        ]
-      }
+      secondaryActions={deleteActions}
       schema={feedbackSchema}
       buildValues={(record) => ({
         person_id: record?.person_id ?? viewers.at(0)?.id ?? null,

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { MemberField } from '@/components/form/MemberField';
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
 import { TextField } from '@/components/form/TextField';
+import { useDeleteActions } from '@/components/form/useDeleteActions';
 import { useAgencySession } from '@/context/SessionContext';
-import { useCloseSheet } from '@/hooks/sheetStore';
-import { useRecordQuery } from '@/hooks/useLocalQuery';
-import { useTaskActions } from '@/hooks/useTasks';
 import { saveTask, type TaskValues } from '@/services/tasks.service';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Task } from '@/types/records';
@@ -25,10 +23,7 @@ interface TaskFormSheetProps {
 export function TaskFormSheet({ task, prefill = {}, defaultTitle = '' }: TaskFormSheetProps) {
   const { t } = useTranslation();
   const { memberId } = useAgencySession();
-  const closeSheet = useCloseSheet();
-  const { deleteTask } = useTaskActions();
-  // `task` never updates, and a delete that is based on an old version would conflict.
-  const currentTask = useRecordQuery('tasks', task?.id ?? null).data ?? task;
+  const deleteActions = useDeleteActions('tasks', task, t('tasks.deleted'));
 
   function buildValues(record: Task | null): TaskValues {
     if (record) {
@@ -43,21 +38,13 @@ export function TaskFormSheet({ task, prefill = {}, defaultTitle = '' }: TaskFor
     };
   }
 
-  async function handleDelete(record: Task): Promise<void> {
-    if (await deleteTask(record)) {
-      closeSheet();
-    }
-  }
-
   return (
     <RecordFormSheet
       table="tasks"
       record={task ?? null}
       title={task ? t('tasks.form.editTitle') : t('tasks.form.newTitle')}
       submitLabel={t('tasks.form.save')}
-      secondaryActions={
-        currentTask && [{ label: t('common.delete'), onPress: () => handleDelete(currentTask) }]
-      }
+      secondaryActions={deleteActions}
       schema={taskSchema}
       buildValues={buildValues}
       saveValues={(writer, values, loaded) => saveTask(writer, loaded, values)}
