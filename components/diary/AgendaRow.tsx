@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { SIZES } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { DiaryAppointment } from '@/types/diary';
 import { formatTime } from '@/utils/dates';
@@ -22,20 +23,23 @@ interface AgendaRowProps {
 export function AgendaRow({ appointment, assigneeName, onOpen }: AgendaRowProps) {
   const { t } = useTranslation();
   const presentation = useAppointmentPresentation(appointment, assigneeName);
-  const { typeLabel, subjects, hue, isCancelled } = presentation;
+  const { typeLabel, timeRange, subjects, hue, isCancelled } = presentation;
   const [title, contact] = subjects;
   const isNarrow = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={styles.row}>
-      <View aria-hidden style={styles.times}>
-        <Text variant="bodyStrong" isCompact style={styles.time}>
-          {formatTime(appointment.starts_at)}
-        </Text>
-        <Text variant="caption" isCompact style={styles.time}>
-          {formatTime(appointment.ends_at)}
-        </Text>
-      </View>
+      {!hasLargeText && (
+        <View aria-hidden style={styles.times}>
+          <Text variant="bodyStrong" isCompact style={styles.time}>
+            {formatTime(appointment.starts_at)}
+          </Text>
+          <Text variant="caption" isCompact style={styles.time}>
+            {formatTime(appointment.ends_at)}
+          </Text>
+        </View>
+      )}
       <AppointmentSurface
         appointmentId={appointment.id}
         presentation={presentation}
@@ -43,6 +47,14 @@ export function AgendaRow({ appointment, assigneeName, onOpen }: AgendaRowProps)
         style={styles.surface}
       >
         <View style={styles.text}>
+          {hasLargeText && (
+            <View style={styles.heading}>
+              <Text variant="label" hue={hue}>
+                {timeRange}
+              </Text>
+              <StatusMarker presentation={presentation} />
+            </View>
+          )}
           <Text variant="bodyStrong" numberOfLines={2} style={isCancelled && styles.cancelled}>
             {title ?? typeLabel}
           </Text>
@@ -57,7 +69,7 @@ export function AgendaRow({ appointment, assigneeName, onOpen }: AgendaRowProps)
             </Text>
           ) : null}
         </View>
-        <StatusMarker presentation={presentation} isIconOnly={isNarrow} />
+        {!hasLargeText && <StatusMarker presentation={presentation} isIconOnly={isNarrow} />}
       </AppointmentSurface>
     </View>
   );
@@ -76,5 +88,11 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   text: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   cancelled: { textDecorationLine: 'line-through' },
 });

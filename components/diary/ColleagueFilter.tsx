@@ -55,7 +55,7 @@ export function ColleagueFilterBar({ colleagueId, onClear }: ColleagueFilterBarP
       <Text variant="bodyStrong" isCompact numberOfLines={1} style={styles.name}>
         {name}
       </Text>
-      <TextLink label={t('diary.showEveryone')} onPress={onClear} />
+      <TextLink label={t('diary.showEveryone')} isCompact onPress={onClear} />
     </View>
   );
 }

@@ -12,7 +12,7 @@ export function DiaryEmptyState() {
   const title = t('diary.emptyTitle');
 
   return isNarrow ? (
-    <Text role="heading" variant="bodyStrong" style={styles.title}>
+    <Text role="heading" variant="bodyStrong" isCompact style={styles.title}>
       {title}
     </Text>
   ) : (

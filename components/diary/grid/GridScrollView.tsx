@@ -70,7 +70,7 @@ export function GridScrollView({ days, columns, includesToday, children }: GridS
     if (isMeasured) {
       scrollToInitialTime();
     }
-  }, [isMeasured, firstDayMs]);
+  }, [isMeasured, firstDayMs, minuteHeight]);
 
   // `now` does not advance in the background, so it jumps when the app resumes.
   const now = useNow();

@@ -8,7 +8,7 @@ import { TimeGrid } from './TimeGrid';
 export function GridView({ selection }: { selection: DiarySelection }) {
   const query = useDiaryPeriodQuery(selection.filter);
   return (
-    <QueryResult query={query}>
+    <QueryResult query={query} isFullScreen>
       {(period) => <TimeGrid period={period} selection={selection} />}
     </QueryResult>
   );

@@ -12,6 +12,7 @@ import { useBottomLayout } from '@/hooks/useBottomLayout';
 import { useToday } from '@/hooks/useClock';
 import { useAgendaQuery, useAppointmentCount, useDayCounts } from '@/hooks/useDiary';
 import type { DiarySelection } from '@/hooks/useDiarySelection';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useMemberNames } from '@/hooks/useMembers';
 import { formatDate, isSameDay } from '@/utils/dates';
 import { type AgendaItem, buildAgendaItems } from '@/utils/diaryAgenda';
@@ -24,6 +25,7 @@ export function Agenda({ selection }: { selection: DiarySelection }) {
   const { filter, selectedDay, selectDay } = selection;
   const { t } = useTranslation();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const getMemberName = useMemberNames();
   const { aboveBarOffset, tabContentPadding } = useBottomLayout();
 
@@ -40,10 +42,11 @@ export function Agenda({ selection }: { selection: DiarySelection }) {
     }
     const day = days[item.dayIndex];
     const dayLabel = formatDate(day, 'dddd D');
+    const countText = t('diary.appointmentCount', { count: dayCounts[item.dayIndex] });
     return (
       <Section
         title={isSameDay(day, today) ? t('diary.todayHeading', { day: dayLabel }) : dayLabel}
-        note={t('diary.appointmentCount', { count: dayCounts[item.dayIndex] })}
+        note={hasLargeText && dayCounts[item.dayIndex] > 0 ? undefined : countText}
       />
     );
   }
@@ -51,12 +54,13 @@ export function Agenda({ selection }: { selection: DiarySelection }) {
   const earlierLink = (
     <TextLink
       label={t('diary.earlierThisWeek', { count: earlierCount })}
+      isCompact
       onPress={() => selectDay(filter.days[0])}
     />
   );
 
   return (
-    <QueryResult query={query}>
+    <QueryResult query={query} isFullScreen>
       {(appointments) =>
         appointments.length === 0 && earlierCount === 0 ? (
           <ScrollView contentContainerStyle={[styles.empty, { paddingBottom: aboveBarOffset }]}>

@@ -8,6 +8,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { useToday } from '@/hooks/useClock';
 import { useDayCounts, useOverviewQuery } from '@/hooks/useDiary';
 import type { DiarySelection } from '@/hooks/useDiarySelection';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { OverviewInterval } from '@/types/diary';
 import { formatDate, isSameDay } from '@/utils/dates';
 import { getAppointmentHue } from '@/utils/diaryLabels';
@@ -17,7 +18,7 @@ import { CLOSING_MINUTE, OPENING_MINUTE } from '@/utils/diaryPeriods';
 import { DayOption } from '../DayOption';
 
 const MAX_LANE_COUNT = 4;
-const SCREEN_HEIGHT_RATIO = 0.1;
+const SCREEN_HEIGHT_RATIOS = { regular: 0.1, largeText: 0.05 };
 
 /** Seven columns of bars. Their scale covers opening hours, and any appointment outside them. */
 export function WeekOverview({ selection }: { selection: DiarySelection }) {
@@ -34,7 +35,8 @@ export function WeekOverview({ selection }: { selection: DiarySelection }) {
   const blocks = blocksByDay.flat();
   const firstMinute = Math.min(OPENING_MINUTE, ...blocks.map((block) => block.startMinute));
   const lastMinute = Math.max(CLOSING_MINUTE, ...blocks.map((block) => block.endMinute));
-  const chartHeight = useSafeAreaFrame().height * SCREEN_HEIGHT_RATIO;
+  const heightRatio = SCREEN_HEIGHT_RATIOS[useHasLargeText() ? 'largeText' : 'regular'];
+  const chartHeight = useSafeAreaFrame().height * heightRatio;
   const minuteHeight = chartHeight / (lastMinute - firstMinute);
 
   function renderBar(block: DiaryBlock<OverviewInterval>, blockIndex: number) {
