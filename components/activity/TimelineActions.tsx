@@ -53,6 +53,6 @@ export function TimelineActions({ link }: { link: RecordLink }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SIZES.cardGap },
-  button: { flex: 1, minHeight: SIZES.touchTarget },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SIZES.cardGap },
+  button: { flexGrow: 1, minHeight: SIZES.touchTarget },
 });

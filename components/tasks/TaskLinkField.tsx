@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
-import { FieldRow } from '@/components/form/Field';
 import { SelectField } from '@/components/form/SelectField';
 import { useFormField } from '@/components/form/useFormField';
 import { PersonPickerSheet } from '@/components/people/PersonPickerSheet';
@@ -67,16 +66,17 @@ export function TaskLinkField({ name, canOpenRecord }: TaskLinkFieldProps) {
   }
 
   return (
-    <FieldRow>
-      <SelectField
-        label={t('tasks.link.label')}
-        placeholder={t('tasks.link.placeholder')}
-        valueText={linkLabel}
-        leading={link && <IconTile {...TABLE_EMBLEMS[LINK_TABLES[link.type]]} size={30} />}
-        flex={1}
-        onPress={openTypeMenu}
-        onClear={() => setValue(null)}
-      />
+    <View style={styles.row}>
+      <View style={styles.field}>
+        <SelectField
+          label={t('tasks.link.label')}
+          placeholder={t('tasks.link.placeholder')}
+          valueText={linkLabel}
+          leading={link && <IconTile {...TABLE_EMBLEMS[LINK_TABLES[link.type]]} size={30} />}
+          onPress={openTypeMenu}
+          onClear={() => setValue(null)}
+        />
+      </View>
       {canOpenRecord && link && (
         <View style={styles.openButton}>
           <IconButton
@@ -87,10 +87,12 @@ export function TaskLinkField({ name, canOpenRecord }: TaskLinkFieldProps) {
           />
         </View>
       )}
-    </FieldRow>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8 },
+  field: { flex: 1 },
   openButton: { alignSelf: 'flex-end', marginBottom: 3, marginRight: -2 },
 });

@@ -7,11 +7,15 @@ import { Text } from '@/components/common/Text';
 import { VendorFeedbackLink } from '@/components/feedback/VendorFeedbackLink';
 import type { Emblem } from '@/constants/records';
 import { SIZES } from '@/constants/theme';
+import { openSheet } from '@/hooks/sheetStore';
 import { useTasksQuery } from '@/hooks/useTasks';
 import type { TaskScope } from '@/services/tasks.service';
+import { addDays } from '@/utils/dates';
+import { getDefaultStartTime } from '@/utils/diaryPeriods';
 import type { TaskTab } from '@/utils/tasks';
 
 import { SwipeableTaskCard } from './SwipeableTaskCard';
+import { TaskFormSheet } from './TaskFormSheet';
 
 const EMPTY_EMBLEMS: Record<TaskTab, Emblem> = {
   today: { icon: 'sunny-outline', hue: 'blue' },
@@ -36,6 +40,12 @@ export function TaskList({ tab, scope }: { tab: TaskTab; scope: TaskScope }) {
   const firstUndatedTask =
     tab === 'upcoming' ? query.data?.find((task) => task.due_at === null) : undefined;
 
+  function openNewTaskForm(): void {
+    const dueDay = tab === 'upcoming' ? addDays(scope.today, 1) : scope.today;
+    openSheet(<TaskFormSheet prefill={{ startsAt: getDefaultStartTime(dueDay, new Date()) }} />);
+  }
+
+  const addAction = { label: t('tasks.add'), onPress: openNewTaskForm };
   return (
     <PagedList
       query={query}
@@ -57,6 +67,7 @@ export function TaskList({ tab, scope }: { tab: TaskTab; scope: TaskScope }) {
             {...EMPTY_EMBLEMS[tab]}
             title={t(`tasks.empty.${tab}.title`)}
             message={t(`tasks.empty.${tab}.message`)}
+            action={tab === 'today' || tab === 'upcoming' ? addAction : undefined}
           />
         </View>
       }

@@ -9,6 +9,7 @@ import { SIZES } from '@/constants/theme';
 import { useAgencySession } from '@/context/SessionContext';
 import { openSheet } from '@/hooks/sheetStore';
 import { useNow } from '@/hooks/useClock';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useMemberNames } from '@/hooks/useMembers';
 import type { TaskSummary } from '@/services/tasks.service';
 import type { IconName } from '@/types/icons';
@@ -40,6 +41,7 @@ export function TaskRow({ task, isLinkHidden, isDisabled }: TaskRowProps) {
   const { memberId } = useAgencySession();
   const now = useNow();
   const getMemberName = useMemberNames();
+  const hasLargeText = useHasLargeText();
 
   const timing = formatTaskTiming(task, now);
   const isLate = isPastDueTime(task, now);
@@ -61,7 +63,7 @@ export function TaskRow({ task, isLinkHidden, isDisabled }: TaskRowProps) {
           <Text
             variant="bodyStrong"
             color={task.done ? 'secondaryText' : 'text'}
-            numberOfLines={3}
+            numberOfLines={hasLargeText ? 6 : 3}
             style={task.done && styles.doneTitle}
           >
             {task.title}
@@ -74,8 +76,12 @@ export function TaskRow({ task, isLinkHidden, isDisabled }: TaskRowProps) {
             )}
             {linkType && (
               <View style={styles.link}>
-                <Icon name={LINK_ICONS[linkType]} size={14} />
-                <Text variant="secondary" numberOfLines={1} style={styles.linkLabel}>
+                <Icon name={LINK_ICONS[linkType]} size={14} isInline />
+                <Text
+                  variant="secondary"
+                  numberOfLines={hasLargeText ? 2 : 1}
+                  style={styles.linkLabel}
+                >
                   {task.link_label}
                 </Text>
               </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { TAB_LIST_PROPS, TAB_ROLE } from '@/constants/accessibility';
 import { FIXED_COLORS, HEADER_HUES, RADII, SIZES } from '@/constants/theme';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { playSelectionHaptic } from '@/services/device/haptics';
@@ -27,7 +28,7 @@ export function TaskTabs({ counts, selectedTab, onSelect }: TaskTabsProps) {
   }
 
   return (
-    <View role="tablist" style={styles.tabs}>
+    <View {...TAB_LIST_PROPS} style={styles.tabs}>
       {TASK_TABS.map((tab) => {
         const isSelected = tab === selectedTab;
         const label = t(`tasks.tabs.${tab}`);
@@ -36,7 +37,7 @@ export function TaskTabs({ counts, selectedTab, onSelect }: TaskTabsProps) {
         return (
           <Touchable
             key={tab}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             aria-label={counts ? `${label}, ${count}` : label}
             onPress={() => selectTab(tab)}

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
 
+import { TAB_ROLE } from '@/constants/accessibility';
 import { buildActivity, buildPerson, COLLEAGUE_ID } from '@/testing/factories';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
@@ -13,7 +14,7 @@ async function openTimeline(tables: RemoteTables = {}) {
   const device = await renderApp(`/person/${person.id}`, {
     tables: { people: [person], ...tables },
   });
-  await pressControl('tab', 'Activity');
+  await pressControl(TAB_ROLE, 'Activity');
   return device;
 }
 

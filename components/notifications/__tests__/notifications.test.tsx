@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { TAB_ROLE } from '@/constants/accessibility';
 import { buildAppointment, buildTask } from '@/testing/factories';
 import { pressButton, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
@@ -82,7 +83,7 @@ describe('notification permission', () => {
 
   it('clears the push token when permission is withdrawn', async () => {
     const { dependencies, server } = await renderWithPermission('/', { isGranted: true });
-    await screen.findByRole('tab', { name: 'Diary' });
+    await screen.findByRole(TAB_ROLE, { name: 'Diary' });
 
     dependencies.pushGateway.permission.isGranted = false;
     dependencies.pushGateway.permission.isGrantedOnRequest = false;
@@ -107,7 +108,7 @@ describe('notification toggles', () => {
 describe('notification taps', () => {
   it('opens the appointment', async () => {
     const { dependencies } = await renderApp('/', { tables: { appointments: [viewing] } });
-    await screen.findByRole('tab', { name: 'Diary' });
+    await screen.findByRole(TAB_ROLE, { name: 'Diary' });
 
     await act(async () =>
       dependencies.pushGateway.emitTap({ table: 'appointments', id: viewing.id }),
@@ -123,14 +124,14 @@ describe('notification taps', () => {
 
     await act(async () => dependencies.pushGateway.emitTap({ table: 'deals', id: null }));
 
-    await screen.findByRole('tab', { name: 'Pipeline', selected: true });
+    await screen.findByRole(TAB_ROLE, { name: 'Pipeline', selected: true });
     expect(router.canDismiss()).toBe(false);
   });
 
   it('opens the form of a task', async () => {
     const task = buildTask();
     const { dependencies } = await renderApp('/', { tables: { tasks: [task] } });
-    await screen.findByRole('tab', { name: 'Diary' });
+    await screen.findByRole(TAB_ROLE, { name: 'Diary' });
 
     await act(async () => dependencies.pushGateway.emitTap({ table: 'tasks', id: task.id }));
 

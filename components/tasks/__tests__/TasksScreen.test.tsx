@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
 import { setCurrentTime } from '@/testing/clock';
 import { buildAppointment, buildPerson, buildTask, COLLEAGUE_ID } from '@/testing/factories';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
@@ -20,7 +21,7 @@ const TABLES = {
 };
 
 function findTab(name: string) {
-  return screen.findByRole('tab', { name });
+  return screen.findByRole(TAB_ROLE, { name });
 }
 
 describe('TasksScreen', () => {
@@ -49,9 +50,21 @@ describe('TasksScreen', () => {
   it('groups undated tasks under Upcoming', async () => {
     await renderApp('/tasks', { tables: TABLES });
 
-    await pressControl('tab', 'Upcoming, 1');
+    await pressControl(TAB_ROLE, 'Upcoming, 1');
 
     expect(await screen.findByRole('heading', { name: 'No date' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Today, 0', 'Date: Thu 14 Jan'],
+    ['Upcoming, 0', 'Date: Fri 15 Jan'],
+  ])('starts a task from the empty tab "%s" with "%s"', async (tabName, expectedDateLabel) => {
+    await renderApp('/tasks');
+    await pressControl(TAB_ROLE, tabName);
+
+    await pressButton('Add a task');
+
+    expect(await screen.findByLabelText(expectedDateLabel)).toBeOnTheScreen();
   });
 
   it("names the assignee of a colleague's task in Branch", async () => {
