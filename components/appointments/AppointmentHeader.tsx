@@ -78,10 +78,12 @@ export function AppointmentHeader({ appointment, links }: LinkedAppointment) {
           {formatAppointmentTitle(appointment.type, links.property, links.attendees[0])}
         </Text>
         <View style={styles.row}>
-          <Icon name="time-outline" hue="blue" size={18} isOnDark />
-          <Text color="headerText" isCompact style={styles.text}>
-            {formatAppointmentTimes(appointment, today)}
-          </Text>
+          <View style={styles.times}>
+            <Icon name="time-outline" hue="blue" size={18} isOnDark />
+            <Text color="headerText" isCompact style={styles.text}>
+              {formatAppointmentTimes(appointment, today)}
+            </Text>
+          </View>
           <Badge label={t(`records.appointmentStatus.${appointment.status}`)} />
         </View>
       </View>
@@ -92,6 +94,7 @@ export function AppointmentHeader({ appointment, links }: LinkedAppointment) {
 
 const styles = StyleSheet.create({
   summary: { gap: 5 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  text: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  times: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
 });

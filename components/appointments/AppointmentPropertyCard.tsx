@@ -6,9 +6,11 @@ import { RowCard } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { IconRow } from '@/components/detail/IconRow';
 import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import { PropertyStatusBadge } from '@/components/properties/PropertyStatusBadge';
 import { SIZES } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { AppointmentProperty } from '@/services/appointments.service';
 import { formatBedrooms, formatLocality, joinDetails } from '@/utils/labels';
 import { formatPriceOrRent } from '@/utils/money';
@@ -17,19 +19,20 @@ import { getRecordPath } from '@/utils/routes';
 /** Leads with the price, because the screen's header has the address. */
 export function AppointmentPropertyCard({ property }: { property: AppointmentProperty }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <RowCard>
       <Touchable
         feedback="fade"
         onPress={() => router.push(getRecordPath({ type: 'property', id: property.id }))}
-        style={styles.row}
+        style={[styles.row, hasLargeText && styles.textOnlyRow]}
       >
-        <PhotoThumbnail photoId={property.cover_photo_id} width={76} height={64} />
+        {!hasLargeText && (
+          <PhotoThumbnail photoId={property.cover_photo_id} width={76} height={64} />
+        )}
         <View style={styles.text}>
           <View style={styles.heading}>
-            <Text variant="price" isCompact>
-              {formatPriceOrRent(property.price, property.kind)}
-            </Text>
+            <Text variant="price">{formatPriceOrRent(property.price, property.kind)}</Text>
             <PropertyStatusBadge property={property} />
           </View>
           <Text variant="secondary">
@@ -39,12 +42,11 @@ export function AppointmentPropertyCard({ property }: { property: AppointmentPro
         <Icon name="chevron-forward" size={18} />
       </Touchable>
       {property.access_notes ? (
-        <View style={styles.access}>
-          <Icon name="key-outline" size={19} />
+        <IconRow icon="key-outline">
           <Text selectable style={styles.text}>
             {t('appointments.detail.access', { notes: property.access_notes })}
           </Text>
-        </View>
+        </IconRow>
       ) : null}
     </RowCard>
   );
@@ -58,8 +60,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
   },
+  textOnlyRow: { paddingLeft: SIZES.gutter },
   text: { flex: 1, gap: 2 },
-  access: { paddingHorizontal: SIZES.gutter, paddingVertical: 11, flexDirection: 'row', gap: 9 },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

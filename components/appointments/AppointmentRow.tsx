@@ -44,7 +44,7 @@ export function AppointmentRow({ appointment, omittedLink }: AppointmentRowProps
       title={address || startText}
       subtitle={joinDetails(t(`records.appointmentType.${type}`), address && startText, personName)}
       leading={<IconTile {...APPOINTMENT_EMBLEMS[type]} />}
-      trailing={renderBadge()}
+      badge={renderBadge()}
       onPress={() => router.push(getRecordPath({ type: 'appointment', id }))}
     />
   );

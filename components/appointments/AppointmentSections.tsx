@@ -13,6 +13,7 @@ import { canManageAppointment } from '@/utils/appointments';
 
 import { AppointmentPeopleSection } from './AppointmentPeopleSection';
 import { AppointmentPropertyCard } from './AppointmentPropertyCard';
+import { StatusNotice } from './StatusNotice';
 import type { LinkedAppointment } from './types';
 
 export function AppointmentSections({ appointment, links }: LinkedAppointment) {
@@ -31,6 +32,7 @@ export function AppointmentSections({ appointment, links }: LinkedAppointment) {
       {links.hasMissingLinks && (
         <Notice icon="cloud-download-outline" message={t('appointments.detail.missingLinks')} />
       )}
+      <StatusNotice appointment={appointment} />
       <FeedbackSection appointment={appointment} links={links} />
       {appointment.type === 'valuation' && appointment.status === 'attended' && (
         <ValuationSection valuation={appointment} property={property} />

@@ -1,5 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 // On Android, the sheet's pan gesture cancels the scrolling of React Native's own ScrollView.
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -13,9 +14,15 @@ import { useAppointmentForm } from './useAppointmentForm';
 export function AppointmentTypeField() {
   const { t } = useTranslation();
   const { values, setSchedule } = useAppointmentForm();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ x: Math.max(layout.x - layout.width, 0), animated: false });
+  }
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -23,12 +30,13 @@ export function AppointmentTypeField() {
     >
       <View role="radiogroup" aria-label={t('appointments.form.type')} style={styles.chips}>
         {APPOINTMENT_TYPES.map((type) => (
-          <Chip
-            key={type}
-            label={t(`records.appointmentType.${type}`)}
-            isSelected={type === values.type}
-            onPress={() => setSchedule(changeType(values, type))}
-          />
+          <View key={type} onLayout={type === values.type ? revealChip : undefined}>
+            <Chip
+              label={t(`records.appointmentType.${type}`)}
+              isSelected={type === values.type}
+              onPress={() => setSchedule(changeType(values, type))}
+            />
+          </View>
         ))}
       </View>
     </ScrollView>

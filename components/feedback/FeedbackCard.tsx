@@ -116,8 +116,9 @@ const styles = StyleSheet.create({
   untoldRow: {
     paddingHorizontal: SIZES.gutter,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 8,
+    columnGap: 8,
   },
-  untoldText: { flex: 1, paddingVertical: 8 },
+  untoldText: { flexGrow: 1, flexShrink: 1, paddingVertical: 8 },
 });

@@ -31,7 +31,7 @@ export function PastValuationsSection({ property }: PastValuationsSectionProps) 
           title={formatPriceOrRent(valuation.suggested_price ?? 0, property.kind)}
           subtitle={joinDetails(formatValuation(valuation), valuation.lost_reason)}
           leading={<IconTile {...APPOINTMENT_EMBLEMS.valuation} />}
-          trailing={<ValuationOutcomeBadge outcome={valuation.valuation_outcome} />}
+          badge={<ValuationOutcomeBadge outcome={valuation.valuation_outcome} />}
           onPress={() => router.push(getRecordPath({ type: 'appointment', id: valuation.id }))}
         />
       )}

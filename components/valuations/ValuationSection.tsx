@@ -32,7 +32,7 @@ export function ValuationSection({ valuation, property }: ValuationProps) {
           title={formatPriceOrRent(valuation.suggested_price ?? 0, kind)}
           subtitle={t(`valuations.suggestedPrice.${kind}`)}
           leading={<IconTile {...APPOINTMENT_EMBLEMS.valuation} />}
-          trailing={<ValuationOutcomeBadge outcome={valuation.valuation_outcome} />}
+          badge={<ValuationOutcomeBadge outcome={valuation.valuation_outcome} />}
         />
         {valuation.lost_reason ? (
           <ValueRow

@@ -35,14 +35,22 @@ async function saveForm() {
 }
 
 describe('FeedbackSheet', () => {
-  it('preselects nothing and requires an interest', async () => {
+  it('preselects no answer', async () => {
+    await renderViewing();
+
+    await pressButton('Mark attended');
+    await screen.findByText('How did it go?');
+
+    expect(screen.queryAllByRole('radio', { checked: true })).toHaveLength(0);
+  });
+
+  it('requires an interest', async () => {
     await renderViewing();
     await pressButton('Mark attended');
 
     await pressButton('Save feedback');
 
     expect(await screen.findByText('Choose how interested they were')).toBeOnTheScreen();
-    expect(screen.queryAllByRole('radio', { checked: true })).toHaveLength(0);
   });
 
   it('leaves the feedback due when skipped', async () => {

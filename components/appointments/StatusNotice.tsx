@@ -1,15 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
-import { ButtonRow } from '@/components/common/ButtonRow';
 import { Notice } from '@/components/common/Notice';
 import { useOverlap, useOverlapFormatter } from '@/hooks/useAppointments';
 import { useCurrentMember, useMemberNames } from '@/hooks/useMembers';
 import type { Appointment } from '@/types/records';
 import { canManageAppointment } from '@/utils/appointments';
-
-import type { LinkedAppointment } from './types';
-import { useStatusAction } from './useStatusAction';
 
 function RebookingOverlapNotice({ appointment }: { appointment: Appointment }) {
   const overlap = useOverlap(appointment);
@@ -17,13 +12,16 @@ function RebookingOverlapNotice({ appointment }: { appointment: Appointment }) {
   return overlap && <Notice message={formatOverlap(overlap)} />;
 }
 
-/** For a booked or cancelled appointment. The other statuses are final. */
-export function StatusControls({ appointment, links }: LinkedAppointment) {
+/** Says who can change the status, or what re-booking would overlap. */
+export function StatusNotice({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation();
   const member = useCurrentMember();
   const assigneeName = useMemberNames()(appointment.assignee_id);
-  const buildStatusAction = useStatusAction({ appointment, links });
+  const { status } = appointment;
 
+  if (appointment.deleted || status === 'attended' || status === 'no_show') {
+    return null;
+  }
   if (!canManageAppointment(member, appointment)) {
     return (
       <Notice
@@ -33,18 +31,5 @@ export function StatusControls({ appointment, links }: LinkedAppointment) {
       />
     );
   }
-  if (appointment.status === 'cancelled') {
-    return (
-      <>
-        <RebookingOverlapNotice appointment={appointment} />
-        <Button {...buildStatusAction('booked')} />
-      </>
-    );
-  }
-  return (
-    <ButtonRow
-      secondaryActions={[buildStatusAction('cancelled'), buildStatusAction('no_show')]}
-      primaryAction={buildStatusAction('attended')}
-    />
-  );
+  return status === 'cancelled' && <RebookingOverlapNotice appointment={appointment} />;
 }
