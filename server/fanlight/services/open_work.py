@@ -1,6 +1,7 @@
 """The records that pass to a successor when a member leaves. All others keep the member's id."""
 
 from datetime import datetime
+from itertools import islice
 from typing import NamedTuple
 from uuid import UUID
 
@@ -92,13 +93,18 @@ async def reassign_open_work(
     session: AsyncSession, *, member: Member, successor_id: UUID, author_id: UUID
 ) -> None:
     """Assign the open records of `member` to `successor_id`. The caller holds the agency lock."""
-    for assignable in ASSIGNABLE_TABLES:
-        record_ids = list(await session.exec(select_open_ids(assignable, member=member)))
-        if not record_ids:
-            continue
-        timestamps = await reserve_timestamps(
-            session, agency_id=member.agency_id, record_count=len(record_ids)
+    open_ids_per_table = [
+        list(await session.exec(select_open_ids(assignable, member=member)))
+        for assignable in ASSIGNABLE_TABLES
+    ]
+    # With one range, a large handover sends `sync:required` instead of an event per record.
+    reserved_timestamps = iter(
+        await reserve_timestamps(
+            session, agency_id=member.agency_id, record_count=sum(map(len, open_ids_per_table))
         )
+    )
+    for assignable, record_ids in zip(ASSIGNABLE_TABLES, open_ids_per_table, strict=True):
+        timestamps = list(islice(reserved_timestamps, len(record_ids)))
         versions = (
             func.unnest(
                 bindparam("record_ids", record_ids, ARRAY(Uuid)),

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.api_client import build_insert, build_update, get_error
 from tests.support.records import PERSON, erase_person, get_relative_time, insert_appointment
+from tests.support.sockets import open_socket, receive_events
 
 
 async def insert_deal(client, *, applicant_id, stage):
@@ -125,6 +126,20 @@ async def test_each_reassigned_record_gets_a_distinct_version(admin_client, nego
     tasks = await admin_client.list_records("tasks")
     assert {task["updated_by_id"] for task in tasks} == {admin_client.member_id}
     assert len({task["updated_at"] for task in tasks}) == 300
+
+
+async def test_over_100_records_across_tables_send_sync_required(admin_client, negotiator_client):
+    await negotiator_client.post_changes(
+        build_insert("people", PERSON),
+        *(build_insert("tasks", {"title": "Call"}) for _ in range(100)),
+    )
+
+    async with open_socket(admin_client) as socket:
+        await admin_client.delete(f"/members/{negotiator_client.member_id}")
+
+        first_event, second_event = await receive_events(socket, 2)
+
+    assert (first_event, second_event["table"]) == ({"event": "sync:required"}, "members")
 
 
 async def test_leaver_cannot_be_the_successor(admin_client, leaver_client):
