@@ -13,7 +13,7 @@ const CHOICE_LABEL_KEYS = {
   roles: ['records.personRole'],
   buyer_position: ['records.buyerPosition'],
   requirement_kind: ['matching.requirements.kind'],
-  marketing_consent: ['sync.values.marketingConsent'],
+  marketing_consent: ['privacy.consent.label'],
   valuation_outcome: ['valuations.outcome'],
   call_outcome: ['activity.call.outcome'],
   interest: ['feedback.interest'],

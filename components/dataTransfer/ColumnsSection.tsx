@@ -1,7 +1,6 @@
 import union from 'lodash/union';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
 import { RowCard } from '@/components/common/Card';
@@ -53,14 +52,8 @@ function ColumnRow({ column, field, availableFields, onSelect }: ColumnRowProps)
       subtitle={sampleText}
       aria-label={`${name}: ${fieldLabel}`}
       accessibilityHint={sampleText}
-      trailing={
-        <View style={styles.field}>
-          <View style={styles.badge}>
-            <Badge label={fieldLabel} hue={FIELD_HUES[field] ?? 'blue'} />
-          </View>
-          <Icon name="chevron-forward" size={18} />
-        </View>
-      }
+      badge={<Badge label={fieldLabel} hue={FIELD_HUES[field] ?? 'blue'} />}
+      trailing={<Icon name="chevron-forward" size={18} />}
       onPress={openFields}
     />
   );
@@ -101,8 +94,3 @@ export function ColumnsSection({ report, mapping, onChange }: ColumnsSectionProp
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { maxWidth: '58%', flexDirection: 'row', alignItems: 'center', gap: 4 },
-  badge: { flexShrink: 1 },
-});

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/common/Icon';
 import { TextLink } from '@/components/common/TextLink';
 import { SettingsRow } from '@/components/settings/SettingsRow';
+import { Spinner } from '@/components/settings/Spinner';
 import type { Emblem } from '@/constants/records';
 import type { Exporter } from '@/hooks/useExporter';
 import type { ExportTarget } from '@/services/exports.service';
 import { formatFileSize } from '@/utils/fileSizes';
-
-import { Spinner } from './Spinner';
 
 interface ExportRowProps extends Emblem {
   title: string;
@@ -43,7 +42,7 @@ export function ExportRow({ target, exporter, ...rowProps }: ExportRowProps) {
           : t('dataTransfer.export.preparing')
       }
       trailing={<Spinner />}
-      control={<TextLink label={t('common.cancel')} onPress={cancelExport} />}
+      control={<TextLink label={t('common.cancel')} isCompact onPress={cancelExport} />}
     />
   );
 }

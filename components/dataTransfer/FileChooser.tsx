@@ -71,7 +71,7 @@ export function FileChooser({ onPick }: { onPick: (draft: ImportDraft) => void }
       <View style={styles.tips}>
         {TIP_KEYS.map((tipKey) => (
           <View key={tipKey} style={styles.row}>
-            <Icon name="checkmark-circle" hue="green" size={17} />
+            <Icon name="checkmark-circle" hue="green" size={17} isInline />
             <Text variant="secondary" style={styles.tip}>
               {t(`dataTransfer.import.tips.${tipKey}`)}
             </Text>

@@ -11,7 +11,7 @@ import { formatCount } from '@/utils/money';
 
 interface ImportLayoutProps extends Pick<
   ComponentProps<typeof DetailLayout>,
-  'tabs' | 'footer' | 'children'
+  'tabs' | 'selectedTab' | 'footer' | 'children'
 > {
   draft: ImportDraft;
   heading: string;

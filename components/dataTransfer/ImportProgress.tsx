@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
+import { Spinner } from '@/components/settings/Spinner';
 import { useImportProgress } from '@/hooks/useImports';
 import type { ImportDraft } from '@/types/imports';
 import { formatRowProgress } from '@/utils/importLabels';
 
 import { ImportLayout } from './ImportLayout';
-import { Spinner } from './Spinner';
 
 /** The part of the progress bar that the upload fills. The rows fill the rest. */
 const UPLOAD_WEIGHT = 0.2;

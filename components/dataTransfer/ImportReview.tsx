@@ -46,7 +46,7 @@ export function ImportReview({
 
   function getButtonLabel(addedCount: number): string {
     if (isOffline) {
-      return t('dataTransfer.offline');
+      return t('settings.signalRequired');
     }
     if (isFetching) {
       return t('dataTransfer.review.checking');
@@ -66,11 +66,10 @@ export function ImportReview({
   }
   return (
     <ImportLayout
-      // Resets the scroll offset, so that each tab opens at its first row.
-      key={tab}
       draft={draft}
       heading={t('dataTransfer.review.heading')}
       rowCount={report.row_count}
+      selectedTab={tab}
       tabs={
         <DetailTabs
           options={REVIEW_TABS.map((value) => ({ value, label: t(`dataTransfer.${value}.tab`) }))}

@@ -17,12 +17,14 @@ const OUTCOME_HUES: Record<PreviewRow['outcome'], Hue> = {
 
 export function PreviewSection({ report }: { report: ImportReport }) {
   const { t } = useTranslation();
+  const count = report.preview.length;
 
-  if (report.preview.length === 0) {
+  if (count === 0) {
     return <Notice message={t('errors.codes.import_file_empty')} />;
   }
+  const titleKey = count < report.row_count ? 'firstRows' : 'allRows';
   return (
-    <Section title={t('dataTransfer.preview.title', { count: report.preview.length })}>
+    <Section title={t(`dataTransfer.preview.${titleKey}`, { count })}>
       <RowCard>
         {report.preview.map((row) => {
           const { title, subtitle } = describePreviewRow(row);
@@ -32,7 +34,7 @@ export function PreviewSection({ report }: { report: ImportReport }) {
               key={row.row_number}
               title={title}
               subtitle={skip ? t(`dataTransfer.skip.${skip.code}.title`) : subtitle}
-              trailing={
+              badge={
                 <Badge
                   label={t(`dataTransfer.preview.outcome.${row.outcome}`)}
                   hue={OUTCOME_HUES[row.outcome]}

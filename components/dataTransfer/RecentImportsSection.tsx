@@ -6,6 +6,7 @@ import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { TextLink } from '@/components/common/TextLink';
 import { SettingsRow } from '@/components/settings/SettingsRow';
+import { Spinner } from '@/components/settings/Spinner';
 import type { Emblem } from '@/constants/records';
 import { useToday } from '@/hooks/useClock';
 import { useImportProgress, useRecentImportsQuery } from '@/hooks/useImports';
@@ -15,7 +16,6 @@ import { formatDayAndTime } from '@/utils/dates';
 import { formatImportOutcome } from '@/utils/importLabels';
 import { joinDetails } from '@/utils/labels';
 
-import { Spinner } from './Spinner';
 import { useUndoImport } from './useUndoImport';
 
 const STATUS_EMBLEMS: Record<ImportSummary['status'], Emblem> = {
@@ -52,6 +52,7 @@ function RecentImportRow({ listedSummary }: { listedSummary: ImportSummary }) {
           <TextLink
             label={t('common.undo')}
             aria-label={t('dataTransfer.undo.action', { name: summary.file_name })}
+            isCompact
             onPress={() => requestUndo(summary.id, remainingCount)}
           />
         )

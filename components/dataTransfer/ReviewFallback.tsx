@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ErrorState } from '@/components/common/EmptyState';
 import { Skeleton } from '@/components/common/Skeleton';
+import { OfflineState } from '@/components/settings/OfflineState';
 import { useSyncStatus } from '@/hooks/useSync';
 
 import { getFileErrorMessage } from './importErrors';
-import { OfflineState } from './TransferPage';
 
 interface ReviewFallbackProps {
   error: Error | null;
@@ -31,7 +31,7 @@ export function ReviewFallback({ error, onRetry, onClose }: ReviewFallbackProps)
     );
   }
   if (isOffline) {
-    return <OfflineState direction="import" />;
+    return <OfflineState message={t('dataTransfer.import.offlineMessage')} />;
   }
   return error ? <ErrorState error={error} onRetry={onRetry} /> : <Skeleton />;
 }

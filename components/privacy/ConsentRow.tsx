@@ -25,7 +25,7 @@ export function ConsentRow({ person }: { person: Person }) {
   const { marketing_consent: currentConsent, marketing_consent_at: answeredAt } = person;
   const title = t('privacy.consent.title');
   const statusText = joinDetails(
-    t(`privacy.consent.${currentConsent}.label`),
+    t(`privacy.consent.label.${currentConsent}`),
     answeredAt && formatDate(answeredAt, 'D MMM YYYY'),
   );
 
@@ -46,8 +46,8 @@ export function ConsentRow({ person }: { person: Person }) {
         subtitle={formatPersonName(person)}
         options={CONSENTS.map((consent) => ({
           value: consent,
-          label: t(`privacy.consent.${consent}.label`),
-          description: t(`privacy.consent.${consent}.description`),
+          label: t(`privacy.consent.label.${consent}`),
+          description: t(`privacy.consent.description.${consent}`),
           leading: <IconTile {...CONSENT_EMBLEMS[consent]} size={SETTINGS_ICON_SIZE} />,
         }))}
         value={currentConsent}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Spinner } from '@/components/dataTransfer/Spinner';
 import { SettingsRow } from '@/components/settings/SettingsRow';
+import { Spinner } from '@/components/settings/Spinner';
 import { useAgencySession } from '@/context/SessionContext';
 import { requestConfirmation } from '@/hooks/dialogStore';
 import { showErrorToast, showToast } from '@/hooks/toast';
@@ -37,7 +37,7 @@ export function EraseRow({ person, isOffline }: { person: Person; isOffline: boo
       hue="red"
       title={t('privacy.erase.title')}
       titleHue="red"
-      subtitle={t(isOffline ? 'dataTransfer.offline' : 'privacy.erase.hint')}
+      subtitle={t(isOffline ? 'settings.signalRequired' : 'privacy.erase.hint')}
       aria-label={t('privacy.erase.title')}
       disabled={erasure.isPending}
       trailing={erasure.isPending ? <Spinner /> : null}

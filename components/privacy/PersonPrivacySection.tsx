@@ -48,7 +48,7 @@ function PrivacyActions({ person }: PersonPrivacySectionProps) {
           icon="document-text"
           hue="indigo"
           title={t('privacy.export.title')}
-          subtitle={t(isOffline ? 'dataTransfer.offline' : 'privacy.export.hint')}
+          subtitle={t(isOffline ? 'settings.signalRequired' : 'privacy.export.hint')}
           aria-label={t('privacy.export.title')}
           target={getPersonTarget(person.id)}
           exporter={exporter}

@@ -65,6 +65,7 @@ export function DeletedRecordRow({ record }: { record: DeletedRecord }) {
             <TextLink
               label={t('common.restore')}
               aria-label={t('settings.deleted.restoreName', { name: title })}
+              isCompact
               onPress={restoreRecord}
             />
           )

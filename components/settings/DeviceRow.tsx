@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
 import { TextLink } from '@/components/common/TextLink';
@@ -12,6 +11,7 @@ import { revokeDevice, type SignedInDevice } from '@/services/account.service';
 import { formatDayAtTime, formatShortDate } from '@/utils/dates';
 
 import { SettingsRow } from './SettingsRow';
+import { Spinner } from './Spinner';
 
 interface DeviceRowProps {
   device: SignedInDevice;
@@ -53,7 +53,7 @@ export function DeviceRow({ device, onSettled }: DeviceRowProps) {
         hue="green"
         title={name}
         subtitle={signInText}
-        trailing={<Badge label={t('settings.thisPhone')} hue="green" />}
+        badge={<Badge label={t('settings.thisPhone')} hue="green" />}
       />
     );
   }
@@ -68,12 +68,13 @@ export function DeviceRow({ device, onSettled }: DeviceRowProps) {
       subtitle={`${lastUseText}\n${signInText}`}
       control={
         revocation.isPending ? (
-          <ActivityIndicator aria-label={t('common.loading')} />
+          <Spinner />
         ) : (
           <TextLink
             label={t('auth.signOut')}
             aria-label={t('settings.devices.signOutName', { name })}
             hue="red"
+            isCompact
             onPress={requestRevocation}
           />
         )

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/common/Card';
-import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
 import { QueryResult } from '@/components/common/QueryResult';
 import { Screen, ScreenContent } from '@/components/common/Screen';
@@ -10,6 +9,7 @@ import { useDevicesQuery } from '@/hooks/useSettings';
 import { useSyncStatus } from '@/hooks/useSync';
 
 import { DeviceRow } from './DeviceRow';
+import { OfflineState } from './OfflineState';
 
 export function DevicesScreen() {
   const { t } = useTranslation();
@@ -21,12 +21,7 @@ export function DevicesScreen() {
       <StackHeader title={t('settings.devices.title')} />
       {isOffline && !query.data ? (
         <ScreenContent>
-          <EmptyState
-            icon="cloud-offline-outline"
-            hue="amber"
-            title={t('settings.devices.offlineTitle')}
-            message={t('settings.devices.offlineMessage')}
-          />
+          <OfflineState message={t('settings.devices.offlineMessage')} />
         </ScreenContent>
       ) : (
         <QueryResult query={query} skeletonRowCount={2}>

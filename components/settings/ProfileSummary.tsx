@@ -17,7 +17,7 @@ export function ProfileSummary({ member }: { member: Member }) {
         <Text variant="title" color="headerText" isCompact numberOfLines={2}>
           {member.display_name}
         </Text>
-        <Text variant="secondary" color="headerSecondaryText" isCompact numberOfLines={1}>
+        <Text variant="secondary" color="headerSecondaryText" isCompact numberOfLines={2}>
           {joinDetails(t(`records.memberRole.${member.role}`), agency.name)}
         </Text>
       </View>

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/common/Badge';
 import { ButtonRow } from '@/components/common/ButtonRow';
-import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { RADII } from '@/constants/theme';
 import { useAgencySession } from '@/context/SessionContext';
@@ -20,6 +18,8 @@ import {
   describeSubject,
 } from '@/utils/changeText';
 import { getFirstName } from '@/utils/labels';
+
+import { FailureCard } from './FailureCard';
 
 function Version({ label, text }: { label: string; text: string }) {
   const { colors } = useTheme();
@@ -56,16 +56,11 @@ export function FailedGroupCard({ group }: { group: ChangeGroup }) {
   };
 
   return (
-    <Card isPadded style={styles.card}>
-      <View style={styles.heading}>
-        <View style={styles.titles}>
-          <Text role="heading" variant="cardTitle">
-            {title}
-          </Text>
-          <Text variant="secondary">{describeSubject(group)}</Text>
-        </View>
-        <Badge label={t('sync.attention.notSaved')} hue="red" />
-      </View>
+    <FailureCard
+      title={title}
+      subtitle={describeSubject(group)}
+      badgeLabel={t('sync.attention.notSaved')}
+    >
       {reason ? <Text>{reason}</Text> : null}
       <Version label={t('sync.attention.youWrote')} text={ownValues} />
       <Version
@@ -83,14 +78,11 @@ export function FailedGroupCard({ group }: { group: ChangeGroup }) {
         ]}
         primaryAction={canReapply(group) ? reapplyAction : undefined}
       />
-    </Card>
+    </FailureCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  titles: { flex: 1 },
   version: { gap: 6 },
   values: { paddingHorizontal: 12, paddingVertical: 9, borderRadius: RADII.input },
 });

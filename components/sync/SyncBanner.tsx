@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, type BannerContent } from '@/components/common/Banner';
 import { useFailedCount, useSyncProblem, useWaitingCount } from '@/hooks/useSync';
 
-import { STATUS_EMBLEMS } from './syncEmblems';
+import { STATUS_EMBLEMS } from './syncSummary';
 
 function useBannerContent(): BannerContent | null {
   const { t } = useTranslation();

@@ -7,17 +7,11 @@ import { Notice } from '@/components/common/Notice';
 import { TextLink } from '@/components/common/TextLink';
 import { useAgencySession } from '@/context/SessionContext';
 import { useToday } from '@/hooks/useClock';
-import {
-  useFailedCount,
-  useLastSyncedAt,
-  useSyncProblem,
-  useSyncStatus,
-  useWaitingCount,
-} from '@/hooks/useSync';
+import { useLastSyncedAt, useSyncProblem, useSyncStatus } from '@/hooks/useSync';
 import { formatDayAtTime } from '@/utils/dates';
 import { getErrorMessage } from '@/utils/errorMessages';
 
-import { STATUS_EMBLEMS } from './syncEmblems';
+import { STATUS_EMBLEMS, useSyncSummary } from './syncSummary';
 
 export function SyncStatusCard() {
   const { t } = useTranslation();
@@ -26,11 +20,8 @@ export function SyncStatusCard() {
   const problem = useSyncProblem();
   const lastSyncedAt = useLastSyncedAt();
   const today = useToday();
-
-  const settledStatus = useFailedCount() > 0 ? 'attention' : 'synced';
-  // Photos upload after the sync that sent their property has ended.
-  const idleStatus = useWaitingCount() > 0 ? 'syncing' : settledStatus;
-  const status = isSyncing ? 'syncing' : (problem ?? idleStatus);
+  const summary = useSyncSummary();
+  const status = isSyncing ? 'syncing' : summary;
 
   return (
     <>
@@ -46,6 +37,7 @@ export function SyncStatusCard() {
           control={
             <TextLink
               label={problem ? t('sync.status.tryNow') : t('sync.status.syncNow')}
+              isCompact
               onPress={() => syncEngine.requestSync()}
             />
           }

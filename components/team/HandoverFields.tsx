@@ -32,9 +32,13 @@ function OpenWorkCard({ memberId }: { memberId: string }) {
   if (!openWork) {
     return <Skeleton rowCount={OPEN_WORK_TABLES.length} />;
   }
+  const tables = OPEN_WORK_TABLES.filter((table) => openWork[table].count > 0);
+  if (tables.length === 0) {
+    return <Notice hue="green" icon="checkmark-circle-outline" message={t('team.handover.none')} />;
+  }
   return (
     <RowCard>
-      {OPEN_WORK_TABLES.map((table) => (
+      {tables.map((table) => (
         <OpenWorkRow key={table} table={table} records={openWork[table]} />
       ))}
     </RowCard>

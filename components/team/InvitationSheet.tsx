@@ -31,6 +31,7 @@ export function InvitationSheet() {
         label={t('team.invite.email')}
         hint={t('team.invite.emailHint')}
         autoComplete="off"
+        autoFocus
       />
     </RequestFormSheet>
   );

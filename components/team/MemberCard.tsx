@@ -4,16 +4,15 @@ import { Avatar } from '@/components/common/Avatar';
 import { RowCard } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { MenuSheet } from '@/components/sheet/MenuSheet';
 import { useAgencySession } from '@/context/SessionContext';
-import { openSheet } from '@/hooks/sheetStore';
 import { useToday } from '@/hooks/useClock';
 import type { Workload } from '@/services/branchSummary.service';
 import type { Member } from '@/types/records';
 import { formatDayAtTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/labels';
 
-import { useMemberMenuItems } from './useMemberMenuItems';
+import { useMemberMenu } from './useMemberMenu';
+import { useRolePicker } from './useRolePicker';
 import { WorkloadStats } from './WorkloadStats';
 
 interface MemberCardProps {
@@ -25,23 +24,24 @@ interface MemberCardProps {
 
 export function MemberCard({ member, lastSyncedAt, workload }: MemberCardProps) {
   const { t } = useTranslation();
-  const { memberId } = useAgencySession();
+  const isCurrentMember = member.id === useAgencySession().memberId;
   const today = useToday();
-  const menuItems = useMemberMenuItems(member);
+  const openMenu = useMemberMenu(member);
+  const openRolePicker = useRolePicker(member);
   const name = member.display_name;
   const roleLabel = t(`records.memberRole.${member.role}`);
   const syncText = lastSyncedAt
     ? t('team.lastSync', { time: formatDayAtTime(lastSyncedAt, today) })
-    : t('team.noRecentSync');
+    : t('team.notSignedIn');
 
   return (
     <RowCard>
       <ListRow
-        title={member.id === memberId ? t('common.you', { name }) : name}
+        title={isCurrentMember ? t('common.you', { name }) : name}
         subtitle={joinDetails(roleLabel, lastSyncedAt !== undefined && syncText)}
         leading={<Avatar id={member.id} name={name} />}
         trailing={<Icon name="ellipsis-horizontal" />}
-        onPress={() => openSheet(<MenuSheet title={name} subtitle={roleLabel} items={menuItems} />)}
+        onPress={isCurrentMember ? openRolePicker : openMenu}
       />
       <WorkloadStats workload={workload} />
     </RowCard>

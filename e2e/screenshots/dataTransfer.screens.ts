@@ -28,10 +28,25 @@ test('an import from review to history', async ({ admin, openPhone }) => {
   await captureScreen(phone, 'import-offline');
 });
 
+test('a property import in progress', async ({ apiUrl, admin, openPhone }) => {
+  const phone = await openPhone(admin);
+  await pickCsv(phone, 'Import properties', 'Address,Postcode,Price\n2 Canal Walk,BA1 5LP,450k');
+  await expect(phone.getControl('tab', 'Problems')).toBeVisible();
+  await captureScreen(phone, 'import-property-columns');
+
+  await phone.pressControl('tab', 'Problems');
+  await captureScreen(phone, 'import-no-problems');
+
+  // A route that is never answered keeps the import in progress.
+  await phone.page.route(`${apiUrl}/imports/properties`, () => {});
+  await phone.pressButton('Import 1 property');
+  await captureScreen(phone, 'import-progress');
+});
+
 test('a file that cannot be imported', async ({ admin, openPhone }) => {
   const phone = await openPhone(admin);
   await pickCsv(phone, 'Import people', '%PDF-1.4');
-  await expect(phone.getText('We can’t use that file')).toBeVisible();
+  await expect(phone.getText('Fanlight can’t use that file')).toBeVisible();
   await captureScreen(phone, 'import-refused');
 });
 
@@ -52,6 +67,9 @@ test('consent and erasure', async ({ admin, openPhone }) => {
   const phone = await openPhone(admin);
   await phone.openTab('People');
   await phone.pressButton(/^Ann Reed/);
+  await expect(phone.getControl('button', 'Erase')).toBeVisible();
+  await captureScreen(phone, 'person-privacy');
+
   await phone.pressButton('Marketing consent: Not asked');
   await captureScreen(phone, 'marketing-consent');
 

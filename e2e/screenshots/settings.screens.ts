@@ -31,7 +31,10 @@ test('settings and team of the demo agency', async ({ openPhone }) => {
   await captureScreen(phone, 'member-menu');
   await captureSheet(phone, 'Change role', 'member-role');
   await phone.pressButton(/^Megan Cole/);
-  await captureSheet(phone, 'Remove from team', 'remove-member');
+  await phone.pressButton('Remove from team');
+  await expect(phone.getControl('button', /^\d+ open deals/)).toBeVisible();
+  await captureScreen(phone, 'remove-member');
+  await captureSheet(phone, /^\d+ appointments/, 'open-work-list');
 });
 
 test('settings of an only member', async ({ admin, openPhone }) => {
@@ -46,12 +49,17 @@ test('settings of an only member', async ({ admin, openPhone }) => {
   await captureScreen(phone, 'leave-agency-only-member');
   await captureSheet(phone, 'Delete account instead', 'delete-account');
 
+  const { email, password } = admin;
+  await admin.api.post('/auth/login', { email, password, device_name: 'Samsung Galaxy S24' });
   await phone.setOffline(true);
   await phone.pressButton('Signed-in devices');
   await captureScreen(phone, 'devices-offline');
   await phone.setOffline(false);
   await expect(phone.getText('Browser preview')).toBeVisible();
   await captureScreen(phone, 'devices');
+  await phone.pressButton('Sign out Samsung Galaxy S24');
+  await captureScreen(phone, 'device-sign-out');
+  await phone.pressButton('Cancel');
   await phone.pressButton('Back');
 
   await phone.pressControl('switch', 'App lock');
@@ -71,12 +79,9 @@ test('a negotiator with a long name, who is then removed', async ({ apiUrl, admi
     'Alexandria-Wilhelmina Featherstonehaugh-Cholmondeley',
   );
   await negotiator.joinAgency(admin.inviteCode);
-  await admin.insertRecord('people', { first_name: 'Owen', last_name: 'Pryce' });
+  const person = await admin.insertRecord('people', { first_name: 'Owen', last_name: 'Pryce' });
+  await admin.updateRecord('people', person, { deleted: true });
   const phone = await openPhone(negotiator);
-  await phone.openTab('People');
-  await phone.pressButton(/^Owen Pryce/);
-  await phone.pressButton('More actions');
-  await phone.pressButton('Delete');
   await phone.pressButton('Settings');
   await captureScreen(phone, 'settings-long');
   await captureSheet(phone, 'Leave agency', 'leave-agency');
@@ -86,7 +91,7 @@ test('a negotiator with a long name, who is then removed', async ({ apiUrl, admi
   await captureScreen(phone, 'recently-deleted');
 
   await phone.page.goto('/settings/team');
-  await expect(phone.getText('Only admins can see the team')).toBeVisible();
+  await expect(phone.getText('Only admins can manage the team')).toBeVisible();
   await captureScreen(phone, 'team-no-permission');
 
   const adminPhone = await openPhone(admin);

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
 import { COLLEAGUE_ID } from '@/testing/factories';
 import { buildImportReport, buildImportSummary } from '@/testing/imports';
 import { pressButton, pressControl } from '@/testing/interactions';
@@ -30,7 +31,7 @@ function getLastFormValue(server: InMemoryServer, name: string) {
 
 async function pickPeopleFile() {
   await pressButton('Import people');
-  await screen.findByRole('tab', { name: 'Columns' });
+  await screen.findByRole(TAB_ROLE, { name: 'Columns' });
 }
 
 describe('choosing a file', () => {
@@ -73,7 +74,7 @@ describe('reviewing a file', () => {
     await renderImportScreen();
     await pickPeopleFile();
 
-    await pressControl('tab', 'Preview');
+    await pressControl(TAB_ROLE, 'Preview');
 
     expect(await screen.findByText('Ann Reed')).toBeOnTheScreen();
     expect(screen.getByText('New')).toBeOnTheScreen();

@@ -184,6 +184,14 @@ describe('leaving the agency', () => {
     expect(await countRows(reader, members)).toBe(0);
   });
 
+  it('says when there is no open work', async () => {
+    await renderSettings({ memberId: COLLEAGUE_ID });
+
+    await pressButton('Leave agency');
+
+    expect(await screen.findByText('There’s no open work to hand over.')).toBeOnTheScreen();
+  });
+
   it('wipes the device when an earlier attempt already succeeded', async () => {
     const { server } = await renderSettings({ memberId: COLLEAGUE_ID });
     server.routes['DELETE /me/membership'] = () => buildErrorResponse(403, 'member_removed');

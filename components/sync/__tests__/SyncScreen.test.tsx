@@ -136,21 +136,34 @@ describe('SyncScreen', () => {
     );
   });
 
-  it('dismisses a conflict, and brings it back with Undo', async () => {
+  it('dismisses a conflict', async () => {
     await renderAfterConflict('/sync');
 
     await pressButton('Dismiss');
+
     expect(await screen.findByText('Nothing waiting to send')).toBeOnTheScreen();
+  });
+
+  it('restores a dismissed conflict on Undo', async () => {
+    await renderAfterConflict('/sync');
+    await pressButton('Dismiss');
+    await screen.findByText('Nothing waiting to send');
 
     await pressButton('Undo');
+
     expect(await screen.findByText('After 4 pm only.')).toBeOnTheScreen();
   });
 
-  it('lists what is waiting, and when the last sync was', async () => {
+  it('lists what is waiting', async () => {
     await renderWithUnsentTask('/sync', { status: null });
 
     expect(await screen.findByText('Task completed')).toBeOnTheScreen();
     expect(screen.getByText('Collect keys · 10:52')).toBeOnTheScreen();
+  });
+
+  it('shows the time of the last sync while offline', async () => {
+    await renderWithUnsentTask('/sync', { status: null });
+
     expect(await screen.findByText('Offline')).toBeOnTheScreen();
     expect(screen.getByText('Last synced today at 10:52')).toBeOnTheScreen();
   });

@@ -1,8 +1,7 @@
 import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 
-import type { MenuItem } from '@/components/sheet/MenuSheet';
-import { useAgencySession } from '@/context/SessionContext';
+import { type MenuItem, MenuSheet } from '@/components/sheet/MenuSheet';
 import { openSheet } from '@/hooks/sheetStore';
 import { useContactActions } from '@/hooks/useContactActions';
 import type { Member } from '@/types/records';
@@ -10,22 +9,14 @@ import type { Member } from '@/types/records';
 import { RemoveMemberSheet } from './RemoveMemberSheet';
 import { useRolePicker } from './useRolePicker';
 
-export function useMemberMenuItems(member: Member): MenuItem[] {
+/** Returns a function that opens the menu of actions on a colleague. */
+export function useMemberMenu(member: Member): () => void {
   const { t } = useTranslation();
-  const { memberId } = useAgencySession();
   const { startCall, composeEmail } = useContactActions();
   const openRolePicker = useRolePicker(member);
-  const { phone, email } = member;
-  const roleItem: MenuItem = {
-    label: t('team.role.change'),
-    icon: 'swap-horizontal',
-    onPress: openRolePicker,
-  };
+  const { display_name: name, role, phone, email } = member;
 
-  if (member.id === memberId) {
-    return [roleItem];
-  }
-  return compact<MenuItem>([
+  const items = compact<MenuItem>([
     phone !== null && {
       label: t('common.call'),
       description: phone,
@@ -38,7 +29,7 @@ export function useMemberMenuItems(member: Member): MenuItem[] {
       icon: 'mail',
       onPress: () => composeEmail(email),
     },
-    roleItem,
+    { label: t('team.role.change'), icon: 'swap-horizontal', onPress: openRolePicker },
     {
       label: t('team.remove.action'),
       icon: 'person-remove',
@@ -46,4 +37,7 @@ export function useMemberMenuItems(member: Member): MenuItem[] {
       onPress: () => openSheet(<RemoveMemberSheet member={member} />),
     },
   ]);
+
+  return () =>
+    openSheet(<MenuSheet title={name} subtitle={t(`records.memberRole.${role}`)} items={items} />);
 }
