@@ -54,6 +54,19 @@ export class SimulatedHost {
     }
   }
 
+  /** Dumps the database, and returns a function that restores it as `docs/deployment.md` describes. */
+  createBackup(): () => Promise<void> {
+    const dump = this.runProgram('pg_dump', ['--format=custom', this.databaseUrl]);
+    return async () => {
+      await this.server!.stop();
+      this.server = null;
+      const restoreArguments = ['--clean', '--no-owner', '--single-transaction'];
+      this.runProgram('pg_restore', [...restoreArguments, `--dbname=${this.databaseUrl}`], dump);
+      this.runProgram(PYTHON_PATH, ['-m', 'fanlight.commands.finish_restore']);
+      await this.startServer();
+    };
+  }
+
   /** Returns the number of connections to the temporary database that were ended. */
   async dropDatabaseConnections(): Promise<number> {
     const rows = await this.runStatement(`
@@ -74,6 +87,14 @@ export class SimulatedHost {
   runStatement(statement: string, parameters: string[] = []): Promise<string[][]> {
     this.database.stdin.write(`${JSON.stringify([statement, parameters])}\n`);
     return this.readDatabaseOutput();
+  }
+
+  private runProgram(program: string, programArguments: string[], input?: Buffer): Buffer {
+    return execFileSync(program, programArguments, {
+      cwd: SERVER_DIRECTORY,
+      env: { ...process.env, DATABASE_URL: this.databaseUrl },
+      input,
+    });
   }
 
   private async readDatabaseOutput() {
