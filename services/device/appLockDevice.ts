@@ -11,13 +11,13 @@ import type { AppLockDevice } from '@/types/device/appLock';
 
 const MAX_BLUR_INTENSITY = 1;
 
-function hidePreview(): Promise<void> {
+function hideAppSwitcherPreview(): Promise<void> {
   return Platform.OS === 'ios'
     ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
     : preventScreenCaptureAsync();
 }
 
-function showPreview(): Promise<void> {
+function showAppSwitcherPreview(): Promise<void> {
   return Platform.OS === 'ios' ? disableAppSwitcherProtectionAsync() : allowScreenCaptureAsync();
 }
 
@@ -31,7 +31,8 @@ export function createAppLockDevice(): AppLockDevice {
       return success ? 'authenticated' : 'failed';
     },
 
-    setPreviewHidden: (isHidden) => (isHidden ? hidePreview() : showPreview()),
+    setPreviewHidden: (isHidden) =>
+      isHidden ? hideAppSwitcherPreview() : showAppSwitcherPreview(),
 
     subscribeToBackground(listener) {
       // The `inactive` state is ignored, because the Face ID prompt itself causes it.

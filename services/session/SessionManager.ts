@@ -40,7 +40,7 @@ export class SessionManager {
     const { identity } = await readDeviceState(this.database.reader);
 
     if (token && identity) {
-      await this.activateSession(token, identity);
+      await this.replaceCurrentSession(token, identity);
     } else if (token) {
       // The iOS keychain also keeps a token after the app is reinstalled.
       await this.clearLocalData('signed_out');
@@ -63,16 +63,16 @@ export class SessionManager {
         }),
       );
       await this.dependencies.secureStore.writeValue(TOKEN_KEY, token);
-      await this.activateSession(token, identity);
+      await this.replaceCurrentSession(token, identity);
     });
   }
 
   endSession(reason: SignOutReason): Promise<void> {
-    this.deactivateSession(reason);
+    this.clearCurrentSession(reason);
     return this.mutex.runExclusive(() => {
       // A `startSession` that held the mutex has activated another session since.
       if (this.state.getState().session) {
-        this.deactivateSession(reason);
+        this.clearCurrentSession(reason);
       }
       return this.clearLocalData(reason);
     });
@@ -87,7 +87,7 @@ export class SessionManager {
     return this.mutex.waitForUnlock();
   }
 
-  private async activateSession(token: string, identity: Identity): Promise<void> {
+  private async replaceCurrentSession(token: string, identity: Identity): Promise<void> {
     const { dependencies, database } = this;
     const session = createSession({
       dependencies,
@@ -101,7 +101,7 @@ export class SessionManager {
     this.state.setState({ session, signOutReason: null });
   }
 
-  private deactivateSession(reason: SignOutReason): void {
+  private clearCurrentSession(reason: SignOutReason): void {
     this.abortSession();
     this.state.setState({ session: null, signOutReason: reason });
   }
