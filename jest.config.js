@@ -33,7 +33,8 @@ const PLATFORM_TESTS =
 module.exports = {
   // With an empty cache, a file's first screen test also waits for Babel to transform the app.
   testTimeout: 300_000,
-  workerIdleMemoryLimit: '1500MB',
+  // Jest gives a worker 500 ms to exit, and freeing a larger heap takes most of that.
+  workerIdleMemoryLimit: '1000MB',
   projects: [
     {
       ...sharedConfig,

@@ -21,11 +21,16 @@ const mockSentEvents: Sentry.Event[] = [];
 
 // The real SDK builds each event. Only its transport and its calls to Metro are replaced.
 jest.mock('@sentry/react-native', () => {
-  // Importing the SDK starts an interval, which would keep the Jest worker alive.
-  jest.useFakeTimers();
-  const sdk = jest.requireActual<typeof Sentry>('@sentry/react-native');
-  jest.useRealTimers();
-  const initWithoutNetwork: typeof sdk.init = (options) =>
+  /** The import and each `init` start intervals, which would keep the Jest worker from exiting. */
+  function runWithoutTimers(operation) {
+    jest.useFakeTimers();
+    const result = operation();
+    jest.useRealTimers();
+    return result;
+  }
+
+  const sdk = runWithoutTimers(() => jest.requireActual('@sentry/react-native'));
+  const initWithoutNetwork = (options) =>
     sdk.init({
       ...options,
       enableNative: false,
@@ -39,7 +44,10 @@ jest.mock('@sentry/react-native', () => {
         },
       }),
     });
-  return { ...sdk, init: jest.fn(initWithoutNetwork) };
+  return {
+    ...sdk,
+    init: jest.fn((options) => runWithoutTimers(() => initWithoutNetwork(options))),
+  };
 });
 
 async function captureSentEvent(error: unknown) {
