@@ -68,6 +68,19 @@ describe('typing', () => {
     expect(await screen.findByLabelText(label)).toHaveDisplayValue('Al');
   });
 
+  it('in global search does not render its results', async () => {
+    await renderApp('/search', { tables });
+    await fillField('Search everything', 'Ann');
+    await screen.findByText('Ann Reed');
+    // A render would give the row a new props object.
+    const rowProps = screen.getByText('Ann Reed').props;
+
+    fireEvent.changeText(screen.getByLabelText('Search everything'), 'Ann R');
+
+    expect(screen.getByText('Ann Reed').props).toBe(rowProps);
+    expect(screen.getByLabelText('Search everything')).toHaveDisplayValue('Ann R');
+  });
+
   it('in a search box renders the list after a pause', async () => {
     await renderList('/people', 'Ann Reed');
     mockOnListRender.mockClear();
