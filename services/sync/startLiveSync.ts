@@ -1,3 +1,7 @@
+import groupBy from 'lodash/groupBy';
+import map from 'lodash/map';
+import mapValues from 'lodash/mapValues';
+
 import type { Unsubscribe } from '@/types/device/system';
 import type { RemoteRecord, TableName } from '@/types/records';
 import type { RealtimeEvent } from '@/types/sync';
@@ -6,12 +10,19 @@ import { applyRemoteRecords } from './applyRemoteRecords';
 import type { SyncContext } from './context';
 import type { SyncEngine } from './SyncEngine';
 
+interface ChangedRecord {
+  table: TableName;
+  record: RemoteRecord;
+}
+
 /** Opens the socket, and syncs after each edit, on reconnection and on foreground. */
 export function startLiveSync(context: SyncContext, engine: SyncEngine): Unsubscribe {
   const { apiUrl, connectRealtime, systemEvents } = context.dependencies;
   const requestSync = (): void => void engine.requestSync();
   // A new socket can lead to a restored or upgraded server, which only a sync detects.
   let isServerVerified = true;
+  // A socket delivers versions in order, so a later event replaces an earlier one of its record.
+  const bufferedRecords = new Map<string, ChangedRecord>();
 
   function handleEvent(message: RealtimeEvent): void {
     if (message.event === 'ready') {
@@ -27,10 +38,17 @@ export function startLiveSync(context: SyncContext, engine: SyncEngine): Unsubsc
   /** Events never move the cursor, so a pull brings any record that is not stored here. */
   function handleChangedRecord(table: TableName, record: RemoteRecord): void {
     const isErasure = 'erased_at' in record && record.erased_at !== null;
-    if (isServerVerified && !isErasure) {
-      storeChangedRecord(context, table, record).catch(requestSync);
-    } else {
+    if (!isServerVerified || isErasure) {
       requestSync();
+      return;
+    }
+    const isStoreScheduled = bufferedRecords.size > 0;
+    bufferedRecords.set(`${table}/${record.id}`, { table, record });
+    if (!isStoreScheduled) {
+      storeBufferedRecords(context, bufferedRecords).catch(() => {
+        bufferedRecords.clear();
+        requestSync();
+      });
     }
   }
 
@@ -70,14 +88,17 @@ export function startLiveSync(context: SyncContext, engine: SyncEngine): Unsubsc
   return stopLiveSync;
 }
 
-async function storeChangedRecord(
+/** Each commit runs the mounted queries again, so a burst of events shares one transaction. */
+async function storeBufferedRecords(
   context: SyncContext,
-  table: TableName,
-  record: RemoteRecord,
+  bufferedRecords: Map<string, ChangedRecord>,
 ): Promise<void> {
-  const colleagueChanges = await context.database.runTransaction((transaction) =>
-    applyRemoteRecords(transaction, { [table]: [record] }, { reportChangesFor: context.memberId }),
-  );
+  const colleagueChanges = await context.database.runTransaction((transaction) => {
+    const changesByTable = groupBy([...bufferedRecords.values()], 'table');
+    bufferedRecords.clear();
+    const tables = mapValues(changesByTable, (changes) => map(changes, 'record'));
+    return applyRemoteRecords(transaction, tables, { reportChangesFor: context.memberId });
+  });
   if (colleagueChanges.length > 0) {
     context.events.colleagueChanges.emit(colleagueChanges);
   }

@@ -1,7 +1,8 @@
-import { findRecord } from '@/services/database/queries';
+import { countRows, findRecord } from '@/services/database/queries';
+import { tasks } from '@/services/database/schema';
 import { readDeviceState } from '@/services/deviceState.service';
 import { createTestDevice } from '@/testing/device';
-import { buildDeal } from '@/testing/factories';
+import { buildDeal, buildTask } from '@/testing/factories';
 import { buildErrorResponse } from '@/testing/server/InMemoryServer';
 import {
   buildTaskInsert,
@@ -146,6 +147,20 @@ describe('record events', () => {
     expect(await findRecord(reader, 'deals', deal.id)).toMatchObject({ stage: 'accepted' });
     expect(await readDeviceState(reader)).toMatchObject({ cursor });
     expect(listRoutes(server)).toEqual([]);
+  });
+
+  it('stores a burst of events in one transaction', async () => {
+    const { server, session, reader } = await createLiveDevice();
+    const handleCommit = jest.fn();
+    session.database.subscribeToChanges(handleCommit);
+
+    server.realtime.emit({ event: 'record:changed', table: 'tasks', record: buildTask() });
+    server.realtime.emit({ event: 'record:changed', table: 'deals', record: buildDeal() });
+    server.realtime.emit({ event: 'record:changed', table: 'tasks', record: buildTask() });
+    await flushPromises();
+
+    expect(await countRows(reader, tasks)).toBe(2);
+    expect(handleCommit).toHaveBeenCalledTimes(1);
   });
 
   it('keeps "accepted" from the socket when a slow pull then brings "offer"', async () => {
