@@ -1,6 +1,7 @@
 import { Platform, type Role, type ViewProps } from 'react-native';
 
-export const TAB_ROLE: Role = 'tab';
+/** React Native maps the `tab` role to no iOS trait, so VoiceOver would read a tab as text. */
+export const TAB_ROLE: Role = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The `tabbar` trait makes VoiceOver count the view's native children as tabs. */
 export const TAB_LIST_PROPS = Platform.select<ViewProps>({

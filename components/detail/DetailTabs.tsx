@@ -7,8 +7,6 @@ import { TAB_LIST_PROPS, TAB_ROLE } from '@/constants/accessibility';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
-const LABEL_INSET = 16;
-
 interface DetailTabsProps<Value> {
   options: Option<Value>[];
   value: Value;
@@ -21,14 +19,13 @@ export function DetailTabs<Value extends string>({
   onChange,
 }: DetailTabsProps<Value>) {
   const { colors } = useTheme();
-  const padding = useIsNarrowScreen() ? 6 : 12;
+  const isNarrow = useIsNarrowScreen();
   return (
     <View
       {...TAB_LIST_PROPS}
       style={[
         styles.bar,
         {
-          paddingLeft: LABEL_INSET - padding,
           backgroundColor: colors.card,
           borderColor: colors.border,
         },
@@ -43,7 +40,7 @@ export function DetailTabs<Value extends string>({
             aria-selected={isSelected}
             feedback="fade"
             onPress={() => onChange(option.value)}
-            style={[styles.tab, { paddingHorizontal: padding }]}
+            style={[styles.tab, isNarrow && styles.stretched]}
           >
             <Text
               variant="bodyStrong"
@@ -54,12 +51,7 @@ export function DetailTabs<Value extends string>({
               {option.label}
             </Text>
             {isSelected && (
-              <View
-                style={[
-                  styles.underline,
-                  { left: padding, right: padding, backgroundColor: colors.accentText },
-                ]}
-              />
+              <View style={[styles.underline, { backgroundColor: colors.accentText }]} />
             )}
           </Touchable>
         );
@@ -69,7 +61,8 @@ export function DetailTabs<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  bar: { borderBottomWidth: 1, flexDirection: 'row' },
-  tab: { flexShrink: 1, minHeight: 46, justifyContent: 'center' },
-  underline: { position: 'absolute', bottom: 0, height: 3, borderRadius: 1.5 },
+  bar: { paddingHorizontal: 6, borderBottomWidth: 1, flexDirection: 'row' },
+  tab: { flexShrink: 1, minHeight: 46, paddingHorizontal: 12, justifyContent: 'center' },
+  stretched: { flexGrow: 1, paddingHorizontal: 4, alignItems: 'center' },
+  underline: { position: 'absolute', left: 12, right: 12, bottom: 0, height: 3, borderRadius: 1.5 },
 });

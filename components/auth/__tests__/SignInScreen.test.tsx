@@ -37,6 +37,16 @@ describe('SignInScreen', () => {
     expect(await screen.findByRole(TAB_ROLE, { name: 'Diary' })).toBeOnTheScreen();
   });
 
+  it('passes the typed e-mail to Create account', async () => {
+    await renderSignedOutApp('/');
+    await fillField('E-mail', 'nia+work@example.com');
+
+    await pressButton('Create an account');
+
+    await screen.findByLabelText('Your name');
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('nia+work@example.com');
+  });
+
   it('shows a field error for a blank e-mail', async () => {
     await renderSignedOutApp('/');
 

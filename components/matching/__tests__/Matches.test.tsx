@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
 import { buildAppointment, buildPerson, buildProperty } from '@/testing/factories';
 import { pressButton, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
@@ -22,7 +23,7 @@ describe('PropertyMatches', () => {
   it('marks a near miss who has viewed and has refused marketing', async () => {
     await renderApp(`/property/${property.id}`, { tables: TABLES });
 
-    await pressControl('tab', 'Matches 1');
+    await pressControl(TAB_ROLE, 'Matches 1');
 
     expect(await screen.findByText('£25,000 over budget')).toBeOnTheScreen();
     expect(screen.getByText('Near misses')).toBeOnTheScreen();
@@ -35,7 +36,7 @@ describe('PropertyMatches', () => {
       tables: { ...TABLES, properties: [{ ...property, price: 0 }] },
     });
 
-    await pressControl('tab', 'Matches');
+    await pressControl(TAB_ROLE, 'Matches');
 
     expect(await screen.findByRole('button', { name: 'Set the price' })).toBeOnTheScreen();
   });
@@ -45,7 +46,7 @@ describe('PersonMatches', () => {
   it('warns that the person has refused marketing', async () => {
     await renderApp(`/person/${applicant.id}`, { tables: TABLES });
 
-    await pressControl('tab', 'Matches 1');
+    await pressControl(TAB_ROLE, 'Matches 1');
 
     expect(await screen.findByText(/They’ve refused marketing/)).toBeOnTheScreen();
   });
@@ -55,7 +56,7 @@ describe('PersonMatches', () => {
 
     await pressButton('Edit requirements');
     await pressButton('Stop looking');
-    await pressControl('tab', 'Matches');
+    await pressControl(TAB_ROLE, 'Matches');
 
     expect(await screen.findByText('What are they looking for?')).toBeOnTheScreen();
   });
