@@ -1,6 +1,8 @@
 import { MAX_APPOINTMENT_PEOPLE } from '@/constants/limits';
 import type { Appointment, AppointmentType, PersonRole, Property } from '@/types/records';
 
+import { getOwnerRole } from './properties';
+
 /** The record that a new person's form was opened from. At most one is set. */
 export interface PersonSource {
   property?: Pick<Property, 'id' | 'kind' | 'owner_person_id'> | null;
@@ -19,6 +21,10 @@ const ATTENDEE_ROLES: Partial<Record<AppointmentType, PersonRole>> = {
   inspection: 'tenant',
 };
 
+export function hasOwnerRole(roles: PersonRole[]): boolean {
+  return roles.includes('vendor') || roles.includes('landlord');
+}
+
 export function getLikelyRole({ property, appointment }: PersonSource): PersonRole | undefined {
   if (!property) {
     return appointment ? ATTENDEE_ROLES[appointment.type] : undefined;
@@ -26,7 +32,7 @@ export function getLikelyRole({ property, appointment }: PersonSource): PersonRo
   if (property.owner_person_id) {
     return 'applicant';
   }
-  return property.kind === 'let' ? 'landlord' : 'vendor';
+  return getOwnerRole(property.kind);
 }
 
 /** Returns how a new person with `roles` can be linked. An existing owner is never replaced. */
@@ -40,7 +46,7 @@ export function findPersonLink(
   if (!property) {
     return null;
   }
-  if (!property.owner_person_id && (roles.includes('vendor') || roles.includes('landlord'))) {
+  if (!property.owner_person_id && hasOwnerRole(roles)) {
     return { kind: 'owner', recordId: property.id };
   }
   return roles.includes('applicant') ? { kind: 'enquiry', recordId: property.id } : null;

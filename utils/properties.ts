@@ -6,6 +6,14 @@ import type { Property, PropertyKind, PropertyStatus } from '@/types/records';
 import { countDaysBetween } from './dates';
 import { formatPropertyStatus } from './labels';
 
+const STATUS_SEQUENCE: PropertyStatus[] = [
+  'draft',
+  'available',
+  'under_offer',
+  'sold_let',
+  'withdrawn',
+];
+
 export function getOwnerRole(kind: PropertyKind): 'vendor' | 'landlord' {
   return kind === 'sale' ? 'vendor' : 'landlord';
 }
@@ -20,6 +28,11 @@ export function formatStatusOption(status: PropertyStatus, kind: PropertyKind): 
   return status === 'available'
     ? t('records.propertyStatus.available')
     : formatPropertyStatus({ status, kind });
+}
+
+/** In the order that a property passes through them. */
+export function listStatusOptions(kind: PropertyKind): { value: PropertyStatus; label: string }[] {
+  return STATUS_SEQUENCE.map((value) => ({ value, label: formatStatusOption(value, kind) }));
 }
 
 /** Returns null unless the property is on the market. */

@@ -9,8 +9,10 @@ import { DetailTabs } from '@/components/detail/DetailTabs';
 import { useDeleteMenuItem } from '@/components/detail/useDeleteMenuItem';
 import { DealOffersSection } from '@/components/offers/DealOffersSection';
 import { QuickAddButton } from '@/components/quickAdd/QuickAddButton';
+import type { MenuItem } from '@/components/sheet/MenuSheet';
 import { LinkedTasksSection } from '@/components/tasks/LinkedTasksSection';
 import { openSheet } from '@/hooks/sheetStore';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { DealDetails } from '@/types/deals';
 import type { RecordLink } from '@/types/records';
 import { formatDealAddress } from '@/utils/dealLabels';
@@ -23,13 +25,13 @@ import { DealNotices } from './DealNotices';
 import { DealPriceSheet } from './DealPriceSheet';
 import { DealStageStrip } from './DealStageStrip';
 import { StageHistorySection } from './StageHistorySection';
-import { useStageActions } from './useStageActions';
+import { StagePickerSheet } from './StagePickerSheet';
 
 export function DealDetail({ details }: { details: DealDetails }) {
   const { t } = useTranslation();
   const { deal, property } = details;
   const [tab, setTab] = useState<DetailTab>('overview');
-  const { openStagePicker } = useStageActions(details);
+  const hasLargeText = useHasLargeText();
   const deleteMenuItem = useDeleteMenuItem('deals', deal);
   const link: RecordLink = { type: 'deal', id: deal.id };
   const prefill = {
@@ -37,9 +39,14 @@ export function DealDetail({ details }: { details: DealDetails }) {
     personId: deal.applicant_id,
     propertyId: deal.property_id,
   };
-  const editPriceAction = {
+  const editPriceAction: MenuItem = {
     label: t('deals.price.edit'),
+    icon: 'pricetag',
     onPress: () => openSheet(<DealPriceSheet details={details} />),
+  };
+  const changeStageAction = {
+    label: t('deals.stage.change'),
+    onPress: () => openSheet(<StagePickerSheet initialDetails={details} />),
   };
 
   return (
@@ -47,7 +54,7 @@ export function DealDetail({ details }: { details: DealDetails }) {
       title={t('records.table.deals')}
       scrolledTitle={formatDealAddress(property)}
       onEdit={deal.deleted ? undefined : () => openSheet(<DealFormSheet deal={deal} />)}
-      menuItems={deal.deleted ? [] : [deleteMenuItem]}
+      menuItems={deal.deleted ? [] : [editPriceAction, deleteMenuItem]}
       header={
         <>
           <DealHeading details={details} />
@@ -59,8 +66,9 @@ export function DealDetail({ details }: { details: DealDetails }) {
       footer={
         !deal.deleted && (
           <ButtonRow
-            secondaryActions={[editPriceAction]}
-            primaryAction={{ label: t('deals.stage.change'), onPress: openStagePicker }}
+            // With large text, a second button would take another line from the content.
+            secondaryActions={hasLargeText ? [] : [editPriceAction]}
+            primaryAction={changeStageAction}
           />
         )
       }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import { PriceText } from '@/components/properties/PriceText';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { usePropertySummaryQuery } from '@/hooks/useProperties';
 import type { DealDetails } from '@/types/deals';
 import { formatApplicantName, formatDealAddress } from '@/utils/dealLabels';
@@ -12,6 +13,7 @@ import { joinDetails } from '@/utils/labels';
 
 export function DealHeading({ details }: { details: DealDetails }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { deal, property, applicant } = details;
   const coverPhotoId = usePropertySummaryQuery(deal.property_id).data?.cover_photo_id ?? null;
   const percent =
@@ -31,7 +33,7 @@ export function DealHeading({ details }: { details: DealDetails }) {
           )}
         </Text>
       </View>
-      <PhotoThumbnail photoId={coverPhotoId} width={76} height={72} />
+      {!hasLargeText && <PhotoThumbnail photoId={coverPhotoId} width={76} height={72} />}
     </View>
   );
 }

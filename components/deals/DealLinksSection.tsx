@@ -25,6 +25,7 @@ export function DealLinksSection({ details }: { details: DealDetails }) {
   const getMemberName = useMemberNames();
   const { deal, applicant, owner } = details;
   const property = usePropertySummaryQuery(deal.property_id).data;
+  const isTenancy = deal.kind === 'let' && deal.stage === 'completed';
   const callTopic = { dealId: deal.id, propertyId: deal.property_id };
 
   function reassignDeal(assigneeId: string): void {
@@ -55,7 +56,7 @@ export function DealLinksSection({ details }: { details: DealDetails }) {
           <PersonRow
             person={applicant}
             subtitle={joinDetails(
-              t('records.personRole.applicant'),
+              t(`records.personRole.${isTenancy ? 'tenant' : 'applicant'}`),
               applicant.buyer_position && t(`records.buyerPosition.${applicant.buyer_position}`),
             )}
             callTopic={callTopic}

@@ -8,6 +8,7 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import { SIZES } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useMemberNames } from '@/hooks/useMembers';
 import type { DealSummary } from '@/services/deals.service';
 import { formatApplicantName, formatDealAddress } from '@/utils/dealLabels';
@@ -34,6 +35,7 @@ interface DealRowProps {
 /** A deal that opens when pressed, for a `Card` or `RowCard`. */
 export function DealRow({ deal, isPropertyHidden, highlightText, warning, status }: DealRowProps) {
   const { t } = useTranslation();
+  const isStacked = useHasLargeText();
   const assigneeName = getFirstName(useMemberNames()(deal.assignee_id));
   const applicantName = formatApplicantName(deal.applicant);
   const details = joinDetails(
@@ -41,30 +43,33 @@ export function DealRow({ deal, isPropertyHidden, highlightText, warning, status
     assigneeName && t('deals.withMember', { name: assigneeName }),
   );
 
+  const lineStyle = isStacked ? styles.stack : styles.line;
+  const textProps = isStacked ? { numberOfLines: 4 } : { numberOfLines: 2, style: styles.lineText };
+  const picture = isPropertyHidden ? (
+    <Avatar id={deal.applicant_id} name={applicantName} size={40} />
+  ) : (
+    <PhotoThumbnail photoId={deal.cover_photo_id} width={DEAL_THUMBNAIL_SIZE} />
+  );
+
   return (
     <Touchable
       feedback="fade"
       onPress={() => router.push(getRecordPath({ type: 'deal', id: deal.id }))}
-      style={[styles.row, isPropertyHidden && styles.withAvatar]}
+      style={[styles.row, (isPropertyHidden || isStacked) && styles.withoutPhoto]}
     >
-      {isPropertyHidden ? (
-        <Avatar id={deal.applicant_id} name={applicantName} size={40} />
-      ) : (
-        <PhotoThumbnail photoId={deal.cover_photo_id} width={DEAL_THUMBNAIL_SIZE} />
-      )}
+      {!isStacked && picture}
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.lineText}>
+        <View style={lineStyle}>
+          <Text variant="bodyStrong" {...textProps}>
             {isPropertyHidden ? applicantName : formatDealAddress(deal.property)}
           </Text>
           <Text variant="section">{formatPriceOrRent(deal.value, deal.kind)}</Text>
         </View>
-        <View style={[styles.line, styles.centered]}>
+        <View style={[styles.centered, lineStyle]}>
           <Text
             variant={highlightText ? 'label' : 'secondary'}
             color={highlightText ? 'accentText' : undefined}
-            numberOfLines={2}
-            style={styles.lineText}
+            {...textProps}
           >
             {highlightText ?? details}
           </Text>
@@ -88,9 +93,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 11,
   },
-  withAvatar: { paddingLeft: SIZES.gutter },
+  withoutPhoto: { paddingLeft: SIZES.gutter },
   lines: { flex: 1, gap: 2 },
-  // With large text, the value and status wrap onto their own lines.
+  stack: { alignItems: 'flex-start', gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   centered: { alignItems: 'center' },
   lineText: { flexGrow: 1, flexBasis: '45%' },

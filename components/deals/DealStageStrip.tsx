@@ -11,14 +11,14 @@ import { sumDaysByPastStage } from '@/utils/deals';
 
 import type { StageStep } from './StageArrow';
 import { StageStrip } from './StageStrip';
-import { useStageActions } from './useStageActions';
+import { useRequestStage } from './useRequestStage';
 
 /** The deal's progress, with the days spent in each stage. Pressing a stage moves the deal. */
 export function DealStageStrip({ details }: { details: DealDetails }) {
   const { t } = useTranslation();
   const today = useToday();
   const { deal } = details;
-  const { requestStage } = useStageActions(details);
+  const requestStage = useRequestStage(details);
   const daysByStage = sumDaysByPastStage(deal, useStageChangesQuery(deal.id).data ?? []);
   const hasFallenThrough = deal.stage === 'fallen_through';
   const stages: DealStage[] = [...OPEN_STAGES, hasFallenThrough ? 'fallen_through' : 'completed'];

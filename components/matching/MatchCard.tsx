@@ -31,6 +31,7 @@ function ReasonLabel({ label, isMet }: MatchReason) {
         name={isMet ? 'checkmark-circle' : 'alert-circle'}
         hue={isMet ? 'green' : 'amber'}
         size={15}
+        isInline
       />
       <Text
         variant="secondary"

@@ -67,7 +67,7 @@ function RequirementsFields() {
       {kind === 'sale' && (
         <ChipField
           name="buyer_position"
-          label={t('matching.requirements.position')}
+          label={t('offers.fields.position')}
           options={BUYER_POSITIONS.map((value) => ({
             value,
             label: t(`records.buyerPosition.${value}`),

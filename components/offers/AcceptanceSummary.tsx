@@ -26,13 +26,13 @@ export function AcceptanceSummary({ details, offer }: { details: DealDetails; of
       <ListRow
         title={t(stage === deal.stage ? 'offers.accept.dealStays' : 'offers.accept.dealMoves')}
         leading={<IconTile {...TABLE_EMBLEMS.deals} size={ICON_SIZE} />}
-        trailing={<StageBadge stage={stage} />}
+        badge={<StageBadge stage={stage} />}
       />
       {property && canMarkUnderOffer(property) && (
         <ListRow
           title={t('offers.accept.propertyMarked')}
           leading={<IconTile {...TABLE_EMBLEMS.properties} size={ICON_SIZE} />}
-          trailing={<PropertyStatusBadge property={{ ...property, status: 'under_offer' }} />}
+          badge={<PropertyStatusBadge property={{ ...property, status: 'under_offer' }} />}
         />
       )}
       {listSupersededOffers(offers, offer).map(({ id, amount }) => (
@@ -40,7 +40,7 @@ export function AcceptanceSummary({ details, offer }: { details: DealDetails; of
           key={id}
           title={t('offers.accept.superseded', { amount: formatExactAmount(amount, deal.kind) })}
           leading={<IconTile {...TABLE_EMBLEMS.offers} size={ICON_SIZE} />}
-          trailing={<Badge {...describeOfferStatus('withdrawn')} />}
+          badge={<Badge {...describeOfferStatus('withdrawn')} />}
         />
       ))}
     </RowCard>

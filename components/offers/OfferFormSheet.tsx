@@ -11,7 +11,7 @@ import type { DealDetails } from '@/types/deals';
 import type { Deal, Property } from '@/types/records';
 import { formatDealName } from '@/utils/dealLabels';
 import { formatAddressLine } from '@/utils/labels';
-import { parsePounds } from '@/utils/money';
+import { formatPoundsInput, parsePounds } from '@/utils/money';
 import { offerSchema } from '@/utils/validation/offer';
 
 import { BuyerPositionField } from './BuyerPositionField';
@@ -25,6 +25,8 @@ interface OfferFormSheetProps {
 export function OfferFormSheet({ property, details }: OfferFormSheetProps) {
   const { t } = useTranslation();
   const { kind } = details?.deal ?? property;
+  // A first offer for a let is usually the advertised rent.
+  const initialAmount = property.kind === 'let' && !details?.offers.length ? property.price : null;
 
   function saveOffer(
     writer: RecordWriter,
@@ -50,7 +52,7 @@ export function OfferFormSheet({ property, details }: OfferFormSheetProps) {
       schema={offerSchema}
       buildValues={(deal) => ({
         applicant_id: deal?.applicant_id ?? null,
-        amount: '',
+        amount: formatPoundsInput(initialAmount),
         buyer_position: kind === 'sale' ? (details?.applicant?.buyer_position ?? null) : null,
         conditions: '',
       })}
@@ -68,6 +70,7 @@ export function OfferFormSheet({ property, details }: OfferFormSheetProps) {
         name="amount"
         label={t(`offers.fields.amount.${kind}`)}
         property={property}
+        selectTextOnFocus
       />
       {kind === 'sale' && <BuyerPositionField />}
       <TextField

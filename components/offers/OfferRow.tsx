@@ -8,6 +8,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { SIZES } from '@/constants/theme';
 import { openSheet } from '@/hooks/sheetStore';
 import { useToday } from '@/hooks/useClock';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { DealStage, Offer, PropertyKind } from '@/types/records';
 import { formatRelativeDay, formatShortDate } from '@/utils/dates';
 import { formatExactAmount } from '@/utils/dealLabels';
@@ -26,8 +27,10 @@ interface OfferRowProps {
 export function OfferRow({ offer, kind, comparison }: OfferRowProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const deadline = getConfirmationDeadline(offer, today);
   const position = offer.buyer_position && t(`records.buyerPosition.${offer.buyer_position}`);
+  const badge = <Badge {...describeOfferStatus(offer.status, comparison?.dealStage)} />;
 
   return (
     <Touchable
@@ -43,8 +46,9 @@ export function OfferRow({ offer, kind, comparison }: OfferRowProps) {
               {t('offers.shareOfAsking', { percent: comparison.percentOfAsking })}
             </Text>
           ) : null}
+          {hasLargeText && badge}
         </View>
-        <Badge {...describeOfferStatus(offer.status, comparison?.dealStage)} />
+        {!hasLargeText && badge}
         <Icon name="chevron-forward" size={16} />
       </View>
       {comparison && <Text variant="label">{joinDetails(comparison.applicantName, position)}</Text>}

@@ -9,6 +9,7 @@ import { SIZES } from '@/constants/theme';
 import { useAgencySession } from '@/context/SessionContext';
 import { useToday } from '@/hooks/useClock';
 import { copyText, useContactActions } from '@/hooks/useContactActions';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useCurrentMember } from '@/hooks/useMembers';
 import { useWrite } from '@/hooks/useWrite';
 import { setOfferConfirmed } from '@/services/offers.service';
@@ -29,6 +30,7 @@ interface PartyConfirmationProps {
 export function PartyConfirmation({ party, details, offer }: PartyConfirmationProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const runWrite = useWrite();
   const sender = useCurrentMember();
   const agencyName = useAgencySession().agency.name;
@@ -65,10 +67,12 @@ export function PartyConfirmation({ party, details, offer }: PartyConfirmationPr
 
   return (
     <View style={styles.row}>
-      <IconTile
-        icon={confirmedAt ? 'checkmark-done' : 'mail-unread'}
-        hue={confirmedAt ? 'green' : 'amber'}
-      />
+      {!hasLargeText && (
+        <IconTile
+          icon={confirmedAt ? 'checkmark-done' : 'mail-unread'}
+          hue={confirmedAt ? 'green' : 'amber'}
+        />
+      )}
       <View style={styles.text}>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="secondary">{joinDetails(person && role, status)}</Text>

@@ -47,7 +47,7 @@ export function PeopleList({ query, hasRail, emptyState }: PeopleListProps) {
   }
 
   return (
-    <QueryResult query={query}>
+    <QueryResult query={query} isFullScreen>
       {({ listKey, letter, items }) => (
         <ScreenList
           key={listKey}

@@ -35,6 +35,8 @@ export function PeopleScreen() {
   const query = usePeopleIndexQuery(filter, jump);
   const peopleCount = usePeopleCount(filter);
   const hasRail = peopleCount >= MIN_PEOPLE_FOR_RAIL;
+  const isAgencyEmpty =
+    !search.text && !role && !query.isPlaceholderData && query.data?.items.length === 0;
   const jumpToLetter = useCallback(
     (letter: string) => setJump(({ sequence }) => ({ letter, sequence: sequence + 1 })),
     [],
@@ -49,15 +51,17 @@ export function PeopleScreen() {
       >
         <SearchField label={t('people.search')} search={search} />
       </TabHeader>
-      <FilterChips
-        label={t('people.roleFilter')}
-        options={[
-          { value: null, label: t('common.all') },
-          ...PERSON_ROLES.map((value) => ({ value, label: t(`records.personRole.${value}`) })),
-        ]}
-        value={role}
-        onChange={setRole}
-      />
+      {!isAgencyEmpty && (
+        <FilterChips
+          label={t('people.roleFilter')}
+          options={[
+            { value: null, label: t('common.all') },
+            ...PERSON_ROLES.map((value) => ({ value, label: t(`records.personRole.${value}`) })),
+          ]}
+          value={role}
+          onChange={setRole}
+        />
+      )}
       <View style={styles.list}>
         <PeopleList
           query={query}

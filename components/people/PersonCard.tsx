@@ -35,7 +35,7 @@ export const PersonCard = memo(function PersonCard({ person }: { person: ListedP
         {!isNarrow && <Avatar id={person.id} name={name} />}
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            <Text variant="cardTitle" numberOfLines={2} style={styles.name}>
+            <Text variant="cardTitle" numberOfLines={4} style={styles.name}>
               {name}
             </Text>
             {role && (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import { Badge } from '@/components/common/Badge';
 import { Text } from '@/components/common/Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLastContactText } from '@/hooks/useLastContact';
 import { useMemberNames } from '@/hooks/useMembers';
 import type { Person } from '@/types/records';
@@ -15,6 +16,7 @@ const MAX_TITLE_LENGTH = 24;
 
 export function PersonSummaryHeader({ person }: { person: Person }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const name = formatPersonName(person);
   const ownerName = getFirstName(useMemberNames()(person.owner_id));
   const details = compact([
@@ -24,7 +26,7 @@ export function PersonSummaryHeader({ person }: { person: Person }) {
 
   return (
     <View style={styles.summary}>
-      <Avatar id={person.id} name={name} size={56} isSolid />
+      {!hasLargeText && <Avatar id={person.id} name={name} size={56} isSolid />}
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <Text

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/common/Badge';
 import { ButtonRow } from '@/components/common/ButtonRow';
-import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
+import { FailureCard } from '@/components/sync/FailureCard';
 import { requestConfirmation } from '@/hooks/dialogStore';
 import { useUploadGroups } from '@/hooks/usePhotos';
 import { useWrite } from '@/hooks/useWrite';
@@ -40,14 +39,11 @@ function FailedPhotoCard({ group }: { group: UploadGroup }) {
   }
 
   return (
-    <Card isPadded style={styles.card}>
-      <View style={styles.heading}>
-        <View style={styles.titles}>
-          <Text variant="cardTitle">{t('photos.count', { count })}</Text>
-          {addressLine ? <Text variant="secondary">{addressLine}</Text> : null}
-        </View>
-        <Badge label={t('photos.failed.badge')} hue="red" />
-      </View>
+    <FailureCard
+      title={t('photos.count', { count })}
+      subtitle={addressLine}
+      badgeLabel={t('photos.failed.badge')}
+    >
       <View style={styles.thumbnails}>
         {photoIds.map((photoId) => (
           <PhotoThumbnail key={photoId} photoId={photoId} width={60} />
@@ -58,7 +54,7 @@ function FailedPhotoCard({ group }: { group: UploadGroup }) {
         secondaryActions={[{ label: t('form.discard'), onPress: discardUploads }]}
         primaryAction={{ label: t('photos.failed.retry'), onPress: retryUploads }}
       />
-    </Card>
+    </FailureCard>
   );
 }
 
@@ -69,8 +65,5 @@ export function FailedPhotoCards() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  titles: { flex: 1 },
   thumbnails: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -24,7 +24,7 @@ export function DaysInStage({ deal }: { deal: Pick<Deal, 'stage' | 'stage_entere
   }
   return (
     <View style={[styles.mark, { backgroundColor: hues.red.tint }]}>
-      <Icon name="time-outline" hue="red" size={13} />
+      <Icon name="time-outline" hue="red" size={13} isInline />
       <Text variant="badge" hue="red" aria-label={t('deals.stalled', { count: dayCount })}>
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@/components/common/IconTile';
 import { useMemberOptions } from '@/components/form/MemberField';
@@ -7,6 +7,7 @@ import { HeaderChip } from '@/components/header/HeaderChip';
 import { SegmentedControl } from '@/components/header/SegmentedControl';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
 import { PROPERTY_KINDS } from '@/constants/records';
+import { SIZES } from '@/constants/theme';
 import { usePipelineStore } from '@/hooks/pipelineStore';
 import { openSheet } from '@/hooks/sheetStore';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
@@ -44,7 +45,14 @@ export function PipelineFilters({ pipeline }: { pipeline: Pipeline }) {
   }
 
   return (
-    <View style={styles.row}>
+    <ScrollView
+      horizontal
+      bounces={false}
+      scrollsToTop={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
       {pipeline.hasBothKinds && (
         <SegmentedControl
           label={t('deals.pipeline.kind')}
@@ -56,30 +64,33 @@ export function PipelineFilters({ pipeline }: { pipeline: Pipeline }) {
           onChange={setKind}
         />
       )}
-      <View style={[styles.chips, pipeline.hasBothKinds && styles.endAligned]}>
+      <View style={styles.chips}>
         <HeaderChip
           behavior="menu"
           label={assigneeLabel}
           isActive={assigneeId !== null}
           onPress={openAssigneePicker}
         />
-        <View style={styles.toggle}>
-          <HeaderChip
-            behavior="toggle"
-            label={t(`deals.pipeline.${hasShortLabels ? 'showClosedShort' : 'showClosed'}`)}
-            isActive={showsClosed}
-            onPress={() => usePipelineStore.setState({ showsClosed: !showsClosed })}
-          />
-        </View>
+        <HeaderChip
+          behavior="toggle"
+          label={t(`deals.pipeline.${hasShortLabels ? 'showClosedShort' : 'showClosed'}`)}
+          isActive={showsClosed}
+          onPress={() => usePipelineStore.setState({ showsClosed: !showsClosed })}
+        />
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  // With large text, the chips wrap once less than `flexBasis` is left for them.
-  chips: { flexGrow: 1, flexShrink: 1, flexBasis: 135, flexDirection: 'row', gap: 5 },
-  endAligned: { justifyContent: 'flex-end' },
-  toggle: { flexShrink: 0 },
+  // The padding keeps the controls' touch targets, which overhang them, inside the scroll view.
+  scroller: { flexGrow: 0, marginHorizontal: -SIZES.headerGutter, marginVertical: -3 },
+  row: {
+    flexGrow: 1,
+    paddingHorizontal: SIZES.headerGutter,
+    paddingVertical: 3,
+    justifyContent: 'space-between',
+    gap: 6,
+  },
+  chips: { flexDirection: 'row', gap: 5 },
 });

@@ -50,13 +50,13 @@ export function PipelineScreen() {
     <Screen>
       <TabHeader
         title={t('common.tabs.pipeline')}
-        subtitle={totalsQuery.isPending ? t('common.loading') : summary}
+        subtitle={hasAnyDeals ? summary : t('deals.pipeline.subtitle')}
         count={openCount}
       >
         {hasAnyDeals && <PipelineFilters pipeline={pipeline} />}
         {hasAnyDeals && <PipelineStageStrip groups={groups} />}
       </TabHeader>
-      <QueryResult query={totalsQuery}>
+      <QueryResult query={totalsQuery} isFullScreen>
         {() =>
           groups.some((group) => group.dealCount > 0) ? (
             <PipelineList

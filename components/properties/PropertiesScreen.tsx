@@ -28,6 +28,10 @@ export function PropertiesScreen() {
   const counts = usePropertyStatusCounts(kind);
   const totalCount = sum(Object.values(counts));
   const isAgencyEmpty = !kind && !status && totalCount === 0 && query.data?.length === 0;
+  const countsText = t('properties.list.counts', {
+    available: formatCount(counts.available ?? 0),
+    underOffer: formatCount(counts.under_offer ?? 0),
+  });
 
   function clearFilters(): void {
     setKind(null);
@@ -67,10 +71,7 @@ export function PropertiesScreen() {
       <TabHeader
         title={t('common.tabs.properties')}
         count={totalCount}
-        subtitle={t('properties.list.subtitle', {
-          available: formatCount(counts.available ?? 0),
-          underOffer: formatCount(counts.under_offer ?? 0),
-        })}
+        subtitle={totalCount > 0 ? countsText : t('properties.list.subtitle')}
       >
         <SearchField label={t('properties.search')} search={search} />
       </TabHeader>

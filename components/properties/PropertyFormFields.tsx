@@ -7,16 +7,17 @@ import { useFieldDefault } from '@/components/deals/useFieldDefault';
 import { ChipField } from '@/components/form/ChipField';
 import { FieldRow } from '@/components/form/Field';
 import { MoneyField } from '@/components/form/MoneyField';
+import { NEXT_FIELD_PROPS } from '@/components/form/nextFieldProps';
 import { PostcodeField } from '@/components/form/PostcodeField';
 import { StepperField } from '@/components/form/StepperField';
 import { TextField } from '@/components/form/TextField';
 import { useFormField } from '@/components/form/useFormField';
 import { PersonField } from '@/components/people/PersonField';
 import { MAX_BEDROOMS } from '@/constants/limits';
-import { PROPERTY_KINDS, PROPERTY_STATUSES } from '@/constants/records';
+import { PROPERTY_KINDS } from '@/constants/records';
 import { useRecordQuery } from '@/hooks/useLocalQuery';
 import type { PropertyKind } from '@/types/records';
-import { formatStatusOption, getOwnerRole } from '@/utils/properties';
+import { getOwnerRole, listStatusOptions } from '@/utils/properties';
 
 interface PropertyFormFieldsProps {
   isNew: boolean;
@@ -49,9 +50,16 @@ export function PropertyFormFields({ isNew, prefilledOwnerId }: PropertyFormFiel
         label={t('properties.form.address')}
         autoCapitalize="words"
         autoCorrect={false}
+        {...NEXT_FIELD_PROPS}
       />
       <FieldRow>
-        <TextField name="town" label={t('properties.form.town')} autoCapitalize="words" flex={6} />
+        <TextField
+          name="town"
+          label={t('properties.form.town')}
+          autoCapitalize="words"
+          flex={6}
+          {...NEXT_FIELD_PROPS}
+        />
         <PostcodeField name="postcode" label={t('properties.form.postcode')} flex={5} />
       </FieldRow>
       <FieldRow>
@@ -63,14 +71,7 @@ export function PropertyFormFields({ isNew, prefilledOwnerId }: PropertyFormFiel
           flex={5}
         />
       </FieldRow>
-      <ChipField
-        name="status"
-        label={t('properties.status')}
-        options={PROPERTY_STATUSES.map((value) => ({
-          value,
-          label: formatStatusOption(value, kind),
-        }))}
-      />
+      <ChipField name="status" label={t('properties.status')} options={listStatusOptions(kind)} />
       <PersonField
         name="owner_person_id"
         label={t(`records.personRole.${ownerRole}`)}

@@ -76,7 +76,7 @@ export function PropertyHeader({ property, onAddPhoto }: PropertyHeaderProps) {
           {joinDetails(
             formatLocality(property),
             formatBedrooms(property.bedrooms),
-            t(`records.propertyKind.${property.kind}`),
+            property.status !== 'sold_let' && t(`records.propertyKind.${property.kind}`),
           )}
         </Text>
       </View>

@@ -14,7 +14,7 @@ interface PropertyRowProps {
   property: PropertySummary;
   /** Defaults to the price and postcode. */
   subtitle?: string;
-  /** Defaults to the status badge. */
+  /** Replaces the status badge. */
   trailing?: ReactNode;
   /** Defaults to opening the property. */
   onPress?: () => void;
@@ -28,7 +28,8 @@ export function PropertyRow({ property, subtitle, trailing, onPress }: PropertyR
         subtitle ?? joinDetails(formatPriceOrRent(property.price, property.kind), property.postcode)
       }
       leading={<PhotoThumbnail photoId={property.cover_photo_id} width={48} />}
-      trailing={trailing ?? <PropertyStatusBadge property={property} />}
+      trailing={trailing}
+      badge={!trailing && <PropertyStatusBadge property={property} />}
       onPress={onPress ?? (() => router.push(getRecordPath({ type: 'property', id: property.id })))}
     />
   );

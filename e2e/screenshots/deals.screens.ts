@@ -63,6 +63,20 @@ test('a sale in the demo agency', async ({ openPhone }) => {
   await phone.pressButton('Record offer');
   await expect(phone.getText('Conditions')).toBeInViewport();
   await captureScreen(phone, 'offer-form');
+
+  await phone.pressButton('Close');
+  await phone.pressButton('Edit price');
+  await expect(phone.getText('Save price')).toBeInViewport();
+  await captureScreen(phone, 'deal-price');
+
+  await phone.pressButton('Close');
+  await phone.openQuickAdd('Deal');
+  await expect(phone.getText(/already has an open deal/)).toBeInViewport();
+  await captureScreen(phone, 'deal-form-duplicate');
+
+  await phone.pressButton(/^Property:/);
+  await expect(phone.getText('Avon Lodge')).toBeInViewport();
+  await captureScreen(phone, 'property-picker');
 });
 
 test('a let in the demo agency, offline so that no change is sent', async ({ openPhone }) => {
@@ -70,6 +84,9 @@ test('a let in the demo agency, offline so that no change is sent', async ({ ope
   await phone.openTab('Pipeline');
   await phone.pressControl('radio', 'Lettings');
   await phone.pressButton('Everyone');
+  await expect(phone.getControl('radio', /James/)).toBeInViewport();
+  await captureScreen(phone, 'pipeline-assignee');
+
   await phone.pressControl('radio', /James/);
   await phone.pressControl('switch', 'Show closed');
   await expect(phone.page.getByTestId('photo-thumbnail').nth(3)).toBeVisible();

@@ -18,6 +18,11 @@ test('properties of the demo agency', async ({ openPhone }) => {
   await expect(phone.page.getByTestId('photo-full').first()).toBeVisible();
   await captureScreen(phone, 'property-detail');
 
+  await phone.pressButton('More actions');
+  await expect(phone.getText('Arrange photos')).toBeInViewport();
+  await captureScreen(phone, 'property-menu');
+  await phone.pressButton('Close');
+
   await phone.pressButton('Open photo 1 of 3');
   await expect(phone.getText('Photo 1 of 3')).toBeVisible();
   await captureScreen(phone, 'photo-viewer');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRivalOffers } from '@/testing/dealFixtures';
-import { buildDeal } from '@/testing/factories';
+import { buildDeal, COLLEAGUE_ID } from '@/testing/factories';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
@@ -49,9 +49,26 @@ describe('DealOverviewScreen', () => {
     expect(await findCurrentStage('Offer')).toBeOnTheScreen();
   });
 
+  it("keeps a move chosen after a colleague's edit arrived with the picker open", async () => {
+    const { server, runSync } = await renderDeal();
+    const [deal] = server.store.listRecords('deals');
+    await pressButton('Change stage');
+    server.store.putRecord('deals', { ...deal, stage: 'viewing', updated_by_id: COLLEAGUE_ID });
+    await screen.findByRole('radio', { name: 'Viewing', checked: true });
+
+    await pressControl('radio', 'Enquiry');
+    await screen.findByText('Moved to Enquiry');
+    await runSync();
+
+    expect(server.store.listRecords('deals')).toContainEqual(
+      expect.objectContaining({ id: deal.id, stage: 'enquiry' }),
+    );
+  });
+
   it('edits the price', async () => {
     await renderDeal();
 
+    await pressButton('More actions');
     await pressButton('Edit price');
     await fillField('Price', '500k');
     await pressButton('Save price');
@@ -89,6 +106,18 @@ describe('DealOverviewScreen', () => {
     await pressButton('Mark completed');
 
     expect(await screen.findByText('Sold')).toBeOnTheScreen();
+  });
+
+  it('shows the applicant of a completed let as its tenant', async () => {
+    await renderDeal({
+      deal: { stage: 'progressing' },
+      property: { kind: 'let', status: 'sold_let' },
+    });
+
+    await selectStage('Completed');
+
+    expect(await screen.findByText('Ann Reed is now a tenant')).toBeOnTheScreen();
+    expect(await screen.findByText('Tenant')).toBeOnTheScreen();
   });
 
   it('offers to mark the property of an accepted deal under offer', async () => {
@@ -136,6 +165,14 @@ describe('offers', () => {
 
     expect(await screen.findByRole('button', { name: /£620,000/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /£612,000/ })).toBeOnTheScreen();
+  });
+
+  it('starts the first offer for a let at the advertised rent', async () => {
+    await renderDeal({ property: { kind: 'let', price: 125_000 }, offer: { deleted: true } });
+
+    await pressButton('Record offer');
+
+    expect(await screen.findByLabelText('Monthly rent')).toHaveDisplayValue('1,250');
   });
 
   it('shows when the written confirmation is due', async () => {

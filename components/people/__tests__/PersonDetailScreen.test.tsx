@@ -58,10 +58,10 @@ describe('PersonDetailScreen', () => {
   });
 
   it('starts the new property of a landlord as a let', async () => {
-    await renderPerson({ ...ann, roles: ['landlord'] });
+    const landlord = buildPerson({ roles: ['landlord'] });
+    await renderApp(`/person/${landlord.id}`, { tables: { people: [landlord] } });
 
-    await pressButton('Quick add');
-    await pressButton('Property');
+    await pressButton('Add their property');
 
     expect(await screen.findByRole('radio', { name: 'To let', checked: true })).toBeOnTheScreen();
   });
