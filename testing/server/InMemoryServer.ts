@@ -30,6 +30,20 @@ export function buildErrorResponse(status: number, code: string): FakeResponse {
   return { status, data: { code, detail: code } };
 }
 
+/** Ends on abort, as a real request does. react-query polls a pending mutation until it settles. */
+function waitForResponse(
+  response: ReturnType<RouteHandler>,
+  signal: InternalAxiosRequestConfig['signal'],
+): Promise<FakeResponse> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = () => resolve({ status: null });
+    signal?.addEventListener?.('abort', handleAbort);
+    Promise.resolve(response)
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener?.('abort', handleAbort));
+  });
+}
+
 /** One agency with two members, behind an axios adapter and a fake socket. */
 export class InMemoryServer {
   readonly store = new RecordStore();
@@ -117,6 +131,7 @@ export class InMemoryServer {
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     };
     this.requests.push(request);
-    return this.routes[request.route]?.(request) ?? buildErrorResponse(404, 'not_found');
+    const response = this.routes[request.route]?.(request) ?? buildErrorResponse(404, 'not_found');
+    return waitForResponse(response, config.signal);
   }
 }
