@@ -21,6 +21,8 @@ interface StoredPage {
  * the first sync, screens wait for each transaction, so it holds only one page.
  */
 const MAX_FIRST_SYNC_PAGES_PER_COMMIT = 8;
+/** A weak signal can be too slow for a full page. */
+const RETRY_PAGE_ROWS = 250;
 
 export async function pullChanges(context: SyncContext): Promise<void> {
   let pages: SyncPage[] = [];
@@ -66,7 +68,14 @@ async function storePagesAndFetchNext(
 }
 
 async function fetchPage({ api }: SyncContext, cursor: string | null): Promise<SyncPage> {
-  const { data, status } = await api.get<SyncPage>('/sync', { params: { since: cursor } });
+  const { data, status } = await api.get<SyncPage>('/sync', {
+    params: { since: cursor },
+    'axios-retry': {
+      onRetry(_retryCount, _error, config) {
+        config.params = { since: cursor, limit: RETRY_PAGE_ROWS };
+      },
+    },
+  });
   if (!data.tables) {
     throw new ApiError('unexpected_response', status);
   }

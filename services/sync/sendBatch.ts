@@ -7,7 +7,7 @@ import type { SyncContext } from './context';
 import { pullChanges } from './pullChanges';
 import type { Batch } from './readNextBatch';
 import { type SentChanges, settleChanges, settleRefusedChanges } from './settleChanges';
-import { ApiError, hasStatus } from '../api/ApiError';
+import { ApiError, hasErrorCode, hasStatus } from '../api/ApiError';
 import { DATABASE_EPOCH_HEADER } from '../api/protocol';
 import { type PendingChange, pendingChanges } from '../database/schema';
 
@@ -25,16 +25,22 @@ export async function sendBatch(
     try {
       return await postChanges(context, groups.flat(), databaseEpoch);
     } catch (error) {
-      if (!hasStatus(error, [...REFUSAL_STATUSES, SERVER_ERROR_STATUS])) {
+      if (!canSmallerRequestSucceed(error)) {
         throw error;
       }
     }
   }
-  // One change can fail the whole request. Sending the groups one at a time finds it.
   for (const group of groups) {
     await sendGroupAlone(context, group, databaseEpoch);
   }
   return null;
+}
+
+/** One change can fail a whole request, and a weak signal can be too slow for a full batch. */
+function canSmallerRequestSucceed(error: unknown): boolean {
+  return (
+    hasStatus(error, [...REFUSAL_STATUSES, SERVER_ERROR_STATUS]) || hasErrorCode(error, 'timeout')
+  );
 }
 
 async function sendGroupAlone(

@@ -18,9 +18,10 @@ export interface FakeRequest {
   body: InternalAxiosRequestConfig['data'];
 }
 
-/** A null status is a network error. */
+/** A null status is a network error, or a timeout with `isTimeout`. */
 export interface FakeResponse {
   status: number | null;
+  isTimeout?: boolean;
   data?: unknown;
 }
 
@@ -106,9 +107,9 @@ export class InMemoryServer {
   }
 
   readonly httpAdapter: AxiosAdapter = async (config) => {
-    const { status, data = null } = this.isReachable ? await this.handleRequest(config) : { status: null };
+    const { status, isTimeout, data = null }: FakeResponse = this.isReachable ? await this.handleRequest(config) : { status: null };
     if (status === null) {
-      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+      throw new AxiosError('No response', isTimeout ? AxiosError.ECONNABORTED : AxiosError.ERR_NETWORK, config);
     }
     const response = { status, statusText: '', headers: {}, data: JSON.stringify(data), config };
     if (!config.validateStatus?.(status)) {

@@ -38,6 +38,16 @@ describe('pullChanges', () => {
     });
   });
 
+  it('asks for a smaller page after a timeout', async () => {
+    const { server, runSync } = await createTestDevice();
+    server.requests.length = 0;
+    server.interceptOnce('GET /sync', () => ({ status: null, isTimeout: true }));
+
+    await runSync();
+
+    expect(server.requests.map(({ params }) => params.limit)).toEqual([undefined, 250]);
+  });
+
   it('resumes an interrupted first sync from its cursor after a restart', async () => {
     const { server, dependencies, reader } = await killAfterFirstPage();
     server.requests.length = 0;

@@ -226,6 +226,17 @@ describe('failed requests', () => {
     },
   );
 
+  it('sends one group at a time after a batch times out', async () => {
+    const { server, runWrite, runSync } = await createDevice();
+    await runWrite(buildTaskInsert('First'));
+    await runWrite(buildTaskInsert('Second'));
+    server.interceptOnce('POST /changes', () => ({ status: null, isTimeout: true }));
+
+    await runSync();
+
+    expect(listBatchSizes(server)).toEqual([2, 1, 1]);
+  });
+
   it('restores the server values after an update is refused without a server copy', async () => {
     const { server, reader, runWrite, runSync } = await createTestDevice({
       tables: { tasks: [task] },
