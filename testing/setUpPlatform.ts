@@ -1,6 +1,7 @@
 import 'expo-router/testing-library';
 
 import { configure } from '@testing-library/react-native';
+import { Dimensions, Platform } from 'react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -27,6 +28,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // expo-router's testing library replaces Reanimated with an incomplete mock.
 jest.dontMock('react-native-reanimated');
+
+// The preset's `fontScale` is 2. Android keeps it, so that the two projects cover both layouts.
+if (Platform.OS === 'ios') {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+}
 
 // Any warning fails its test.
 const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];

@@ -58,7 +58,7 @@ describe('AppointmentDetailScreen', () => {
   ])('returns to booked when "%s" is undone', async (buttonName, changedText) => {
     await renderViewing();
     await pressButton(buttonName);
-    await screen.findByText(changedText, { includeHiddenElements: true });
+    await screen.findAllByText(changedText, { includeHiddenElements: true });
 
     await pressButton('Undo');
 
