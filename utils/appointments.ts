@@ -1,3 +1,5 @@
+import truncate from 'lodash/truncate';
+
 import { t } from '@/locales';
 import type { Appointment, AppointmentType, Member, Person, Property } from '@/types/records';
 
@@ -16,6 +18,8 @@ import {
   type PersonName,
 } from './labels';
 
+const MAX_NOTES_TITLE_LENGTH = 60;
+
 /** Whether `member` may change the status of, reassign or delete `appointment`. */
 export function canManageAppointment(
   member: Pick<Member, 'id' | 'role'>,
@@ -24,16 +28,22 @@ export function canManageAppointment(
   return member.role === 'admin' || member.id === appointment.assignee_id;
 }
 
-/** The address, or else the person's name, or else the type. */
+/** The address, or else the person's name, the first line of `notes`, or the type. */
 export function formatAppointmentTitle(
   type: AppointmentType,
   property: Pick<Property, 'address_line' | 'deleted'> | null,
   person: PersonName | null | undefined,
+  notes?: string | null,
 ): string {
   if (property) {
     return formatAddressLine(property);
   }
-  return person ? formatPersonName(person) : t(`records.appointmentType.${type}`);
+  if (person) {
+    return formatPersonName(person);
+  }
+  return notes
+    ? truncate(notes.split('\n')[0], { length: MAX_NOTES_TITLE_LENGTH, omission: '…' })
+    : t(`records.appointmentType.${type}`);
 }
 
 /** "viewing at 14 Alder Crescent", for use inside a sentence. */

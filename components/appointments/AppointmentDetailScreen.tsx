@@ -31,7 +31,12 @@ function AppointmentDetail(props: LinkedAppointment) {
   return (
     <DetailLayout
       title={t(`records.appointmentType.${appointment.type}`)}
-      scrolledTitle={formatAppointmentTitle(appointment.type, links.property, links.attendees[0])}
+      scrolledTitle={formatAppointmentTitle(
+        appointment.type,
+        links.property,
+        links.attendees[0],
+        appointment.notes,
+      )}
       onEdit={appointment.deleted ? undefined : openEditForm}
       menuItems={menuItems}
       header={<AppointmentHeader {...props} />}

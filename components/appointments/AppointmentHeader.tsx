@@ -75,7 +75,12 @@ export function AppointmentHeader({ appointment, links }: LinkedAppointment) {
     <>
       <View style={styles.summary}>
         <Text variant="title" color="headerText" isCompact>
-          {formatAppointmentTitle(appointment.type, links.property, links.attendees[0])}
+          {formatAppointmentTitle(
+            appointment.type,
+            links.property,
+            links.attendees[0],
+            appointment.notes,
+          )}
         </Text>
         <View style={styles.row}>
           <View style={styles.times}>

@@ -17,7 +17,8 @@ export function AppointmentTypeField() {
   const scrollViewRef = useRef<ScrollView>(null);
 
   function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    scrollViewRef.current?.scrollTo({ x: Math.max(layout.x - layout.width, 0), animated: false });
+    const offset = layout.x - layout.width - SIZES.headerGutter;
+    scrollViewRef.current?.scrollTo({ x: Math.max(offset, 0), animated: false });
   }
 
   return (

@@ -35,7 +35,7 @@ function AttendeeChip({ name, onRemove }: { name: string; onRemove: () => void }
         <Text variant="label" hue="blue" numberOfLines={1} style={styles.name}>
           {name}
         </Text>
-        <Icon name="close" hue="blue" size={15} />
+        <Icon name="close" hue="blue" size={15} isInline />
       </View>
     </Touchable>
   );
@@ -86,7 +86,12 @@ export function AttendeesField() {
 
 const styles = StyleSheet.create({
   chips: { flex: 1, paddingLeft: 9, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  target: { minHeight: SIZES.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: SIZES.touchTarget,
+    maxWidth: '100%',
+    paddingVertical: 6,
+    justifyContent: 'center',
+  },
   chip: {
     paddingLeft: 10,
     paddingRight: 7,

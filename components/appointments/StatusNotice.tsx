@@ -7,9 +7,14 @@ import type { Appointment } from '@/types/records';
 import { canManageAppointment } from '@/utils/appointments';
 
 function RebookingOverlapNotice({ appointment }: { appointment: Appointment }) {
+  const { t } = useTranslation();
   const overlap = useOverlap(appointment);
   const formatOverlap = useOverlapFormatter();
-  return overlap && <Notice message={formatOverlap(overlap)} />;
+  return (
+    overlap && (
+      <Notice message={t('appointments.overlap.canRebook', { overlap: formatOverlap(overlap) })} />
+    )
+  );
 }
 
 /** Says who can change the status, or what re-booking would overlap. */

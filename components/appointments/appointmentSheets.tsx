@@ -11,7 +11,7 @@ import type { LinkedAppointment } from './types';
 
 export function buildAppointmentPrefill({ appointment, links }: LinkedAppointment): FormPrefill {
   const { property, attendees, viewers } = links;
-  const name = formatAppointmentTitle(appointment.type, property, attendees[0]);
+  const name = formatAppointmentTitle(appointment.type, property, attendees[0], appointment.notes);
   return {
     source: { type: 'appointment', id: appointment.id, name },
     personId: [...viewers, ...attendees].find((person) => !person.deleted)?.id,

@@ -63,6 +63,7 @@ test('a viewing with long names', async ({ admin, openPhone }) => {
 
   await phone.pressButton('Close');
   await phone.pressButton('Cancel');
+  await expect(phone.getText(/^Overlaps your/)).toBeVisible();
   await captureScreen(phone, 'appointment-cancelled');
 
   await phone.pressButton('Re-book');
@@ -76,6 +77,23 @@ test('a viewing with long names', async ({ admin, openPhone }) => {
 
   await phone.pressButton('More actions');
   await captureScreen(phone, 'appointment-menu');
+});
+
+test('an appointment without links', async ({ admin, openPhone }) => {
+  const { id } = await insertAppointment(admin, '11:00-11:30', { type: 'other', notes: 'Dentist' });
+  const phone = await openPhone(admin, { now: SATURDAY_NOW });
+  await phone.pressButton(/^Other/);
+  await phone.pressButton('Edit');
+  await expect(phone.getControl('radio', 'Other')).toBeInViewport({ ratio: 0.9 });
+  await captureScreen(phone, 'appointment-form-other');
+
+  await phone.pressButton('Close');
+  await phone.pressButton('More actions');
+  await phone.pressButton('Delete');
+  await expect(phone.getText('Appointment deleted')).toBeVisible();
+  await phone.page.goto(`/appointment/${id}`);
+  await expect(phone.getControl('button', 'Restore')).toBeVisible();
+  await captureScreen(phone, 'appointment-deleted');
 });
 
 test('a colleague’s viewing', async ({ admin, colleague, openPhone }) => {

@@ -84,7 +84,7 @@ describe('AppointmentDetailScreen', () => {
         { ...viewing, id: 'meeting', type: 'meeting', property_id: null },
       ],
     });
-    await screen.findByText('Overlaps your 14:00 meeting.');
+    await screen.findByText('Overlaps your 14:00 meeting. You can still re-book.');
 
     await pressButton('Re-book');
 
@@ -147,6 +147,16 @@ describe('AppointmentDetailScreen', () => {
         /^sms:07700900852.body=Hello Iris, .* 14 Alder Crescent, Bath BA1 5LP on Thursday 14 January at 14:00/,
       ),
     );
+  });
+
+  it('titles an appointment without links with the first line of its notes', async () => {
+    await renderViewing({
+      appointments: [
+        { ...viewing, property_id: null, person_ids: [], notes: 'Dentist\nBack by 3' },
+      ],
+    });
+
+    expect(await screen.findByText('Dentist')).toBeOnTheScreen();
   });
 
   it('says that linked records have not reached the device', async () => {
