@@ -89,7 +89,7 @@ export function AppointmentFormSheet({
     >
       <AppointmentTypeField />
       <PropertyField name="property_id" label={t('appointments.form.property')} isOptional />
-      <AttendeesField />
+      <AttendeesField isNew={!appointment} />
       <ScheduleFields />
       {isBooked && <OverlapNotice appointmentId={appointment?.id ?? null} />}
       <MemberField

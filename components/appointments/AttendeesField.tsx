@@ -19,6 +19,7 @@ import type { AppointmentType, PersonRole, PropertyKind } from '@/types/records'
 import { formatPersonName } from '@/utils/labels';
 
 import { useAppointmentForm } from './useAppointmentForm';
+import { useDefaultAttendee } from './useDefaultAttendee';
 
 /** The role that a person created from this field starts with. */
 const DEFAULT_ROLES: Record<PropertyKind, Partial<Record<AppointmentType, PersonRole>>> = {
@@ -41,12 +42,13 @@ function AttendeeChip({ name, onRemove }: { name: string; onRemove: () => void }
   );
 }
 
-export function AttendeesField() {
+export function AttendeesField({ isNew }: { isNew: boolean }) {
   const { t } = useTranslation();
   const { values } = useAppointmentForm();
   const { value: personIds, setValue, error } = useFormField<string[]>('person_ids');
   const links = useAppointmentLinksQuery(values).data;
   const label = t('appointments.form.people');
+  useDefaultAttendee(links, isNew);
 
   function openPicker(): void {
     openSheet(

@@ -1,4 +1,5 @@
 import { type FormikValues, useFormikContext } from 'formik';
+import isEqual from 'lodash/isEqual';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 /**
@@ -10,7 +11,10 @@ export function useFieldDefault(name: string, defaultValue: unknown): void {
   const appliedDefaultRef = useRef<unknown>(form.initialValues[name]);
 
   const applyDefault = useEffectEvent((value: unknown) => {
-    if (form.values[name] !== appliedDefaultRef.current || form.values[name] === value) {
+    if (
+      !isEqual(form.values[name], appliedDefaultRef.current) ||
+      isEqual(form.values[name], value)
+    ) {
       return;
     }
     appliedDefaultRef.current = value;

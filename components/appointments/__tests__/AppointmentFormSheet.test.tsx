@@ -22,6 +22,16 @@ async function openNewForm(tables: RemoteTables = {}) {
   return device;
 }
 
+async function openValuationAtOwnedProperty() {
+  const properties = [{ ...property, owner_person_id: person.id }];
+  const device = await openNewForm({ people: [person], properties });
+  await pressControl('radio', 'Valuation');
+  await pressButton('Property: Choose');
+  await pressButton(/14 Alder Crescent/);
+  await screen.findByRole('button', { name: 'Remove Ann Reed' });
+  return device;
+}
+
 async function saveForm() {
   await pressButton('Save appointment');
   await screen.findByText('Appointment saved');
@@ -59,6 +69,27 @@ describe('AppointmentFormSheet', () => {
     await pressControl('radio', 'Valuation');
 
     expect(await screen.findByRole('button', { name: 'End: 12:00' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Valuation', [person.id]],
+    ['Viewing', []],
+  ])('adds the property’s owner only to a valuation: %s', async (typeLabel, expectedIds) => {
+    const { reader } = await openValuationAtOwnedProperty();
+
+    await pressControl('radio', typeLabel);
+    await saveForm();
+
+    expect(await reader.select().from(appointments)).toMatchObject([{ person_ids: expectedIds }]);
+  });
+
+  it('does not add the owner to a valuation again after their removal', async () => {
+    const { reader } = await openValuationAtOwnedProperty();
+
+    await pressButton('Remove Ann Reed');
+    await saveForm();
+
+    expect(await reader.select().from(appointments)).toMatchObject([{ person_ids: [] }]);
   });
 
   it('names an overlap and moves to the next free time', async () => {
