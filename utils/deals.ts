@@ -19,7 +19,7 @@ import { countDaysBetween } from './dates';
 export type DaysByStage = Partial<Record<DealStage, number>>;
 
 /** A deal that fell through has reached no stage. */
-export function hasReachedStage(stage: DealStage, target: DealStage): boolean {
+function hasReachedStage(stage: DealStage, target: DealStage): boolean {
   return stage !== 'fallen_through' && DEAL_STAGES.indexOf(stage) >= DEAL_STAGES.indexOf(target);
 }
 

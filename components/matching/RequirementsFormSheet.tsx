@@ -7,8 +7,9 @@ import { RecordFormSheet } from '@/components/form/RecordFormSheet';
 import { StepperField } from '@/components/form/StepperField';
 import { TextField } from '@/components/form/TextField';
 import { useFormField } from '@/components/form/useFormField';
+import { BuyerPositionField } from '@/components/offers/BuyerPositionField';
 import { MAX_BEDROOMS } from '@/constants/limits';
-import { BUYER_POSITIONS, PROPERTY_KINDS } from '@/constants/records';
+import { PROPERTY_KINDS } from '@/constants/records';
 import { useCloseSheet } from '@/hooks/sheetStore';
 import { useRecordQuery } from '@/hooks/useLocalQuery';
 import { useWrite } from '@/hooks/useWrite';
@@ -64,17 +65,7 @@ function RequirementsFields() {
         returnKeyType="done"
         formatOnBlur={(text) => parsePostcodeDistricts(text).join(', ')}
       />
-      {kind === 'sale' && (
-        <ChipField
-          name="buyer_position"
-          label={t('offers.fields.position')}
-          options={BUYER_POSITIONS.map((value) => ({
-            value,
-            label: t(`records.buyerPosition.${value}`),
-          }))}
-          isOptional
-        />
-      )}
+      {kind === 'sale' && <BuyerPositionField />}
     </>
   );
 }

@@ -6,11 +6,8 @@ import { useFormField } from '@/components/form/useFormField';
 import { BUYER_POSITIONS } from '@/constants/records';
 import { useRecordQuery } from '@/hooks/useLocalQuery';
 
-/** Starts as the position already recorded for the form's applicant. */
 export function BuyerPositionField() {
   const { t } = useTranslation();
-  const applicantId = useFormField<string | null>('applicant_id').value;
-  useFieldDefault('buyer_position', useRecordQuery('people', applicantId).data?.buyer_position);
 
   return (
     <ChipField
@@ -23,4 +20,11 @@ export function BuyerPositionField() {
       isOptional
     />
   );
+}
+
+/** Starts as the position already recorded for the form's applicant. */
+export function ApplicantPositionField() {
+  const applicantId = useFormField<string | null>('applicant_id').value;
+  useFieldDefault('buyer_position', useRecordQuery('people', applicantId).data?.buyer_position);
+  return <BuyerPositionField />;
 }

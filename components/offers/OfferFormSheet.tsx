@@ -14,7 +14,7 @@ import { formatAddressLine } from '@/utils/labels';
 import { formatPoundsInput, parsePounds } from '@/utils/money';
 import { offerSchema } from '@/utils/validation/offer';
 
-import { BuyerPositionField } from './BuyerPositionField';
+import { ApplicantPositionField } from './BuyerPositionField';
 
 interface OfferFormSheetProps {
   property: Property;
@@ -72,7 +72,7 @@ export function OfferFormSheet({ property, details }: OfferFormSheetProps) {
         property={property}
         selectTextOnFocus
       />
-      {kind === 'sale' && <BuyerPositionField />}
+      {kind === 'sale' && <ApplicantPositionField />}
       <TextField
         name="conditions"
         label={t('offers.fields.conditions')}
