@@ -44,7 +44,7 @@ function FindingCard({ finding }: { finding: ImportFinding }) {
         {...emblem}
         title={finding.title}
         subtitle={finding.explanation}
-        badge={<Badge label={formatCount(finding.count)} hue={emblem.hue} />}
+        trailing={<Badge label={formatCount(finding.count)} hue={emblem.hue} />}
       />
       <View style={[styles.lines, { backgroundColor: colors.input }]}>
         {finding.lines.slice(0, lineCount).map((line, index) => (

@@ -8,17 +8,17 @@ import { PropertyFormSheet } from '@/components/properties/PropertyFormSheet';
 import { type MenuItem, MenuSheet } from '@/components/sheet/MenuSheet';
 import { useAgencySession } from '@/context/SessionContext';
 import { openSheet } from '@/hooks/sheetStore';
-import { useActiveMembers } from '@/hooks/useMembers';
+import { useCurrentMember } from '@/hooks/useMembers';
 import { useSetupProgress } from '@/hooks/useTeam';
 
-/** Leads an agency's only member to the first steps, until it has a person and a property. */
+/** Leads an admin to the first steps, until the agency has a person and a property. */
 export function AgencySetupBanner() {
   const { t } = useTranslation();
   const { agency } = useAgencySession();
-  const isSoleMember = useActiveMembers().length === 1;
+  const isAdmin = useCurrentMember().role === 'admin';
   const progress = useSetupProgress();
 
-  if (!isSoleMember || !progress || (progress.hasPerson && progress.hasProperty)) {
+  if (!isAdmin || !progress || (progress.hasPerson && progress.hasProperty)) {
     return null;
   }
 

@@ -1,14 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildMember, buildProperty, COLLEAGUE_ID } from '@/testing/factories';
+import { buildProperty } from '@/testing/factories';
 import { fillField, pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
-const members = [buildMember({ id: COLLEAGUE_ID, deleted: true })];
-
 describe('AgencySetupBanner', () => {
-  it('leads the only member to the invite code', async () => {
-    await renderApp('/', { tables: { members } });
+  it('leads an admin to the invite code', async () => {
+    await renderApp('/');
 
     await pressButton(/^Set up your agency/);
     await pressButton(/^Invite your colleagues/);
@@ -17,7 +15,7 @@ describe('AgencySetupBanner', () => {
   });
 
   it('disappears once the agency has a property and a person', async () => {
-    await renderApp('/', { tables: { members, properties: [buildProperty()] } });
+    await renderApp('/', { tables: { properties: [buildProperty()] } });
     await pressButton(/^Set up your agency/);
     await pressButton(/^Add your first contact/);
     await fillField('First name', 'Ann');
