@@ -1,10 +1,8 @@
-import pick from 'lodash/pick';
-
 import { MAX_CHANGES_PER_REQUEST } from '@/constants/limits';
 import type { LocalRecord, TableName } from '@/types/records';
 import type { ChangePayload, Operation } from '@/types/sync';
 
-import { pickChangedFields } from './payloads';
+import { buildUndoPayload, pickChangedFields } from './payloads';
 import { applyPredictions, buildLocalMetadata } from './predictions';
 import type {
   InsertableTable,
@@ -105,7 +103,7 @@ export class RecordWriter {
       ...(previous ?? buildLocalMetadata(recordId, memberId, writtenAt)),
       ...payload,
     } as LocalRecord;
-    const write = { transaction, changeId, memberId, writtenAt, previous, record };
+    const write = { transaction, changeId, memberId, writtenAt, payload, previous, record };
     await upsertRecords(transaction, table, [await applyPredictions(table, write)]);
 
     await transaction
@@ -124,6 +122,6 @@ function getChangeTarget(
 
 function buildUndoChange(change: LocalChange, previous: LocalRecord | null): LocalChange {
   return previous
-    ? { ...change, op: 'update', payload: pick(previous, Object.keys(change.payload)) }
+    ? { ...change, op: 'update', payload: buildUndoPayload(change.payload, previous) }
     : { ...change, op: 'delete', payload: { deleted: true } };
 }

@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 
 import type { LocalRecord, TableName } from '@/types/records';
@@ -26,6 +27,18 @@ const SERVER_SET_COLUMNS: { [Table in TableName]?: (keyof LocalRecord<Table>)[] 
   activities: ['from_price', 'to_price'],
   offers: ['decided_by_id'],
 };
+
+/** A change of each field restarts a count of days, which its Undo must put back. */
+const START_TIME_FIELDS: Record<string, string> = {
+  stage: 'stage_entered_at',
+  status: 'listed_at',
+};
+
+export function buildUndoPayload(payload: ChangePayload, previous: LocalRecord): ChangePayload {
+  const fields = Object.keys(payload);
+  const startTimeFields = fields.flatMap((field) => START_TIME_FIELDS[field] ?? []);
+  return pick(previous, [...fields, ...startTimeFields]);
+}
 
 export function pickChangedFields(fields: ChangePayload, previous: ChangePayload): ChangePayload {
   return pickBy(fields, (value, name) => value !== undefined && !isEqual(value, previous[name]));

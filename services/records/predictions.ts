@@ -1,5 +1,6 @@
 import { MARKETED_STATUSES } from '@/constants/records';
 import type { LocalRecord, RecordMetadata, TableName } from '@/types/records';
+import type { ChangePayload } from '@/types/sync';
 
 import type { Transaction } from '../database/database';
 import { findRecord } from '../database/queries';
@@ -10,6 +11,7 @@ export interface LocalWrite<Table extends TableName> {
   changeId: string;
   memberId: string;
   writtenAt: string;
+  payload: ChangePayload;
   previous: LocalRecord<Table> | null;
   record: LocalRecord<Table>;
 }
@@ -37,7 +39,7 @@ export function buildLocalMetadata(
 const PREDICTORS: {
   [Table in TableName]?: (write: LocalWrite<Table>) => Promise<Partial<LocalRecord<Table>>>;
 } = {
-  async properties({ transaction, changeId, memberId, writtenAt, previous, record }) {
+  async properties({ transaction, changeId, memberId, writtenAt, payload, previous, record }) {
     if (previous && previous.price !== record.price) {
       await upsertRecords(transaction, 'activities', [
         {
@@ -54,12 +56,12 @@ const PREDICTORS: {
       ]);
     }
     const wasMarketed = previous !== null && MARKETED_STATUSES.includes(previous.status);
-    return MARKETED_STATUSES.includes(record.status) && !wasMarketed
+    return MARKETED_STATUSES.includes(record.status) && !wasMarketed && !payload.listed_at
       ? { listed_at: writtenAt }
       : {};
   },
 
-  async deals({ transaction, changeId, memberId, writtenAt, previous, record }) {
+  async deals({ transaction, changeId, memberId, writtenAt, payload, previous, record }) {
     const hasStageChanged = previous?.stage !== record.stage;
     if (previous && hasStageChanged) {
       await upsertRecords(transaction, 'stage_changes', [
@@ -78,7 +80,8 @@ const PREDICTORS: {
       ? await findRecord(transaction, 'properties', record.property_id)
       : null;
     const kind = property?.kind ?? previous?.kind ?? 'sale';
-    return { kind, stage_entered_at: hasStageChanged ? writtenAt : record.stage_entered_at };
+    const isNewStage = hasStageChanged && !payload.stage_entered_at;
+    return { kind, stage_entered_at: isNewStage ? writtenAt : record.stage_entered_at };
   },
 
   async tasks({ writtenAt, record }) {

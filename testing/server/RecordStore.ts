@@ -175,7 +175,7 @@ function deriveFields(store: RecordStore, change: Change, record: RemoteRecord) 
   return {
     deleted_at: record.deleted ? change.created_at : null,
     ...('done' in payload && { done_at: payload.done ? change.created_at : null }),
-    ...('stage' in payload && { stage_entered_at: change.created_at }),
+    ...('stage' in payload && { stage_entered_at: payload.stage_entered_at ?? change.created_at }),
     ...(change.table === 'deals' && property && { kind: property.kind }),
   };
 }

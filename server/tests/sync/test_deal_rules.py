@@ -60,6 +60,31 @@ async def test_stage_entered_at_is_the_time_of_the_last_move(admin_client, deal)
     assert record["stage_entered_at"] == "2020-06-15T12:00:00Z"
 
 
+async def test_undo_of_a_move_restores_stage_entered_at(admin_client, deal):
+    await update_record(admin_client, "deals", deal, {"stage": "offer"})
+
+    undo_payload = {"stage": "enquiry", "stage_entered_at": PAST_TIME}
+    record = await update_record(admin_client, "deals", deal, undo_payload)
+
+    assert record["stage_entered_at"] == "2020-06-15T12:00:00Z"
+
+
+async def test_stage_entered_at_is_never_after_the_move(admin_client, deal):
+    payload = {"stage": "offer", "stage_entered_at": "2021-01-04T09:00:00Z"}
+
+    record = await update_record(admin_client, "deals", deal, payload, created_at=PAST_TIME)
+
+    assert record["stage_entered_at"] == "2020-06-15T12:00:00Z"
+
+
+async def test_malformed_stage_entered_at_is_rejected(admin_client, deal):
+    payload = {"stage": "offer", "stage_entered_at": "yesterday"}
+
+    result = await send_update(admin_client, "deals", deal, payload)
+
+    assert get_outcome(result) == ("rejected", "invalid_input")
+
+
 @pytest.mark.parametrize("op", ["insert", "update", "delete"])
 async def test_stage_changes_are_read_only(admin_client, records, op):
     change = build_change("stage_changes", op, record_id=records["stage_changes"]["id"])

@@ -75,6 +75,15 @@ async def test_listed_at_is_when_the_property_last_came_to_market(
     assert await list_values(admin_client, "properties", "listed_at") == [expected_listed_at]
 
 
+async def test_undo_of_a_withdrawal_restores_listed_at(admin_client, property_record):
+    await update_record(admin_client, "properties", property_record, {"status": "withdrawn"})
+
+    undo_payload = {"status": "available", "listed_at": PAST_TIME}
+    record = await update_record(admin_client, "properties", property_record, undo_payload)
+
+    assert record["listed_at"] == "2020-06-15T12:00:00Z"
+
+
 async def test_photo_position_is_writable(admin_client, gallery):
     await update_record(admin_client, "photos", await gallery.add_photo(), {"position": -1})
 

@@ -3,7 +3,7 @@ import times from 'lodash/times';
 import { countRows, findRecord, getRecord } from '@/services/database/queries';
 import { activities, tasks } from '@/services/database/schema';
 import { createTestDevice } from '@/testing/device';
-import { ADMIN_ID, buildPerson, buildProperty, buildTask } from '@/testing/factories';
+import { ADMIN_ID, buildDeal, buildPerson, buildProperty, buildTask } from '@/testing/factories';
 import {
   buildGroup,
   buildTaskInsert,
@@ -79,6 +79,34 @@ describe('writeRecords', () => {
       { done: false, done_at: null },
       { title: 'New', deleted: true },
     ]);
+  });
+
+  it('keeps the days in stage when a stage move is undone', async () => {
+    const deal = buildDeal({ stage: 'offer', stage_entered_at: '2026-06-01T09:00:00.000Z' });
+    const { reader, runWrite } = await createTestDevice({ tables: { deals: [deal] } });
+    const { undoOperation } = await runWrite(buildUpdate('deals', deal.id, { stage: 'accepted' }));
+
+    await runWrite(undoOperation);
+
+    expect(await getRecord(reader, 'deals', deal.id)).toMatchObject({
+      stage: 'offer',
+      stage_entered_at: '2026-06-01T09:00:00.000Z',
+    });
+  });
+
+  it('keeps the days listed when a withdrawal is undone', async () => {
+    const listing = buildProperty({ status: 'available', listed_at: '2026-06-01T09:00:00.000Z' });
+    const { reader, runWrite } = await createTestDevice({ tables: { properties: [listing] } });
+    const { undoOperation } = await runWrite(
+      buildUpdate('properties', listing.id, { status: 'withdrawn' }),
+    );
+
+    await runWrite(undoOperation);
+
+    expect(await getRecord(reader, 'properties', listing.id)).toMatchObject({
+      status: 'available',
+      listed_at: '2026-06-01T09:00:00.000Z',
+    });
   });
 
   it('predicts the history row of a price change', async () => {

@@ -35,6 +35,7 @@ def apply_change(batch: ChangeBatch, change: Change | MalformedChange) -> None:
         change_id=change.id,
         table_name=change.table,
         record_id=change.record_id,
+        payload=change.payload or {},
         previous_row=previous_row,
         row=merge_payload(batch, change, previous_row),
         occurred_at=min(change.created_at, batch.received_at),

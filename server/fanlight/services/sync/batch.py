@@ -22,6 +22,8 @@ class RecordWrite:
     change_id: UUID
     table_name: TableName
     record_id: UUID
+    # As submitted. Only the fields that `row` takes from it are validated.
+    payload: Row
     previous_row: Row | None
     row: Row
     # The change's `created_at`, capped at the server's time.

@@ -1,10 +1,19 @@
 """The business rules of each table, applied to a change after its fields are validated."""
 
 from collections.abc import Callable
+from datetime import datetime
 
-from fanlight.errors import DuplicateRecordError, PermissionDeniedError, PhotoLimitError
+from pydantic import TypeAdapter, ValidationError
+
+from fanlight.errors import (
+    DuplicateRecordError,
+    InvalidInputError,
+    PermissionDeniedError,
+    PhotoLimitError,
+)
 from fanlight.limits import MAX_PHOTOS_PER_PROPERTY
 from fanlight.models.activity import ActivityFields, ActivityType
+from fanlight.models.field_types import Timestamp
 from fanlight.models.offer import OfferStatus
 from fanlight.models.property import PropertyStatus
 from fanlight.models.synced import TableName
@@ -13,6 +22,18 @@ from fanlight.services.sync.appointment_rules import apply_appointment_rules
 from fanlight.services.sync.batch import ChangeBatch, RecordWrite
 
 MARKETED_STATUSES = (PropertyStatus.AVAILABLE, PropertyStatus.UNDER_OFFER)
+TIMESTAMP_ADAPTER: TypeAdapter[datetime] = TypeAdapter(Timestamp)
+
+
+def get_start_time(write: RecordWrite, column: str) -> datetime:
+    """Return the time of the change, or the earlier value of `column` that an Undo restores."""
+    try:
+        start_time = TIMESTAMP_ADAPTER.validate_python(
+            write.payload.get(column) or write.occurred_at
+        )
+    except ValidationError:
+        raise InvalidInputError(f"{column} is not a timestamp") from None
+    return min(start_time, write.occurred_at)
 
 
 def stage_history_row(
@@ -37,7 +58,7 @@ def apply_property_rules(batch: ChangeBatch, write: RecordWrite) -> None:
     row, previous_row = write.row, write.previous_row
     was_marketed = previous_row is not None and previous_row["status"] in MARKETED_STATUSES
     if row["status"] in MARKETED_STATUSES and not was_marketed:
-        row["listed_at"] = write.occurred_at
+        row["listed_at"] = get_start_time(write, "listed_at")
 
     if previous_row and write.has_changed("price"):
         activity = ActivityFields(type=ActivityType.PRICE_CHANGE, property_id=write.record_id)
@@ -65,7 +86,7 @@ def apply_deal_rules(batch: ChangeBatch, write: RecordWrite) -> None:
     if not write.has_changed("stage"):
         return
 
-    row["stage_entered_at"] = write.occurred_at
+    row["stage_entered_at"] = get_start_time(write, "stage_entered_at")
     if write.previous_row:
         fields = {
             "deal_id": write.record_id,

@@ -27,7 +27,7 @@ class SyncedTable:
     fields_model: type[SyncedFields]
     record_model: type[SyncedRecord]
     operations: tuple[Operation, ...] = tuple(Operation)
-    # Columns that the server computes. A device may send its own prediction, which is ignored.
+    # Columns that the rules set. A payload may contain them, and they are not merged from it.
     derived_columns: tuple[str, ...] = ()
     # The table in which an update can also write a history row, whose id is the change's id.
     history_table: TableName | None = None
