@@ -18,7 +18,8 @@ export interface ToastContent {
 }
 
 interface ToastState {
-  content: ToastContent | null;
+  /** `hideAtMs` is in epoch milliseconds, so a toast that moves keeps its deadline. */
+  content: (ToastContent & { hideAtMs: number }) | null;
   /** The height of the toast at the top of the screen, or 0 without one. */
   topHeight: number;
 }
@@ -37,8 +38,8 @@ export function useTopToastClearance(): number {
 
 export function showToast(content: ToastContent): void {
   const defaultDurationMs = content.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
-  const durationMs = content.durationMs ?? defaultDurationMs;
-  useToastStore.setState({ content: { ...content, durationMs } });
+  const hideAtMs = Date.now() + (content.durationMs ?? defaultDurationMs);
+  useToastStore.setState({ content: { ...content, hideAtMs } });
 }
 
 export function showErrorToast(error: unknown, onRetry?: () => void): void {

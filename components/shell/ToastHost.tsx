@@ -66,7 +66,7 @@ export function ToastHost() {
 
   useEffect(() => {
     if (content) {
-      Toast.show({ props: content, position, visibilityTime: content.durationMs });
+      Toast.show({ props: content, position, visibilityTime: content.hideAtMs - Date.now() });
     }
   }, [content, position]);
 
