@@ -2,6 +2,8 @@ import type { ContactPicker, PhoneContact } from '@/types/device/contacts';
 
 import { showSystemBanner } from './SystemBanner';
 
+const CONTACTS_PERMISSION_KEY = 'fanlight.contactsPermission';
+
 const SAMPLE_CONTACT: PhoneContact = {
   first_name: 'Harriet',
   last_name: 'Quayle',
@@ -14,6 +16,9 @@ const SAMPLE_CONTACT: PhoneContact = {
 export function createBrowserContactPicker(): ContactPicker {
   return {
     async pickContact() {
+      if (localStorage.getItem(CONTACTS_PERMISSION_KEY) === 'denied') {
+        return { status: 'denied' };
+      }
       showSystemBanner({
         title: 'A phone would open its contacts',
         body: 'The preview picks a sample contact.',

@@ -1,5 +1,6 @@
 import { captureScreen } from './captureScreen';
 import { getDemoNow } from './demoTime';
+import { insertLinks } from './diaryRecords';
 import type { ApiAccount } from '../support/ApiAccount';
 import { DEMO_ADMIN, expect, test } from '../support/fixtures';
 
@@ -138,6 +139,33 @@ test('an empty pipeline', async ({ admin, openPhone }) => {
   await phone.pressButton('Save deal');
   await expect(phone.getText('Choose an applicant')).toBeVisible();
   await captureScreen(phone, 'deal-form-errors');
+});
+
+test('a colleague accepts a second deal on one property', async ({
+  admin,
+  colleague,
+  openPhone,
+}) => {
+  const {
+    property_id: propertyId,
+    person_ids: [applicantId],
+  } = await insertLinks(admin, 'Ann Reed', { address_line: '14 Alder Crescent' });
+  const rival = await admin.insertRecord('people', { first_name: 'Tom', last_name: 'Ashby' });
+  const fields = { property_id: propertyId, stage: 'accepted', value: 61_200_000 } as const;
+  await admin.insertRecord('deals', { ...fields, applicant_id: applicantId });
+  const phone = await openPhone(admin);
+  await phone.openTab('Pipeline');
+  await expect(phone.getControl('button', /Ann Reed/)).toBeVisible();
+
+  const deal = await colleague.insertRecord('deals', { ...fields, applicant_id: rival.id });
+  // A capture takes longer than one highlight lasts.
+  const editTimer = setInterval(() => colleague.updateRecord('deals', deal, fields), 1_000);
+  await expect(phone.getText(/^Updated by Megan/)).toBeVisible();
+  await captureScreen(phone, 'pipeline-highlight').finally(() => clearInterval(editTimer));
+
+  await phone.pressButton(/Ann Reed/);
+  await expect(phone.getText(/has another accepted deal/)).toBeVisible();
+  await captureScreen(phone, 'deal-detail-rival-accepted');
 });
 
 test('long names and the largest price', async ({ admin, openPhone }) => {

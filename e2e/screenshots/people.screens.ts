@@ -147,3 +147,12 @@ test('long names and the largest prices', async ({ admin, openPhone }) => {
   await expect(phone.getText(/already has this number/)).toBeVisible();
   await captureScreen(phone, 'person-form-linked');
 });
+
+test('denied access to contacts', async ({ admin, openPhone }) => {
+  const phone = await openPhone(admin);
+  await phone.page.evaluate(() => localStorage.setItem('fanlight.contactsPermission', 'denied'));
+  await phone.openQuickAdd('Person');
+  await phone.pressButton('Fill from phone contacts');
+  await expect(phone.getText(/needs access to a contact/)).toBeVisible();
+  await captureScreen(phone, 'person-form-contacts-denied');
+});

@@ -94,3 +94,14 @@ test('a first property and its photos', async ({ admin, apiUrl, openPhone }) => 
   await expect(phone.getText('Upload again')).toBeVisible();
   await captureScreen(phone, 'photos-refused');
 });
+
+test('particulars whose photos are not on the phone', async ({ openPhone }) => {
+  const phone = await openPhone(DEMO_ADMIN, { now: getDemoNow() });
+  await phone.setOffline(true);
+  await phone.openTab('Properties');
+  await phone.fillField('Address or postcode', 'alder');
+  await phone.pressButton(/14 Alder Crescent/);
+  await phone.pressButton('Share');
+  await expect(phone.getText('Share anyway')).toBeVisible();
+  await captureScreen(phone, 'particulars-photos-missing');
+});
