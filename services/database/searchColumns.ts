@@ -7,10 +7,7 @@ import {
   buildPropertySortKey,
 } from '@/utils/searchText';
 
-interface SearchColumns {
-  search_text: string;
-  sort_key?: string;
-}
+type SearchColumns = { search_text: string; sort_key?: string };
 
 export const SEARCH_COLUMN_NAMES = ['search_text', 'sort_key'];
 

@@ -6,7 +6,11 @@ import type { LocalRecord, TableName } from '@/types/records';
 import { isOneOf } from './conditions';
 import type { Transaction } from './database';
 import { refreshDealSearchText } from './dealSearchText';
-import { buildUpsertStatement, buildVersionUpdateStatement } from './recordStatements';
+import {
+  buildUpsertStatement,
+  buildVersionUpdateStatement,
+  type IncomingRow,
+} from './recordStatements';
 import { appointments } from './schema';
 import { SEARCH_COLUMN_BUILDERS } from './searchColumns';
 
@@ -17,9 +21,7 @@ export async function upsertRecords<Table extends TableName>(
   records: LocalRecord<Table>[],
 ): Promise<void> {
   const buildSearchColumns = SEARCH_COLUMN_BUILDERS[tableName];
-  const rows = buildSearchColumns
-    ? records.map((record) => ({ ...record, ...buildSearchColumns(record) }))
-    : records;
+  const rows = records.map((record) => ({ record, searchColumns: buildSearchColumns?.(record) }));
 
   if (tableName === 'appointments') {
     await upsertAppointmentRows(transaction, rows);
@@ -38,8 +40,9 @@ export async function upsertConfirmedRecords<Table extends TableName>(
   tableName: Table,
   records: LocalRecord<Table>[],
 ): Promise<void> {
+  const rows = records.map((record) => ({ record }));
   const updatedRows = await transaction.values<[string]>(
-    buildVersionUpdateStatement(tableName, records),
+    buildVersionUpdateStatement(tableName, rows),
   );
   const updatedIds = new Set(updatedRows.flat());
   if (updatedIds.size > 0) {
@@ -54,7 +57,7 @@ export async function upsertConfirmedRecords<Table extends TableName>(
 async function upsertRows(
   transaction: Transaction,
   tableName: TableName,
-  rows: object[],
+  rows: IncomingRow[],
 ): Promise<void> {
   await transaction.run(buildUpsertStatement(tableName, rows));
   const [[changedRowCount]] = await transaction.values<[number]>(sql`SELECT changes()`);
@@ -64,11 +67,8 @@ async function upsertRows(
 }
 
 /** Also replaces the appointments' entries in `appointment_people`. */
-async function upsertAppointmentRows(
-  transaction: Transaction,
-  rows: { id: string }[],
-): Promise<void> {
-  const appointmentIds = rows.map((row) => row.id);
+async function upsertAppointmentRows(transaction: Transaction, rows: IncomingRow[]): Promise<void> {
+  const appointmentIds = rows.map(({ record }) => record.id);
   const storedPairs = sql`
     SELECT person.value, appointments.id
     FROM appointments, json_each(appointments.person_ids) AS person

@@ -8,6 +8,7 @@ import { deleteUnconfirmedHistory } from './revertChanges';
 import { waitForBoth } from './waitForBoth';
 import { ApiError } from '../api/ApiError';
 import type { Transaction } from '../database/database';
+import { createDeferredIndexes, dropDeferredIndexes } from '../database/deferredIndexes';
 import type { DeviceState, FailedChange } from '../database/schema';
 import { readDeviceState, updateDeviceState } from '../deviceState.service';
 
@@ -17,7 +18,7 @@ interface StoredPage {
 }
 
 /**
- * Each commit rewrites most pages of the indexes on random ids, so fewer commits are faster. After
+ * Each commit rewrites most pages of the random primary keys, so fewer commits are faster. After
  * the first sync, screens wait for each transaction, so it holds only one page.
  */
 const MAX_FIRST_SYNC_PAGES_PER_COMMIT = 8;
@@ -110,6 +111,9 @@ async function storePage(
   const isFirstSync = state.last_synced_at === null;
   const isRestore = state.restore_epoch !== null;
 
+  if (isFirstSync && state.cursor === null && page.has_more) {
+    await dropDeferredIndexes(transaction);
+  }
   const failures = isRestore ? await reconcileRestoredPage(context, transaction, page) : [];
   const colleagueChanges = await applyRemoteRecords(transaction, page.tables, {
     reportChangesFor: isFirstSync || isRestore ? null : context.memberId,
@@ -120,6 +124,9 @@ async function storePage(
     ...(!isRestore && { database_epoch: page.database_epoch }),
     ...(isFirstSync && getFirstSyncProgress(page, state)),
   });
+  if (isFirstSync && !page.has_more) {
+    await createDeferredIndexes(transaction);
+  }
   if (!page.has_more) {
     await deleteUnconfirmedHistory(transaction);
   }
