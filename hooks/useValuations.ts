@@ -42,7 +42,7 @@ export function usePastValuationsQuery(propertyId: string): PagedQuery<Appointme
   });
 }
 
-/** Returns a formatter of text such as "Tue 12 Jan by Priya". */
+/** Returns a formatter of text such as "Tue 12 Jan · Valued by Priya". */
 export function useValuationFormatter(): (
   valuation: Pick<Appointment, 'starts_at' | 'assignee_id'>,
 ) => string {

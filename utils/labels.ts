@@ -1,6 +1,8 @@
 import { t } from '@/locales';
 import type { Person, Property } from '@/types/records';
 
+export const NO_BREAK_SPACE = '\u00A0';
+
 export type PersonName = Pick<Person, 'first_name' | 'last_name' | 'deleted'>;
 
 function markDeleted(name: string, isDeleted: boolean): string {
@@ -25,6 +27,19 @@ export function formatAddressLine(property: Pick<Property, 'address_line' | 'del
 /** "Bath BA1 5LP" */
 export function formatLocality(property: Pick<Property, 'town' | 'postcode'>): string {
   return `${property.town} ${property.postcode}`.trim();
+}
+
+/** Prevents a line break in `postcode`. For display only: copied or exported text must not use it. */
+export function formatDisplayPostcode(postcode: string): string {
+  return postcode.replace(' ', NO_BREAK_SPACE);
+}
+
+/** `formatLocality` with a postcode that does not wrap. */
+export function formatDisplayLocality({
+  town,
+  postcode,
+}: Pick<Property, 'town' | 'postcode'>): string {
+  return formatLocality({ town, postcode: formatDisplayPostcode(postcode) });
 }
 
 /** "14 Alder Crescent, Bath BA1 5LP" */

@@ -3,9 +3,7 @@ import compact from 'lodash/compact';
 import { t } from '@/locales';
 import type { Person } from '@/types/records';
 
-import { formatPersonName, joinDetails } from './labels';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { formatPersonName, joinDetails, NO_BREAK_SPACE } from './labels';
 
 /** "Applicant · Vendor" */
 export function formatRoles({ roles }: Pick<Person, 'roles'>): string {

@@ -12,7 +12,7 @@ import { PropertyStatusBadge } from '@/components/properties/PropertyStatusBadge
 import { SIZES } from '@/constants/theme';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { AppointmentProperty } from '@/services/appointments.service';
-import { formatBedrooms, formatLocality, joinDetails } from '@/utils/labels';
+import { formatBedrooms, formatDisplayLocality, joinDetails } from '@/utils/labels';
 import { formatPriceOrRent } from '@/utils/money';
 import { getRecordPath } from '@/utils/routes';
 
@@ -36,7 +36,7 @@ export function AppointmentPropertyCard({ property }: { property: AppointmentPro
             <PropertyStatusBadge property={property} />
           </View>
           <Text variant="secondary">
-            {joinDetails(formatBedrooms(property.bedrooms), formatLocality(property))}
+            {joinDetails(formatBedrooms(property.bedrooms), formatDisplayLocality(property))}
           </Text>
         </View>
         <Icon name="chevron-forward" size={18} />

@@ -60,6 +60,7 @@ export function ScheduleFields() {
             label={t('appointments.form.end')}
             mode="time"
             value={end}
+            isInvalid={Boolean(scheduleError)}
             onSelect={(newEnd) => setSchedule(changeEnd(values, newEnd))}
             flex={1}
           />

@@ -17,7 +17,7 @@ function RebookingOverlapNotice({ appointment }: { appointment: Appointment }) {
   );
 }
 
-/** Says who can change the status, or what re-booking would overlap. */
+/** Says who can change the status, or what rebooking would overlap. */
 export function StatusNotice({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation();
   const member = useCurrentMember();

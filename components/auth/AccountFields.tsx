@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/common/Icon';
 import { NEXT_FIELD_PROPS } from '@/components/form/nextFieldProps';
 import { PasswordField } from '@/components/form/PasswordField';
 import { TextField, type TextFieldProps } from '@/components/form/TextField';
@@ -13,7 +12,7 @@ export function DisplayNameField() {
     <TextField
       name="display_name"
       label={t('auth.name')}
-      leading={<Icon name="person-outline" size={19} isInline />}
+      icon="person-outline"
       autoCapitalize="words"
       autoComplete="name"
       {...NEXT_FIELD_PROPS}

@@ -2,7 +2,6 @@ import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { Icon } from '@/components/common/Icon';
 import { NEXT_FIELD_PROPS } from '@/components/form/nextFieldProps';
 import { TextField } from '@/components/form/TextField';
 import { useRuntime } from '@/context/RuntimeContext';
@@ -43,7 +42,7 @@ export function ResetCodeForm({ email, onChangeEmail }: ResetCodeFormProps) {
         name="code"
         label={t('auth.reset.code')}
         hint={t('auth.reset.codeHint')}
-        leading={<Icon name="keypad-outline" size={19} isInline />}
+        icon="keypad-outline"
         inputMode="numeric"
         autoComplete="one-time-code"
         {...NEXT_FIELD_PROPS}

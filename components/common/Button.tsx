@@ -14,6 +14,7 @@ const MAX_LABEL_SCALE = 1.7;
 const VARIANTS = {
   primary: { fill: 'accent', border: 'accent', text: 'onAccent' },
   secondary: { fill: 'card', border: 'border', text: 'text' },
+  outlined: { fill: 'card', border: 'accentText', text: 'accentText' },
   destructive: { fill: 'dangerFill', border: 'dangerFill', text: 'onAccent' },
 } satisfies Record<string, Record<string, ColorName>>;
 

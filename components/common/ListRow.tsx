@@ -15,7 +15,7 @@ interface ListRowProps extends Pick<
   title: string;
   titleHue?: Hue;
   subtitle?: string;
-  /** A decorative tile. Large text takes its space if the row also has a `control`. */
+  /** A decorative tile, omitted with large text. If `role` is checkbox, it is the box and stays. */
   leading?: ReactNode;
   /** After the text, or below it with large text. */
   badge?: ReactNode;
@@ -38,10 +38,11 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps) {
   const hasLargeText = useHasLargeText();
+  const isLeadingVisible = !hasLargeText || touchableProps.role === 'checkbox';
   const hasChevron = onPress && trailing === undefined && !control && !badge;
   const content = (
     <>
-      {hasLargeText && control ? null : leading}
+      {isLeadingVisible && leading}
       <View style={styles.text}>
         <Text variant="bodyStrong" hue={titleHue} numberOfLines={hasLargeText ? 4 : 2}>
           {title}

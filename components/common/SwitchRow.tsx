@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { FIXED_COLORS } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { playSelectionHaptic } from '@/services/device/haptics';
 
 import { ListRow } from './ListRow';
@@ -18,9 +17,8 @@ interface SwitchRowProps {
 }
 
 /** The whole row is the switch. */
-export function SwitchRow({ value, onChange, isDisabled, leading, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
-  const hasLargeText = useHasLargeText();
 
   function toggleValue(): void {
     playSelectionHaptic();
@@ -30,7 +28,6 @@ export function SwitchRow({ value, onChange, isDisabled, leading, ...rowProps }:
   return (
     <ListRow
       {...rowProps}
-      leading={hasLargeText ? null : leading}
       role="switch"
       aria-label={rowProps.title}
       aria-checked={value}

@@ -48,13 +48,19 @@ export function TileButton({ label, onPress, icon, hue, isSelected, isCompact }:
 const styles = StyleSheet.create({
   tile: {
     flex: 1,
-    paddingHorizontal: 2,
+    paddingHorizontal: 6,
     paddingVertical: 14,
     borderRadius: RADII.card,
     borderWidth: 1,
     alignItems: 'center',
     gap: 9,
   },
-  compact: { paddingVertical: 12, borderRadius: RADII.button, borderWidth: 1.5, gap: 4 },
+  compact: {
+    paddingHorizontal: 2,
+    paddingVertical: 12,
+    borderRadius: RADII.button,
+    borderWidth: 1.5,
+    gap: 4,
+  },
   label: { textAlign: 'center' },
 });

@@ -37,10 +37,9 @@ const styles = StyleSheet.create({
   action: {
     flex: 1,
     minHeight: 56,
-    paddingVertical: 7,
+    paddingVertical: 8,
     borderRadius: RADII.input,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
     backgroundColor: FIXED_COLORS.headerControl,
   },

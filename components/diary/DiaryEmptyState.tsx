@@ -21,5 +21,5 @@ export function DiaryEmptyState() {
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: 8, paddingVertical: 20, textAlign: 'center' },
+  title: { paddingHorizontal: 8, textAlign: 'center' },
 });

@@ -8,7 +8,6 @@ import { RowCard } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
-import { TextLink } from '@/components/common/TextLink';
 import { ValueRow } from '@/components/detail/ValueRow';
 import { SIZES } from '@/constants/theme';
 import { openSheet } from '@/hooks/sheetStore';
@@ -23,23 +22,24 @@ import { getRecordPath } from '@/utils/routes';
 import { DealSuggestionCard } from './DealSuggestionCard';
 import { FeedbackSheet } from './FeedbackSheet';
 import { FeedbackSummary } from './FeedbackSummary';
+import { VendorToldButton } from './VendorToldButton';
 
 function VendorToldRow({ feedback, kind }: { feedback: ViewingFeedback; kind: PropertyKind }) {
   const { t } = useTranslation();
   const today = useToday();
   const markVendorTold = useMarkVendorTold();
-  const label = t(`feedback.vendors.told.${kind}`);
 
   if (feedback.vendor_told_at) {
+    const label = t(`feedback.vendors.told.${kind}`);
     const toldAtText = formatDayAndTime(feedback.vendor_told_at, today);
     return <ValueRow icon="checkmark-done-outline" label={label} value={toldAtText} />;
   }
   return (
-    <View style={styles.untoldRow}>
+    <View>
       <Text variant="secondary" style={styles.untoldText}>
         {t(`feedback.vendors.notTold.${kind}`)}
       </Text>
-      <TextLink label={label} onPress={() => markVendorTold([feedback])} />
+      <VendorToldButton kind={kind} onPress={() => markVendorTold([feedback])} />
     </View>
   );
 }
@@ -113,12 +113,5 @@ export function FeedbackCard({
 }
 
 const styles = StyleSheet.create({
-  untoldRow: {
-    paddingHorizontal: SIZES.gutter,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 8,
-  },
-  untoldText: { flexGrow: 1, flexShrink: 1, paddingVertical: 8 },
+  untoldText: { paddingHorizontal: SIZES.gutter, paddingVertical: 10 },
 });

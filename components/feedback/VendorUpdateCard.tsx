@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { RowCard } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
@@ -18,6 +17,7 @@ import { getOwnerRole } from '@/utils/properties';
 import { getRecordPath } from '@/utils/routes';
 
 import { FeedbackSummary } from './FeedbackSummary';
+import { VendorToldButton } from './VendorToldButton';
 
 export function VendorUpdateCard({ update }: { update: VendorUpdate }) {
   const { t } = useTranslation();
@@ -52,13 +52,7 @@ export function VendorUpdateCard({ update }: { update: VendorUpdate }) {
             {t(`feedback.vendors.noOwner.${kind}`)}
           </Text>
         )}
-        <Button
-          label={t(`feedback.vendors.told.${kind}`)}
-          icon="checkmark-done"
-          variant="secondary"
-          onPress={() => markVendorTold(update.feedback)}
-          style={styles.button}
-        />
+        <VendorToldButton kind={kind} onPress={() => markVendorTold(update.feedback)} />
       </View>
     </RowCard>
   );
@@ -66,5 +60,4 @@ export function VendorUpdateCard({ update }: { update: VendorUpdate }) {
 
 const styles = StyleSheet.create({
   noOwner: { padding: SIZES.gutter },
-  button: { marginHorizontal: SIZES.gutter, marginBottom: SIZES.gutter },
 });

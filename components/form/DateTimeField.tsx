@@ -3,10 +3,12 @@ import type { DatePickerProps } from '@/types/dependencies';
 import { formatShortDate, formatTime } from '@/utils/dates';
 
 import type { FieldProps } from './Field';
-import { SelectField } from './SelectField';
+import { SelectField, type SelectFieldProps } from './SelectField';
 import { useDatePicker } from './useDatePicker';
 
-type DateTimeFieldProps = FieldProps & Omit<DatePickerProps, 'title'>;
+type DateTimeFieldProps = FieldProps &
+  Pick<SelectFieldProps, 'isInvalid'> &
+  Omit<DatePickerProps, 'title'>;
 
 /** Edits either the date or the time of day of `value`. */
 export function DateTimeField({ mode, value, onSelect, ...fieldProps }: DateTimeFieldProps) {

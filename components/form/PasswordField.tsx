@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 
 import { TextField, type TextFieldProps } from './TextField';
@@ -14,7 +13,7 @@ export function PasswordField(
 
   return (
     <TextField
-      leading={<Icon name="lock-closed-outline" size={19} isInline />}
+      icon="lock-closed-outline"
       trailing={
         <IconButton
           label={isVisible ? t('form.hidePassword') : t('form.showPassword')}

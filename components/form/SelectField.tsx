@@ -16,6 +16,8 @@ export interface SelectFieldProps extends FieldProps {
   placeholder?: string;
   leading?: ReactNode;
   hasChevron?: boolean;
+  /** Shows the error border when an enclosing `Field` displays the message. */
+  isInvalid?: boolean;
   isDisabled?: boolean;
   onPress: () => void;
   /** Shows a clear button while there is a value. */
@@ -28,6 +30,7 @@ export function SelectField({
   placeholder,
   leading,
   hasChevron = true,
+  isInvalid,
   isDisabled,
   onPress,
   onClear,
@@ -40,7 +43,7 @@ export function SelectField({
 
   return (
     <Field {...fieldProps}>
-      <FieldBox hasError={Boolean(fieldProps.error)}>
+      <FieldBox hasError={isInvalid || Boolean(fieldProps.error)}>
         <Touchable
           aria-label={`${fieldProps.label}: ${displayedText}`}
           disabled={isDisabled}

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 
+import { Icon } from '@/components/common/Icon';
 import { Input } from '@/components/common/Input';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import type { IconName } from '@/types/icons';
 
 import { Field, FieldBox, type FieldProps } from './Field';
 import { useFieldFocus } from './useFieldFocus';
@@ -10,6 +13,8 @@ import { useFormField } from './useFormField';
 export interface TextFieldProps
   extends Omit<FieldProps, 'error'>, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   name: string;
+  /** Decorative, and omitted with large text. */
+  icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Rewrites the text when the user leaves the field. */
@@ -22,6 +27,7 @@ export function TextField({
   isLabelHidden,
   hint,
   flex,
+  icon,
   leading,
   trailing,
   formatOnBlur,
@@ -29,6 +35,7 @@ export function TextField({
 }: TextFieldProps) {
   const { value, setValue, error } = useFormField<string>(name);
   const { fieldRef, isFocused, setIsFocused } = useFieldFocus(value);
+  const hasLargeText = useHasLargeText();
 
   function handleBlur(): void {
     setIsFocused(false);
@@ -47,6 +54,11 @@ export function TextField({
       flex={flex}
     >
       <FieldBox hasError={Boolean(error)} isFocused={isFocused}>
+        {icon && !hasLargeText && (
+          <View style={styles.leading}>
+            <Icon name={icon} size={19} isInline />
+          </View>
+        )}
         {leading ? <View style={styles.leading}>{leading}</View> : null}
         <Input
           aria-label={label}

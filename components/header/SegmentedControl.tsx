@@ -4,6 +4,7 @@ import type { Option } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { FIXED_COLORS, RADII, SIZES } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { playSelectionHaptic } from '@/services/device/haptics';
 
 interface SegmentedControlProps<Value> {
@@ -19,6 +20,8 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const paddingHorizontal = useIsNarrowScreen() ? 8 : 10;
+
   function selectOption(option: Option<Value>): void {
     playSelectionHaptic();
     onChange(option.value);
@@ -37,7 +40,7 @@ export function SegmentedControl<Value>({
             onPress={() => selectOption(option)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View style={[styles.segment, { paddingHorizontal }, isSelected && styles.selected]}>
               <Text variant="label" color={isSelected ? 'header' : 'headerControlText'} isCompact>
                 {option.label}
               </Text>
@@ -64,7 +67,6 @@ const styles = StyleSheet.create({
   target: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
   segment: {
     minHeight: 32,
-    paddingHorizontal: 10,
     borderRadius: 8,
     alignItems: 'center',
     justifyContent: 'center',

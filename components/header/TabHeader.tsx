@@ -20,6 +20,7 @@ import { HeaderSurface } from './HeaderSurface';
 interface TabHeaderProps extends PropsWithChildren {
   title: string;
   subtitle: string;
+  /** Omitted with large text. */
   count?: number;
   /** Makes the title a button with a chevron. */
   titleAction?: Action;
@@ -40,7 +41,6 @@ export function TabHeader({
   const hasLargeText = useHasLargeText();
   const headingStyle = [styles.heading, hasLargeText && styles.centered];
 
-  const countBadge = count ? <Badge label={formatCount(count)} /> : null;
   const subtitleText = (
     <Text
       variant="secondary"
@@ -65,7 +65,7 @@ export function TabHeader({
         >
           {title}
         </Text>
-        {!hasLargeText && countBadge}
+        {count && !hasLargeText ? <Badge label={formatCount(count)} /> : null}
         {titleAction && <Icon name="chevron-down" size={18} color="headerText" />}
       </View>
       {!hasLargeText && subtitleText}
@@ -102,12 +102,7 @@ export function TabHeader({
             <Avatar id={member.id} name={member.display_name} size={40} isSolid />
           </Touchable>
         </View>
-        {hasLargeText && (
-          <View style={[styles.titleRow, styles.subtitleRow]}>
-            {countBadge}
-            {subtitleText}
-          </View>
-        )}
+        {hasLargeText && <View style={styles.subtitleRow}>{subtitleText}</View>}
         {children}
       </HeaderSurface>
       <SyncBanner />

@@ -12,7 +12,7 @@ import {
   updateUploads,
   type UploadGroup,
 } from '@/services/photoUploads.service';
-import { getUploadErrorMessage } from '@/utils/photos';
+import { getUploadErrorMessage, isRetryableUploadError } from '@/utils/photos';
 
 import { PhotoThumbnail } from './PhotoThumbnail';
 
@@ -21,6 +21,7 @@ function FailedPhotoCard({ group }: { group: UploadGroup }) {
   const runWrite = useWrite();
   const { photoIds, addressLine, errorCodes } = group;
   const count = photoIds.length;
+  const canRetry = errorCodes.some(isRetryableUploadError);
 
   async function retryUploads(): Promise<void> {
     await runWrite((writer) => updateUploads(writer.transaction, photoIds, { error_code: null }));
@@ -52,7 +53,9 @@ function FailedPhotoCard({ group }: { group: UploadGroup }) {
       <Text>{errorCodes.map(getUploadErrorMessage).join(' ')}</Text>
       <ButtonRow
         secondaryActions={[{ label: t('form.discard'), onPress: discardUploads }]}
-        primaryAction={{ label: t('photos.failed.retry'), onPress: retryUploads }}
+        primaryAction={
+          canRetry ? { label: t('photos.failed.retry'), onPress: retryUploads } : undefined
+        }
       />
     </FailureCard>
   );

@@ -11,7 +11,7 @@ import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import { SIZES } from '@/constants/theme';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { PropertySummary } from '@/services/properties.service';
-import { formatBedrooms, formatLocality } from '@/utils/labels';
+import { formatBedrooms, formatDisplayLocality } from '@/utils/labels';
 import { getRecordPath } from '@/utils/routes';
 
 import { PriceText } from './PriceText';
@@ -46,7 +46,7 @@ export const PropertyCard = memo(function PropertyCard({
             {property.address_line}
           </Text>
           <Text variant="secondary" numberOfLines={2}>
-            {formatLocality(property)}
+            {formatDisplayLocality(property)}
           </Text>
           <View style={styles.facts}>
             <PropertyStatusBadge property={property} />

@@ -11,7 +11,7 @@ import { SIZES } from '@/constants/theme';
 import { openSheet } from '@/hooks/sheetStore';
 import { usePropertyDocuments } from '@/hooks/usePropertyDocuments';
 import type { Property } from '@/types/records';
-import { formatBedrooms, formatLocality, joinDetails } from '@/utils/labels';
+import { formatBedrooms, formatDisplayLocality, joinDetails } from '@/utils/labels';
 import { buildPropertyPrefill, formatStatusOption } from '@/utils/properties';
 
 import { PriceText } from './PriceText';
@@ -74,7 +74,7 @@ export function PropertyHeader({ property, onAddPhoto }: PropertyHeaderProps) {
         </Text>
         <Text variant="secondary" color="headerSecondaryText" isCompact>
           {joinDetails(
-            formatLocality(property),
+            formatDisplayLocality(property),
             formatBedrooms(property.bedrooms),
             property.status !== 'sold_let' && t(`records.propertyKind.${property.kind}`),
           )}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/common/ListRow';
 import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import type { PropertySummary } from '@/services/properties.service';
-import { formatAddressLine, joinDetails } from '@/utils/labels';
+import { formatAddressLine, formatDisplayPostcode, joinDetails } from '@/utils/labels';
 import { formatPriceOrRent } from '@/utils/money';
 import { getRecordPath } from '@/utils/routes';
 
@@ -25,7 +25,11 @@ export function PropertyRow({ property, subtitle, trailing, onPress }: PropertyR
     <ListRow
       title={formatAddressLine(property)}
       subtitle={
-        subtitle ?? joinDetails(formatPriceOrRent(property.price, property.kind), property.postcode)
+        subtitle ??
+        joinDetails(
+          formatPriceOrRent(property.price, property.kind),
+          formatDisplayPostcode(property.postcode),
+        )
       }
       leading={<PhotoThumbnail photoId={property.cover_photo_id} width={48} />}
       trailing={trailing}

@@ -48,7 +48,7 @@ export function QuickAddSheet({ prefill }: QuickAddSheetProps) {
       title={source ? t('quickAdd.titleFor', { name: source.name }) : t('quickAdd.title')}
       subtitle={source && t(`quickAdd.linkedTo.${source.type}`)}
     >
-      <ColumnGrid columnCount={3} minColumnWidth={100} gap={10}>
+      <ColumnGrid columnCount={3} minColumnWidth={118} gap={10}>
         {CHOICES.map((choice) => (
           <TileButton
             key={choice.table}

@@ -2,6 +2,7 @@ import type { Action } from '@/components/common/Button';
 import { RowCard } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import type { Hue } from '@/constants/theme';
 import { useCloseSheet } from '@/hooks/sheetStore';
 import type { IconName } from '@/types/icons';
 
@@ -9,6 +10,7 @@ import { Sheet } from './Sheet';
 
 export interface MenuItem extends Action {
   icon: IconName;
+  hue?: Hue;
   description?: string;
   isDestructive?: boolean;
 }
@@ -37,7 +39,11 @@ export function MenuSheet({ title, subtitle, items }: MenuSheetProps) {
             titleHue={item.isDestructive ? 'red' : undefined}
             subtitle={item.description}
             leading={
-              <IconTile icon={item.icon} hue={item.isDestructive ? 'red' : 'blue'} size={36} />
+              <IconTile
+                icon={item.icon}
+                hue={item.isDestructive ? 'red' : (item.hue ?? 'blue')}
+                size={36}
+              />
             }
             trailing={null}
             onPress={() => selectItem(item)}

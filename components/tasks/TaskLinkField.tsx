@@ -52,8 +52,11 @@ export function TaskLinkField({ name, canOpenRecord }: TaskLinkFieldProps) {
     const items = LINK_TYPES.map((type) => {
       const table = LINK_TABLES[type];
       const label = t(`records.table.${table}`);
-      const { icon } = TABLE_EMBLEMS[table];
-      return { label, icon, onPress: () => openSheet(renderPicker(type, label)) };
+      return {
+        label,
+        ...TABLE_EMBLEMS[table],
+        onPress: () => openSheet(renderPicker(type, label)),
+      };
     });
     openSheet(<MenuSheet title={t('tasks.link.choose')} items={items} />);
   }

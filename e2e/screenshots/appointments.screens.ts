@@ -66,7 +66,7 @@ test('a viewing with long names', async ({ admin, openPhone }) => {
   await expect(phone.getText(/^Overlaps your/)).toBeVisible();
   await captureScreen(phone, 'appointment-cancelled');
 
-  await phone.pressButton('Re-book');
+  await phone.pressButton('Rebook');
   await phone.pressButton('Mark attended');
   await phone.pressControl('radio', 'Will offer');
   await phone.pressButton('+ Private note');

@@ -1,4 +1,10 @@
-import { formatBedrooms, formatPersonName, formatPropertyStatus, abbreviateName } from '../labels';
+import {
+  abbreviateName,
+  formatBedrooms,
+  formatDisplayLocality,
+  formatPersonName,
+  formatPropertyStatus,
+} from '../labels';
 
 describe('formatPersonName', () => {
   it('marks a deleted person', () => {
@@ -39,5 +45,13 @@ describe('abbreviateName', () => {
     ['', ''],
   ])('abbreviates %j as %j', (name, expectedInitials) => {
     expect(abbreviateName(name)).toBe(expectedInitials);
+  });
+});
+
+describe('formatDisplayLocality', () => {
+  it('joins the halves of the postcode with a no-break space', () => {
+    expect(formatDisplayLocality({ town: 'Combe Down', postcode: 'BA2 5LP' })).toBe(
+      'Combe Down BA2\u00A05LP',
+    );
   });
 });

@@ -77,16 +77,16 @@ describe('AppointmentDetailScreen', () => {
     expect(await screen.findByText('Booked')).toBeOnTheScreen();
   });
 
-  it('re-books a cancelled appointment after warning of an overlap', async () => {
+  it('rebooks a cancelled appointment after warning of an overlap', async () => {
     await renderViewing({
       appointments: [
         { ...viewing, status: 'cancelled' },
         { ...viewing, id: 'meeting', type: 'meeting', property_id: null },
       ],
     });
-    await screen.findByText('Overlaps your 14:00 meeting. You can still re-book.');
+    await screen.findByText('Overlaps your 14:00 meeting. You can still rebook.');
 
-    await pressButton('Re-book');
+    await pressButton('Rebook');
 
     expect(await screen.findByText('Booked')).toBeOnTheScreen();
   });

@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  emptyPanel: { borderRadius: RADII.card },
+  emptyPanel: { minHeight: 60, justifyContent: 'center', borderRadius: RADII.card },
 });

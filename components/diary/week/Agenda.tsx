@@ -63,7 +63,12 @@ export function Agenda({ selection }: { selection: DiarySelection }) {
     <QueryResult query={query} isFullScreen>
       {(appointments) =>
         appointments.length === 0 && earlierCount === 0 ? (
-          <ScrollView contentContainerStyle={[styles.empty, { paddingBottom: aboveBarOffset }]}>
+          <ScrollView
+            contentContainerStyle={[
+              styles.empty,
+              { paddingBottom: aboveBarOffset + SIZES.addButton },
+            ]}
+          >
             <DiaryEmptyState />
           </ScrollView>
         ) : (
@@ -86,5 +91,5 @@ export function Agenda({ selection }: { selection: DiarySelection }) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SIZES.gutter, paddingTop: 2 },
-  empty: { flexGrow: 1 },
+  empty: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -7,11 +7,11 @@ import { createPhotoServer } from '@/testing/photos';
 import { renderApp } from '@/testing/renderApp';
 import { buildErrorResponse } from '@/testing/server/InMemoryServer';
 
-const LIMIT_MESSAGE = 'A property can have up to 20 photos.';
+const LIMIT_MESSAGE = 'A property can have up to 20 photos. Delete one, then try again.';
 
-async function renderRefusedPhoto() {
+async function renderRefusedPhoto(response = buildErrorResponse(409, 'photo_limit')) {
   const { server, propertyId, uploadRoute } = createPhotoServer();
-  server.interceptOnce(uploadRoute, () => buildErrorResponse(409, 'photo_limit'));
+  server.interceptOnce(uploadRoute, () => response);
   const device = await renderApp('/sync', {
     server,
     async prepare({ session }) {
@@ -19,11 +19,27 @@ async function renderRefusedPhoto() {
       await uploadPhotos(session);
     },
   });
-  await screen.findByText(LIMIT_MESSAGE);
+  await screen.findByText('Not uploaded');
   return device;
 }
 
 describe('FailedPhotoCards', () => {
+  it('explains how to resolve the photo limit', async () => {
+    await renderRefusedPhoto();
+
+    expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['invalid_image', 422],
+    ['photo_too_large', 413],
+  ] as const)('offers no retry after %s', async (errorCode, status) => {
+    await renderRefusedPhoto(buildErrorResponse(status, errorCode));
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Upload again' })).not.toBeOnTheScreen();
+  });
+
   it('uploads a refused photo again', async () => {
     const { server } = await renderRefusedPhoto();
 

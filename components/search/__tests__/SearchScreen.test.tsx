@@ -40,7 +40,7 @@ describe('SearchScreen', () => {
     });
     await screen.findByText('Ann Alderton');
 
-    await pressButton('Clear recently opened');
+    await pressButton('Clear list');
 
     expect(await screen.findByText('Find anything, even offline')).toBeOnTheScreen();
   });

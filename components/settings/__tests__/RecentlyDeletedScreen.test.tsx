@@ -53,6 +53,8 @@ describe('RecentlyDeletedScreen', () => {
 
     await pressButton('Restore Photo');
 
-    expect(await screen.findByText('A property can have up to 20 photos.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('A property can have up to 20 photos. Delete one, then try again.'),
+    ).toBeOnTheScreen();
   });
 });
