@@ -47,6 +47,12 @@ export function listServerTitles(server: InMemoryServer): string[] {
   return server.store.listRecords('tasks').map((task) => task.title);
 }
 
+export function listBatchSizes(server: InMemoryServer): number[] {
+  return server.requests
+    .filter(({ route }) => route === 'POST /changes')
+    .map(({ body }) => body.changes.length);
+}
+
 export function listQueuedChanges(reader: Reader) {
   return reader.select().from(pendingChanges).orderBy(pendingChanges.sequence);
 }

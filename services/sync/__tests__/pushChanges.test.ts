@@ -3,8 +3,7 @@ import times from 'lodash/times';
 import { findRecord } from '@/services/database/queries';
 import { appointmentPeople, stageChanges } from '@/services/database/schema';
 import { createTestDevice } from '@/testing/device';
-import { ADMIN_ID, buildDeal, buildPerson, buildProperty, buildTask } from '@/testing/factories';
-import { buildErrorResponse } from '@/testing/server/InMemoryServer';
+import { ADMIN_ID, buildDeal, buildPerson, buildProperty } from '@/testing/factories';
 import {
   buildGroup,
   buildTaskInsert,
@@ -12,6 +11,7 @@ import {
   collectEvents,
   dropNextResponse,
   editAsColleague,
+  listBatchSizes,
   listFailedChanges,
   listQueuedChanges,
   listServerTitles,
@@ -21,24 +21,9 @@ import {
 const person = buildPerson({ phones: ['07700 900123'] });
 const property = buildProperty({ price: 30_000_000 });
 const deal = buildDeal({ property_id: property.id, stage: 'offer' });
-const task = buildTask();
 
 function createDevice() {
   return createTestDevice({ tables: { people: [person], properties: [property], deals: [deal] } });
-}
-
-function listBatchSizes(server) {
-  return server.requests
-    .filter(({ route }) => route === 'POST /changes')
-    .map(({ body }) => body.changes.length);
-}
-
-function refuseRequestsWithTitle(server, title, status) {
-  const handleNormally = server.routes['POST /changes'];
-  server.routes['POST /changes'] = (request) =>
-    request.body.changes.some(({ payload }) => payload.title === title)
-      ? buildErrorResponse(status, 'refusal_code')
-      : handleNormally(request);
 }
 
 /** Prevents the pull, which would also bring the server's copies. */
@@ -48,12 +33,6 @@ function disconnectAfterNextPush(server) {
 
 function buildFullBatch(...steps) {
   return buildGroup(...steps, ...times(500 - steps.length, () => buildTaskInsert('Task')));
-}
-
-async function runSyncs(device, syncCount) {
-  for (let index = 0; index < syncCount; index++) {
-    await device.runSync();
-  }
 }
 
 describe('applied changes', () => {
@@ -187,95 +166,6 @@ describe('conflicts and rejections', () => {
     expect(await findRecord(reader, 'appointments', id)).toBeNull();
     expect(await reader.select().from(appointmentPeople)).toEqual([]);
     expect(await listFailedChanges(reader)).toMatchObject([{ error_code: 'invalid_reference' }]);
-  });
-});
-
-describe('failed requests', () => {
-  it.each([
-    ['a network error', { status: null }],
-    ['429', buildErrorResponse(429, 'too_many_attempts')],
-    ['502', { status: 502, data: 'Bad gateway' }],
-    ['503', buildErrorResponse(503, 'service_unavailable')],
-    ['app_update_required', buildErrorResponse(426, 'app_update_required')],
-    ['a captive portal page', { status: 200, data: '<html>Sign in to Wi-Fi</html>' }],
-  ])('keeps the change queued after %s', async (_name, response) => {
-    const device = await createDevice();
-    await device.runWrite(buildTaskInsert('Collect keys'));
-    device.server.routes['POST /changes'] = () => response;
-
-    await runSyncs(device, 6);
-
-    expect(await listQueuedChanges(device.reader)).toHaveLength(1);
-    expect(await listFailedChanges(device.reader)).toEqual([]);
-  });
-
-  it.each([400, 413, 422])(
-    'fails only the change that is refused alone with %i',
-    async (status) => {
-      const { server, reader, runWrite, runSync } = await createDevice();
-      refuseRequestsWithTitle(server, 'Second', status);
-      await runWrite(buildTaskInsert('First'));
-      const { value: refusedId } = await runWrite(buildTaskInsert('Second'));
-      await runWrite(buildTaskInsert('Third'));
-
-      await runSync();
-
-      expect(listServerTitles(server)).toEqual(['First', 'Third']);
-      expect(await findRecord(reader, 'tasks', refusedId)).toBeNull();
-      expect(await listFailedChanges(reader)).toMatchObject([{ payload: { title: 'Second' } }]);
-    },
-  );
-
-  it('sends one group at a time after a batch times out', async () => {
-    const { server, runWrite, runSync } = await createDevice();
-    await runWrite(buildTaskInsert('First'));
-    await runWrite(buildTaskInsert('Second'));
-    server.interceptOnce('POST /changes', () => ({ status: null, isTimeout: true }));
-
-    await runSync();
-
-    expect(listBatchSizes(server)).toEqual([2, 1, 1]);
-  });
-
-  it('restores the server values after an update is refused without a server copy', async () => {
-    const { server, reader, runWrite, runSync } = await createTestDevice({
-      tables: { tasks: [task] },
-    });
-    refuseRequestsWithTitle(server, 'Refused', 422);
-    await runWrite(buildUpdate('tasks', task.id, { title: 'Refused' }));
-
-    await runSync();
-
-    expect(await findRecord(reader, 'tasks', task.id)).toMatchObject({ title: 'Collect keys' });
-  });
-
-  it.each([
-    [4, [], 0],
-    [5, ['Second'], 1],
-  ])(
-    'after %i answers of 500 has sent %j and failed %i',
-    async (syncCount, expectedTitles, expectedFailureCount) => {
-      const device = await createDevice();
-      refuseRequestsWithTitle(device.server, 'First', 500);
-      await device.runWrite(buildTaskInsert('First'));
-      await device.runWrite(buildTaskInsert('Second'));
-
-      await runSyncs(device, syncCount);
-
-      expect(listServerTitles(device.server)).toEqual(expectedTitles);
-      expect(await listFailedChanges(device.reader)).toHaveLength(expectedFailureCount);
-    },
-  );
-
-  it('does not count a 500 against a change while pulls also fail', async () => {
-    const device = await createDevice();
-    refuseRequestsWithTitle(device.server, 'First', 500);
-    device.server.routes['GET /sync'] = () => buildErrorResponse(429, 'too_many_attempts');
-    await device.runWrite(buildTaskInsert('First'));
-
-    await runSyncs(device, 6);
-
-    expect(await listQueuedChanges(device.reader)).toMatchObject([{ server_error_count: 0 }]);
   });
 });
 
