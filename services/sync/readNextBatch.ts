@@ -4,8 +4,7 @@ import groupBy from 'lodash/groupBy';
 import { MAX_CHANGES_PER_REQUEST } from '@/constants/limits';
 
 import type { Reader } from '../database/database';
-import { type PendingChange, pendingChanges } from '../database/schema';
-import { readDeviceState } from '../deviceState.service';
+import { deviceState, type PendingChange, pendingChanges } from '../database/schema';
 
 /** The contents of one `POST /changes`. */
 export interface Batch {
@@ -31,8 +30,8 @@ export async function readNextBatch(reader: Reader, afterSequence = 0): Promise<
   }
   const groups = takeGroupsWithinLimits(changes);
   const [lastChange] = groups.flat().slice(-1);
-  const state = await readDeviceState(reader);
-  return { groups, lastSequence: lastChange.sequence, databaseEpoch: state.database_epoch };
+  const [{ epoch }] = await reader.select({ epoch: deviceState.database_epoch }).from(deviceState);
+  return { groups, lastSequence: lastChange.sequence, databaseEpoch: epoch };
 }
 
 /** A group is never split. */

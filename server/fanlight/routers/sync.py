@@ -33,6 +33,8 @@ async def get_sync_page(
 ) -> Response:
     check_protocol_version(protocol_version)
     page_json = await read_page_json(session, agency_id=member.agency_id, since=since, limit=limit)
+    # Closing the session would roll back, which makes psycopg discard its prepared statements.
+    await session.commit()
     return Response(page_json, media_type="application/json")
 
 

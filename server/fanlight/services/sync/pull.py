@@ -17,6 +17,7 @@ def build_range_query(table_name: TableName, *, upper_bound: str) -> str:
     return f"""
         SELECT {columns} FROM {table_name}
         WHERE agency_id = %(agency_id)s AND updated_at > %(since)s AND updated_at <= {upper_bound}
+        ORDER BY updated_at
     """
 
 
