@@ -3,13 +3,13 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
+import orjson
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanlight.models.synced import TableName
 from fanlight.services.sync.tables import SYNCED_TABLES
 
 OLDEST_CURSOR = datetime(1970, 1, 1, tzinfo=UTC)
-PAGE_FIELDS = ("cursor", "has_more", "database_epoch", "total_count")
 
 
 def build_range_query(table_name: TableName, *, upper_bound: str) -> str:
@@ -67,7 +67,7 @@ PAGE_STATEMENT = build_page_statement()
 
 async def read_page_json(
     session: AsyncSession, *, agency_id: UUID, since: datetime | None, limit: int
-) -> str:
+) -> bytes:
     """Return a `SyncPage`, as JSON, with the first `limit` records that changed after `since`."""
     parameters = {
         "agency_id": agency_id,
@@ -77,8 +77,6 @@ async def read_page_json(
     }
     connection = await session.connection()
     result = await connection.exec_driver_sql(PAGE_STATEMENT, parameters)
-    json_by_name = dict(result.tuples().all())
-
-    tables = ",".join(f'"{name}":{json_by_name[name]}' for name in TableName)
-    fields = ",".join(f'"{name}":{json_by_name[name]}' for name in PAGE_FIELDS)
-    return f'{{"tables":{{{tables}}},{fields}}}'
+    fragments = {name: orjson.Fragment(json_text) for name, json_text in result}
+    tables = {name.value: fragments.pop(name) for name in TableName}
+    return orjson.dumps({"tables": tables, **fragments})
