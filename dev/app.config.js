@@ -7,5 +7,5 @@ module.exports = {
   scheme: expo.scheme,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: [...expo.platforms, 'web'],
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/icon.png') },
 };
