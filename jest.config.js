@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   '@sentry/react-native',
   '@shopify/flash-list',
   'standard-navigation',
+  'uuid',
 ];
 
 const sharedConfig = {

@@ -1,6 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { NativeDatePicker } from '@/components/form/NativeDatePicker';
@@ -10,6 +9,7 @@ import { createContactPicker } from '@/services/device/contactPicker';
 import { reportError } from '@/services/device/crashReporting';
 import { createDocumentSharer } from '@/services/device/documentSharer';
 import { createFileTransfer } from '@/services/device/fileTransfer';
+import { generateId } from '@/services/device/ids';
 import { createPhotoDevice } from '@/services/device/photoDevice';
 import { createPushGateway } from '@/services/device/pushGateway';
 import { secureStore } from '@/services/device/secureStore';
@@ -27,7 +27,7 @@ export function createPhoneDependencies(apiUrl: string): Dependencies {
     httpAdapter: 'xhr',
     connectRealtime,
     openConnection: () => openEncryptedConnection(secureStore),
-    generateId: randomUUID,
+    generateId,
     reportError,
     secureStore,
     systemEvents: createSystemEvents(apiUrl),

@@ -1,7 +1,7 @@
 import { connectRealtime } from '@/services/api/realtime';
+import { generateId } from '@/services/device/ids';
 import { openEncryptedConnection } from '@/services/device/sqlite';
 import type { Dependencies } from '@/types/dependencies';
-import { randomUUID } from 'expo-crypto';
 import { TextInput } from 'react-native';
 
 import { getDevApiUrl } from './apiUrl';
@@ -28,7 +28,7 @@ export function createBrowserDependencies(): Dependencies {
     httpAdapter: 'xhr',
     connectRealtime,
     openConnection: () => openEncryptedConnection(browserSecureStore),
-    generateId: randomUUID,
+    generateId,
     reportError: console.error,
     secureStore: browserSecureStore,
     systemEvents: browserSystemEvents,

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v7 as generateUuidV7 } from 'uuid';
 
 import type { ServiceDependencies } from '@/types/dependencies';
 import type { SqliteConnection } from '@/types/device/storage';
@@ -35,7 +35,7 @@ export function createFakeDependencies(
     connectRealtime: transport.connectRealtime,
     connection,
     openConnection: async () => connection,
-    generateId: (): string => randomUUID(),
+    generateId: (): string => generateUuidV7(),
     reportedErrors,
     reportError: (error: unknown) => void reportedErrors.push(error),
     secureStore: createFakeSecureStore(),

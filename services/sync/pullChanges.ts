@@ -18,8 +18,8 @@ interface StoredPage {
 }
 
 /**
- * Each commit rewrites most pages of the random primary keys, so fewer commits are faster. After
- * the first sync, screens wait for each transaction, so it holds only one page.
+ * Each commit rewrites every index page that it touched, so fewer commits are faster. After the
+ * first sync, screens wait for each transaction, so it holds only one page.
  */
 const MAX_FIRST_SYNC_PAGES_PER_COMMIT = 8;
 /** A weak signal can be too slow for a full page. */

@@ -175,3 +175,11 @@ async def test_person_of_another_agency_is_not_a_duplicate(admin_client, preview
     await admin_client.insert_record("people", {"first_name": "Ann"})
 
     assert get_counts(await preview_file("people", "Name\nAnn\n")) == (1, 0, 0)
+
+
+async def test_imported_ids_ascend_in_row_order(admin_client):
+    await import_file(admin_client, "people", "Name\nTom\nAnn\nSam\nEve\nJo\nBen\n")
+
+    people = await admin_client.list_records("people")
+    names = [name for _, name in sorted(select_values(people, "id", "first_name"))]
+    assert names == ["Tom", "Ann", "Sam", "Eve", "Jo", "Ben"]

@@ -2,10 +2,11 @@
 
 from collections.abc import Callable
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from uuid_utils.compat import uuid7
 
 from fanlight.models.import_run import ImportRun, ImportTable
 from fanlight.services.imports.duplicates import KEY_COLUMNS
@@ -48,7 +49,7 @@ async def insert_records(session: AsyncSession, *, run: ImportRun, records: list
             **fields,
             **build_creation_metadata(
                 agency_id=run.agency_id,
-                record_id=uuid4(),
+                record_id=uuid7(),
                 author_id=run.created_by_id,
                 created_at=run.created_at,
                 updated_at=version,
