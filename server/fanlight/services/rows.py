@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 import orjson
-from sqlalchemy import Table, TextClause, TextualSelect, text
+from sqlalchemy import ARRAY, Column, Enum, Table, TextClause, TextualSelect, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanlight.models import metadata
@@ -23,10 +23,17 @@ def get_table(table_name: str) -> Table:
     return metadata.tables[table_name]
 
 
+def holds_enums(column: Column[Any]) -> bool:
+    value_type = column.type.item_type if isinstance(column.type, ARRAY) else column.type
+    return isinstance(value_type, Enum)
+
+
 @cache
 def build_select_statement(table_name: str, id_column: str) -> TextualSelect:
     columns = get_table(table_name).columns
     column_list = ", ".join(f'"{column.name}"' for column in columns)
+    # psycopg converts every other type, and SQLAlchemy would convert each of its values again.
+    enum_types = {column.name: column.type for column in columns if holds_enums(column)}
     # `OFFSET 0` forces one index lookup per id. With `= ANY(:ids)`, PostgreSQL scans all of the
     # agency's rows whenever its statistics predate the agency's growth.
     return text(f"""
@@ -34,7 +41,7 @@ def build_select_statement(table_name: str, id_column: str) -> TextualSelect:
             SELECT {column_list} FROM {table_name}
             WHERE agency_id = :agency_id AND {id_column} = CAST(requested_id AS uuid) OFFSET 0
         ) AS found
-    """).columns(*columns)
+    """).columns(**enum_types)
 
 
 async def select_rows(

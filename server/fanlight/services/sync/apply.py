@@ -27,9 +27,9 @@ def apply_change(batch: ChangeBatch, change: Change | MalformedChange) -> None:
         )
     if change.op not in SYNCED_TABLES[change.table].operations:
         raise PermissionDeniedError(f"op={change.op} is not allowed in {change.table}")
-    check_subjects_not_erased(batch, change)
 
     previous_row = batch.find_row(change.table, change.record_id)
+    check_subjects_not_erased(batch, change, previous_row)
     check_version(batch, change, previous_row)
     write = RecordWrite(
         change_id=change.id,

@@ -25,18 +25,18 @@ SUBJECT_REFERENCES = (
 NAMED_SUBJECT_REFERENCES = (("person_id", TableName.PEOPLE),)
 
 
-def check_subjects_not_erased(batch: ChangeBatch, change: Change) -> None:
+def check_subjects_not_erased(batch: ChangeBatch, change: Change, stored_row: Row | None) -> None:
     """Reject an edit of an erased person, and new text about one. Other edits remain possible."""
-    payload = change.payload or {}
-    person_id = change.record_id if change.table is TableName.PEOPLE else payload.get("person_id")
-    if person_id:
-        check_not_all_erased(list(list_subjects(batch, {"person_id": person_id})))
     if change.table is TableName.PEOPLE:
+        check_not_all_erased([stored_row] if stored_row else [])
         return
+
+    payload = change.payload or {}
+    if payload.get("person_id"):
+        check_not_all_erased(list(list_subjects(batch, payload)))
     if not any(payload.get(column) for column in ERASED_VALUES.get(change.table, ())):
         return
 
-    stored_row = batch.find_row(change.table, change.record_id)
     # A property outlasts its owner, so it can have new access notes.
     if change.table is not TableName.PROPERTIES:
         check_not_all_erased(list(list_subjects(batch, (stored_row or {}) | payload)))

@@ -37,16 +37,11 @@ def parse_ids(value: object) -> Iterator[UUID]:
 
 
 def list_payload_references(change: Change) -> Iterator[RowKey]:
-    payload = change.payload or {}
-    for column, target_table in SYNCED_TABLES[change.table].references.items():
-        for record_id in parse_ids(payload.get(column)):
-            yield target_table, record_id
-    for person_id in parse_ids(payload.get("person_ids")):
-        yield TableName.PEOPLE, person_id
-    # An update can change `link_id` and omit `link_type`, so the target table is not yet known.
-    for link_id in parse_ids(payload.get("link_id")):
-        for target_table in LINK_TABLES.values():
-            yield target_table, link_id
+    reference_targets = SYNCED_TABLES[change.table].reference_targets
+    for column, value in (change.payload or {}).items():
+        for target_table in reference_targets.get(column, ()):
+            for record_id in parse_ids(value):
+                yield target_table, record_id
 
 
 def list_stored_references(row: Row) -> Iterator[RowKey]:

@@ -14,7 +14,7 @@ from fanlight.models.property import PropertyFields, PropertyRecord
 from fanlight.models.stage_change import StageChangeRecord
 from fanlight.models.sync import Operation
 from fanlight.models.synced import SyncedFields, SyncedRecord, SyncedRow, TableName
-from fanlight.models.task import TaskFields, TaskRecord
+from fanlight.models.task import LINK_TABLES, TaskFields, TaskRecord
 from fanlight.models.viewing_feedback import ViewingFeedbackFields, ViewingFeedbackRecord
 from fanlight.services.rows import get_table
 
@@ -50,6 +50,16 @@ class SyncedTable:
             foreign_key.parent.name: TableName(foreign_key.column.table.name)
             for foreign_key in get_table(self.name).foreign_keys
             if foreign_key.parent.name != "agency_id"
+        }
+
+    @cached_property
+    def reference_targets(self) -> dict[str, list[TableName]]:
+        """The tables in which each column's ids can be, with or without a foreign key."""
+        return {
+            **{column: [target_table] for column, target_table in self.references.items()},
+            "person_ids": [TableName.PEOPLE],
+            # An update can change `link_id` and omit `link_type`.
+            "link_id": list(LINK_TABLES.values()),
         }
 
 
