@@ -73,12 +73,16 @@ def select_open_ids(assignable: AssignableTable, *, member: Member) -> SelectOfS
 async def get_open_records(
     session: AsyncSession, assignable: AssignableTable, *, member: Member
 ) -> OpenRecords:
-    open_ids = select_open_ids(assignable, member=member)
-    count = await session.exec(select(func.count()).select_from(open_ids.subquery()))
-    first_ids = await session.exec(
-        open_ids.order_by(assignable.sort_key).limit(MAX_LISTED_RECORD_COUNT)
+    # The window counts the rows before the limit applies, so one scan gives both results.
+    statement = (
+        select_open_ids(assignable, member=member)
+        .add_columns(func.count().over().label("open_count"))
+        .order_by(assignable.sort_key)
+        .limit(MAX_LISTED_RECORD_COUNT)
     )
-    return OpenRecords(count=count.one(), first_ids=list(first_ids))
+    connection = await session.connection()
+    rows = (await connection.execute(statement)).all()
+    return OpenRecords(count=rows[0].open_count if rows else 0, first_ids=[row.id for row in rows])
 
 
 async def get_open_work(session: AsyncSession, *, member: Member) -> OpenWork:
