@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
 
@@ -20,7 +21,8 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   timeout: 180_000,
-  workers: 2,
+  // Each worker runs a server and two pages, which need two cores to meet the live update timeout.
+  workers: availableParallelism() >= 4 ? 2 : 1,
   expect: { timeout: 20_000 },
   use: {
     actionTimeout: 20_000,

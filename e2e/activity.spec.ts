@@ -1,5 +1,5 @@
 import type { ApiAccount } from './support/ApiAccount';
-import { expect, test } from './support/fixtures';
+import { expect, NOW, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 
 function insertApplicant(admin: ApiAccount) {
@@ -40,7 +40,7 @@ async function addNoteOffline(phone: Phone, text: string) {
 
 test('logging a call takes two taps after returning from it', async ({ admin, openPhone }) => {
   const person = await insertApplicant(admin);
-  const phone = await openPhone(admin);
+  const phone = await openPhone(admin, { now: NOW });
   await openApplicant(phone);
   await phone.pressButton('Call');
   await expect(phone.getText('tel:07700900123')).toBeVisible();

@@ -1,8 +1,6 @@
 import { ApiAccount } from './support/ApiAccount';
-import { expect, test } from './support/fixtures';
+import { expect, NOW, test } from './support/fixtures';
 import { swipeHorizontally } from './support/swipe';
-
-const NOW = new Date('2027-01-07T10:52:00Z');
 
 function insertMeeting(account: ApiAccount, startsAt: string, endsAt: string) {
   return account.insertRecord('appointments', {

@@ -9,14 +9,13 @@ const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 /** Inserts "Pat A0" to "Pat Z5". */
 function insertAlphabet(admin: ApiAccount) {
   const lastNames = LETTERS.flatMap((letter) => times(6, (index) => `${letter}${index}`));
-  return Promise.all(
-    lastNames.map((lastName) =>
-      admin.insertRecord('people', {
-        first_name: 'Pat',
-        last_name: lastName,
-        owner_id: admin.memberId,
-      }),
-    ),
+  return admin.insertRecords(
+    'people',
+    lastNames.map((lastName) => ({
+      first_name: 'Pat',
+      last_name: lastName,
+      owner_id: admin.memberId,
+    })),
   );
 }
 

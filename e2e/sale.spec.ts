@@ -1,8 +1,8 @@
 import type { ApiAccount } from './support/ApiAccount';
-import { expect, test } from './support/fixtures';
+import { expect, NOW, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 
-/** Unordered, because the appointments start at the next quarter hour of the real clock. */
+/** Unordered, because the appointments start at the next quarter hour. */
 const EXPECTED_ENTRIES = [
   /Valuation.*Instructed.*Suggested £615,000/,
   /Asking price set.*£625,000/,
@@ -113,8 +113,8 @@ test('a whole sale, partly offline, ends with the same timeline on a second devi
   test.slow();
   await insertApplicant(admin, 'Ann', 'Reed');
   await insertApplicant(admin, 'Tom', 'Ashby');
-  const phone = await openPhone(admin);
-  const colleaguePhone = await openPhone(colleague);
+  const phone = await openPhone(admin, { now: NOW });
+  const colleaguePhone = await openPhone(colleague, { now: NOW });
 
   await addProperty(phone);
   await valueProperty(phone);

@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { expect, NOW, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 
 const PERSON = {
@@ -24,7 +24,10 @@ test('a task added and a person edited offline reach another phone after reconne
   openPhone,
 }) => {
   await admin.insertRecord('people', PERSON);
-  const [phone, otherPhone] = await Promise.all([openPhone(admin), openPhone(admin)]);
+  const [phone, otherPhone] = await Promise.all([
+    openPhone(admin, { now: NOW }),
+    openPhone(admin, { now: NOW }),
+  ]);
 
   await phone.setOffline(true);
   await phone.openQuickAdd('Task');

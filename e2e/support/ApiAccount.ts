@@ -42,6 +42,12 @@ export class ApiAccount {
     return this.sendChange<Table>({ table, op: 'insert', record_id: randomUUID(), payload });
   }
 
+  insertRecords<Table extends TableName>(table: Table, payloads: Partial<RemoteRecord<Table>>[]) {
+    return this.sendChanges<Table>(
+      payloads.map((payload) => ({ table, op: 'insert', record_id: randomUUID(), payload })),
+    );
+  }
+
   updateRecord<Table extends TableName>(
     table: Table,
     record: RemoteRecord<Table>,
@@ -61,14 +67,26 @@ export class ApiAccount {
   }
 
   private async sendChange<Table extends TableName>(change: object): Promise<RemoteRecord<Table>> {
+    const [record] = await this.sendChanges<Table>([change]);
+    return record;
+  }
+
+  private async sendChanges<Table extends TableName>(changes: object[]) {
     const { data } = await this.api.post('/changes', {
       device_id: this.deviceId,
-      changes: [{ id: randomUUID(), created_at: new Date().toISOString(), ...change }],
+      changes: changes.map((change) => ({
+        id: randomUUID(),
+        created_at: new Date().toISOString(),
+        ...change,
+      })),
     });
-    const [{ error, record }] = data.results;
-    if (error) {
-      throw new Error(`The change was refused with code=${error.code}: ${error.detail}`);
+    const records: RemoteRecord<Table>[] = [];
+    for (const { error, record } of data.results) {
+      if (error) {
+        throw new Error(`The change was refused with code=${error.code}: ${error.detail}`);
+      }
+      records.push(record);
     }
-    return record;
+    return records;
   }
 }

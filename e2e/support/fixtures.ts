@@ -9,6 +9,9 @@ import { startPreviewServer } from './previewServer';
 /** The demo agency's admin. Tests that change data use the `admin` fixture's own agency. */
 export const DEMO_ADMIN: Credentials = { email: 'priya@example.com', password: 'fanlight-demo' };
 
+/** A Thursday morning. It is in the past, because the server caps `created_at` at its own time. */
+export const NOW = new Date('2027-01-07T10:52:00Z');
+
 interface PhoneOptions extends BrowserContextOptions {
   /** Installs Playwright's clock, which then runs from this time. */
   now?: Date;
