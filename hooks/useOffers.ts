@@ -1,6 +1,11 @@
-import { listPropertyOffers, type PropertyOffer } from '@/services/offers.service';
+import {
+  readDefaultOfferTerms,
+  type OfferTerms,
+  listPropertyOffers,
+  type PropertyOffer,
+} from '@/services/offers.service';
 
-import { type PagedQuery, usePagedQuery } from './useLocalQuery';
+import { useLocalQuery, type PagedQuery, usePagedQuery } from './useLocalQuery';
 
 export function usePropertyOffersQuery(propertyId: string): PagedQuery<PropertyOffer> {
   return usePagedQuery({
@@ -8,4 +13,20 @@ export function usePropertyOffersQuery(propertyId: string): PagedQuery<PropertyO
     tables: ['offers', 'deals', 'people'],
     readPage: (reader, range) => listPropertyOffers(reader, propertyId, range),
   });
+}
+
+/** Returns null while loading, and without an applicant. */
+export function useDefaultOfferTerms(
+  propertyId: string,
+  applicantId: string | null,
+): Omit<OfferTerms, 'amount'> | null {
+  const query = useLocalQuery({
+    key: ['offers', 'defaultTerms', propertyId, applicantId],
+    tables: ['offers', 'deals', 'people'],
+    read: async (reader) =>
+      applicantId === null
+        ? null
+        : readDefaultOfferTerms(reader, { property_id: propertyId, applicant_id: applicantId }),
+  });
+  return query.data ?? null;
 }

@@ -51,16 +51,15 @@ export async function findDealDetails(reader: Reader, dealId: string): Promise<D
   if (!deal) {
     return null;
   }
-  const property = await findRecord(reader, 'properties', deal.property_id);
+  const [property, applicant, offers, rivals] = await Promise.all([
+    findRecord(reader, 'properties', deal.property_id),
+    findRecord(reader, 'people', deal.applicant_id),
+    listDealOffers(reader, [dealId]),
+    listRivalDeals(reader, deal),
+  ]);
   const ownerId = property?.owner_person_id;
-  return {
-    deal,
-    property,
-    applicant: await findRecord(reader, 'people', deal.applicant_id),
-    owner: ownerId ? await findRecord(reader, 'people', ownerId) : null,
-    offers: await listDealOffers(reader, [dealId]),
-    rivals: await listRivalDeals(reader, deal),
-  };
+  const owner = ownerId ? await findRecord(reader, 'people', ownerId) : null;
+  return { deal, property, applicant, owner, offers, rivals };
 }
 
 /** The latest move is first. */

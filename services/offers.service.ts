@@ -8,9 +8,9 @@ import type { PersonName } from '@/utils/labels';
 
 import { isActive, isOneOf } from './database/conditions';
 import type { Reader } from './database/database';
-import type { PageRange } from './database/queries';
+import { findRecord, type PageRange } from './database/queries';
 import { deals, offers, people } from './database/schema';
-import { findOpenDeal, moveDeal, saveDeal } from './deals.service';
+import { type DealPair, findOpenDeal, moveDeal, saveDeal } from './deals.service';
 import { NAME_COLUMNS } from './labelColumns';
 import type { RecordWriter } from './records/RecordWriter';
 
@@ -31,6 +31,20 @@ export function listDealOffers(reader: Reader, dealIds: string[]): Promise<Offer
     .from(offers)
     .where(and(isActive(offers), isOneOf(offers.deal_id, dealIds)))
     .orderBy(desc(offers.created_at));
+}
+
+/** Returns the terms of the latest offer on the open deal of `pair`, which a new bid usually keeps. */
+export async function readDefaultOfferTerms(
+  reader: Reader,
+  pair: DealPair,
+): Promise<Omit<OfferTerms, 'amount'>> {
+  const applicant = await findRecord(reader, 'people', pair.applicant_id);
+  const deal = await findOpenDeal(reader, pair);
+  const latestOffer = deal && (await listDealOffers(reader, [deal.id])).at(0);
+  return {
+    buyer_position: applicant?.buyer_position ?? latestOffer?.buyer_position ?? null,
+    conditions: latestOffer?.conditions ?? null,
+  };
 }
 
 /** Offers that still stand are first. Each part is ordered from the highest amount. */
@@ -73,7 +87,7 @@ export async function recordOffer(
 /** Records the offer on the applicant's open deal, which is created if there is none. */
 export async function recordApplicantOffer(
   writer: RecordWriter,
-  pair: Pick<Deal, 'property_id' | 'applicant_id'>,
+  pair: DealPair,
   terms: OfferTerms,
 ): Promise<void> {
   const deal =

@@ -1,4 +1,5 @@
 import {
+  AGREED_STAGES,
   ACTIVE_OFFER_STATUSES,
   OFFER_CONFIRMATION_WORKING_DAYS,
   OFFER_STATUS_HUES,
@@ -6,6 +7,7 @@ import {
 import { STAGE_HUES } from '@/constants/records';
 import type { Hue } from '@/constants/theme';
 import { t } from '@/locales';
+import type { DealDetails } from '@/types/deals';
 import type { DealStage, Offer, OfferStatus } from '@/types/records';
 
 import { addDays, type DateInput, getStartOfDay } from './dates';
@@ -45,6 +47,18 @@ export function getConfirmationDeadline(offer: Offer, today: Date): Confirmation
 export function listSupersededOffers(offers: Offer[], acceptedOffer: Offer): Offer[] {
   return offers.filter(
     (offer) => offer.id !== acceptedOffer.id && ACTIVE_OFFER_STATUSES.includes(offer.status),
+  );
+}
+
+/** True if `offer` is accepted on an agreed deal that has no other standing offer. */
+export function isOnlyAgreedOffer(
+  { deal, offers }: Pick<DealDetails, 'deal' | 'offers'>,
+  offer: Offer,
+): boolean {
+  return (
+    offer.status === 'accepted' &&
+    AGREED_STAGES.includes(deal.stage) &&
+    listSupersededOffers(offers, offer).length === 0
   );
 }
 

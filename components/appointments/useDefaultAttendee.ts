@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
-import { useFieldDefault } from '@/components/deals/useFieldDefault';
+import { useFieldDefaults } from '@/components/deals/useFieldDefaults';
 import type { AppointmentLinks } from '@/services/appointments.service';
 
 import { useAppointmentForm } from './useAppointmentForm';
@@ -12,7 +12,6 @@ export function useDefaultAttendee(links: AppointmentLinks | undefined, isNew: b
   const [isEnabled] = useState(isNew && values.person_ids.length === 0);
   const owner = links?.contacts.find(({ id }) => id === links.property?.owner_person_id);
   const ownerId = values.type === 'valuation' && owner && !owner.deleted ? owner.id : null;
-  const defaultIds = useMemo(() => compact([ownerId]), [ownerId]);
 
-  useFieldDefault('person_ids', isEnabled ? defaultIds : undefined);
+  useFieldDefaults({ person_ids: isEnabled ? compact([ownerId]) : undefined });
 }

@@ -15,7 +15,7 @@ import type { Deal } from '@/types/records';
 import { formatPoundsInput } from '@/utils/money';
 
 import { DealAmountField } from './DealAmountField';
-import { useFieldDefault } from './useFieldDefault';
+import { useFieldDefaults } from './useFieldDefaults';
 
 /** `deal` is undefined for a new deal. An existing deal's stage changes in its stage picker. */
 export function DealFormFields({ deal }: { deal?: Deal }) {
@@ -25,7 +25,7 @@ export function DealFormFields({ deal }: { deal?: Deal }) {
   const applicantId = useFormField<string | null>('applicant_id').value;
   const property = usePropertySummaryQuery(propertyId).data;
   const openDeal = useOpenDeal(propertyId, applicantId);
-  useFieldDefault('value', property && !deal ? formatPoundsInput(property.price) : undefined);
+  useFieldDefaults({ value: property && !deal ? formatPoundsInput(property.price) : undefined });
 
   return (
     <>

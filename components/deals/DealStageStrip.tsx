@@ -18,7 +18,7 @@ export function DealStageStrip({ details }: { details: DealDetails }) {
   const { t } = useTranslation();
   const today = useToday();
   const { deal } = details;
-  const requestStage = useRequestStage(details);
+  const requestStage = useRequestStage(deal.id);
   const daysByStage = sumDaysByPastStage(deal, useStageChangesQuery(deal.id).data ?? []);
   const hasFallenThrough = deal.stage === 'fallen_through';
   const stages: DealStage[] = [...OPEN_STAGES, hasFallenThrough ? 'fallen_through' : 'completed'];

@@ -10,11 +10,11 @@ import { formatDealName } from '@/utils/dealLabels';
 
 import { useRequestStage } from './useRequestStage';
 
-/** It follows colleagues' changes, because a move that is based on an old version conflicts. */
+/** The checked stage follows colleagues' changes. */
 export function StagePickerSheet({ initialDetails }: { initialDetails: DealDetails }) {
   const { t } = useTranslation();
   const details = useDealDetailsQuery(initialDetails.deal.id).data ?? initialDetails;
-  const requestStage = useRequestStage(details);
+  const requestStage = useRequestStage(details.deal.id);
 
   return (
     <OptionSheet

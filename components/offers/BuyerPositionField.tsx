@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFieldDefault } from '@/components/deals/useFieldDefault';
 import { ChipField } from '@/components/form/ChipField';
-import { useFormField } from '@/components/form/useFormField';
 import { BUYER_POSITIONS } from '@/constants/records';
-import { useRecordQuery } from '@/hooks/useLocalQuery';
 
 export function BuyerPositionField() {
   const { t } = useTranslation();
@@ -20,11 +17,4 @@ export function BuyerPositionField() {
       isOptional
     />
   );
-}
-
-/** Starts as the position already recorded for the form's applicant. */
-export function ApplicantPositionField() {
-  const applicantId = useFormField<string | null>('applicant_id').value;
-  useFieldDefault('buyer_position', useRecordQuery('people', applicantId).data?.buyer_position);
-  return <BuyerPositionField />;
 }

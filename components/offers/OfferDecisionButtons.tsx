@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Action } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
-import { useCloseSheet } from '@/hooks/sheetStore';
+import { CloseDealSheet } from '@/components/deals/CloseDealSheet';
+import { openSheet, useCloseSheet } from '@/hooks/sheetStore';
 import { useWrite } from '@/hooks/useWrite';
 import { closeOffer, setOfferStatus } from '@/services/offers.service';
 import type { DealDetails } from '@/types/deals';
 import type { Offer, OfferStatus } from '@/types/records';
+import { isOnlyAgreedOffer } from '@/utils/offers';
 
 import { openAcceptOfferSheet } from './AcceptOfferSheet';
 
@@ -24,15 +26,18 @@ export function OfferDecisionButtons({ details, offer }: { details: DealDetails;
   const runWrite = useWrite();
   const closeSheet = useCloseSheet();
 
-  function changeStatus(status: UnacceptedStatus): void {
+  async function changeStatus(status: UnacceptedStatus): Promise<void> {
     closeSheet();
-    void runWrite(
+    const write = await runWrite(
       (writer) =>
         status === 'pending'
           ? setOfferStatus(writer, offer, status)
           : closeOffer(writer, details, offer, status),
       { message: t(`offers.statusSaved.${status}`), canUndo: true },
     );
+    if (write && status === 'withdrawn' && isOnlyAgreedOffer(details, offer)) {
+      openSheet(<CloseDealSheet details={details} stage="fallen_through" />);
+    }
   }
 
   const acceptAction: Action = {

@@ -3,7 +3,6 @@ import type { InferType } from 'yup';
 
 import { DealAmountField } from '@/components/deals/DealAmountField';
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
-import { TextField } from '@/components/form/TextField';
 import { PersonField } from '@/components/people/PersonField';
 import { recordApplicantOffer, recordOffer } from '@/services/offers.service';
 import type { RecordWriter } from '@/services/records/RecordWriter';
@@ -14,7 +13,7 @@ import { formatAddressLine } from '@/utils/labels';
 import { formatPoundsInput, parsePounds } from '@/utils/money';
 import { offerSchema } from '@/utils/validation/offer';
 
-import { ApplicantPositionField } from './BuyerPositionField';
+import { OfferTermsFields } from './OfferTermsFields';
 
 interface OfferFormSheetProps {
   property: Property;
@@ -53,7 +52,7 @@ export function OfferFormSheet({ property, details }: OfferFormSheetProps) {
       buildValues={(deal) => ({
         applicant_id: deal?.applicant_id ?? null,
         amount: formatPoundsInput(initialAmount),
-        buyer_position: kind === 'sale' ? (details?.applicant?.buyer_position ?? null) : null,
+        buyer_position: null,
         conditions: '',
       })}
       saveValues={saveOffer}
@@ -72,13 +71,7 @@ export function OfferFormSheet({ property, details }: OfferFormSheetProps) {
         property={property}
         selectTextOnFocus
       />
-      {kind === 'sale' && <ApplicantPositionField />}
-      <TextField
-        name="conditions"
-        label={t('offers.fields.conditions')}
-        placeholder={t(`offers.form.conditionsPlaceholder.${kind}`)}
-        multiline
-      />
+      <OfferTermsFields propertyId={property.id} kind={kind} />
     </RecordFormSheet>
   );
 }

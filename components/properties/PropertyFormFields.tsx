@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TextLink } from '@/components/common/TextLink';
-import { useFieldDefault } from '@/components/deals/useFieldDefault';
+import { useFieldDefaults } from '@/components/deals/useFieldDefaults';
 import { ChipField } from '@/components/form/ChipField';
 import { FieldRow } from '@/components/form/Field';
 import { MoneyField } from '@/components/form/MoneyField';
@@ -32,7 +32,7 @@ export function PropertyFormFields({ isNew, prefilledOwnerId }: PropertyFormFiel
   const [isExpanded, setIsExpanded] = useState(!isNew);
   const ownerRole = getOwnerRole(kind);
   const prefilledOwner = useRecordQuery('people', prefilledOwnerId).data;
-  useFieldDefault('kind', prefilledOwner?.roles.includes('landlord') ? 'let' : undefined);
+  useFieldDefaults({ kind: prefilledOwner?.roles.includes('landlord') ? 'let' : undefined });
 
   return (
     <>

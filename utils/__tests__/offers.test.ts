@@ -1,8 +1,8 @@
 import { buildRivalOffers } from '@/testing/dealFixtures';
-import { buildOffer } from '@/testing/factories';
+import { buildDeal, buildOffer } from '@/testing/factories';
 
 import { buildOfferLetter } from '../offerLetter';
-import { getConfirmationDeadline } from '../offers';
+import { isOnlyAgreedOffer, getConfirmationDeadline } from '../offers';
 
 const SIGNATURE = {
   sender: { display_name: 'Priya Shah', phone: '01632 960001' },
@@ -98,4 +98,20 @@ Test Lettings
 
     expect(buildOfferLetter('owner', input).body).toMatch(/^Dear Sir or Madam,/);
   });
+});
+
+describe('isOnlyAgreedOffer', () => {
+  it.each([
+    ['progressing', 'accepted', 'rejected', true],
+    ['progressing', 'accepted', 'pending', false],
+    ['progressing', 'pending', 'rejected', false],
+    ['fallen_through', 'accepted', 'rejected', false],
+  ] as const)(
+    'at stage=%s with status=%s and another %s offer returns %s',
+    (stage, status, otherStatus, expected) => {
+      const offers = [buildOffer({ status }), buildOffer({ status: otherStatus })];
+
+      expect(isOnlyAgreedOffer({ deal: buildDeal({ stage }), offers }, offers[0])).toBe(expected);
+    },
+  );
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { offers } from '@/services/database/schema';
 import { buildRivalOffers } from '@/testing/dealFixtures';
 import { buildDeal, COLLEAGUE_ID } from '@/testing/factories';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
@@ -63,6 +64,18 @@ describe('DealOverviewScreen', () => {
     expect(server.store.listRecords('deals')).toContainEqual(
       expect.objectContaining({ id: deal.id, stage: 'enquiry' }),
     );
+  });
+
+  it('asks to accept an offer that is saved but not yet on the screen', async () => {
+    const { session } = await renderDeal({ offer: { deleted: true } });
+    await screen.findByText('No offers yet');
+    await session.database.runTransaction(async (transaction) => {
+      await transaction.update(offers).set({ deleted: false });
+    });
+
+    await pressButton('Move to Accepted');
+
+    expect(await screen.findByText('Accept £612,000?')).toBeOnTheScreen();
   });
 
   it('edits the price', async () => {
@@ -165,6 +178,43 @@ describe('offers', () => {
 
     expect(await screen.findByRole('button', { name: /£620,000/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /£612,000/ })).toBeOnTheScreen();
+  });
+
+  it('keeps the position and conditions of the previous offer in a raised one', async () => {
+    const { reader } = await renderDeal({
+      offer: { buyer_position: 'cash_buyer', conditions: 'Subject to survey' },
+    });
+
+    await pressButton('Record offer');
+    await screen.findByDisplayValue('Subject to survey');
+    await fillField('Amount', '620k');
+    await pressButton('Save offer');
+    await screen.findByText('Offer recorded');
+
+    expect(await reader.select().from(offers)).toContainEqual(
+      expect.objectContaining({
+        amount: 62_000_000,
+        buyer_position: 'cash_buyer',
+        conditions: 'Subject to survey',
+      }),
+    );
+  });
+
+  it('offers to close the deal and relist the property when its accepted offer is withdrawn', async () => {
+    await renderDeal({
+      deal: { stage: 'accepted' },
+      offer: { status: 'accepted' },
+      property: { status: 'under_offer' },
+    });
+
+    await pressButton(/£612,000/);
+    await pressButton('Withdraw');
+    await pressControl('radio', 'Applicant withdrew');
+    await pressControl('radio', 'Mark as available');
+    await pressButton('Mark fallen through');
+
+    expect(await findCurrentStage('Fallen through')).toBeOnTheScreen();
+    expect(await screen.findByText('Available')).toBeOnTheScreen();
   });
 
   it('starts the first offer for a let at the advertised rent', async () => {
