@@ -1,3 +1,4 @@
+import without from 'lodash/without';
 import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/common/Card';
@@ -32,8 +33,11 @@ export function AppointmentPeopleSection({ appointment, links }: LinkedAppointme
     if (person.id === property?.owner_person_id) {
       return t(`records.personRole.${getOwnerRole(property.kind)}`);
     }
+    // A viewer who owns another property must not be mistaken for this one's owner.
+    const roles =
+      appointment.type === 'viewing' ? without(person.roles, 'vendor', 'landlord') : person.roles;
     return joinDetails(
-      ...person.roles.map((role) => t(`records.personRole.${role}`)),
+      ...roles.map((role) => t(`records.personRole.${role}`)),
       person.buyer_position && t(`records.buyerPosition.${person.buyer_position}`),
     );
   }

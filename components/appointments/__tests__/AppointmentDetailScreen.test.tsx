@@ -39,6 +39,12 @@ function renderViewing(tables: RemoteTables = {}, memberId = ADMIN_ID) {
 }
 
 describe('AppointmentDetailScreen', () => {
+  it('labels only the owner as the vendor when the viewer is also selling', async () => {
+    await renderViewing({ people: [{ ...applicant, roles: ['vendor'] }, owner] });
+
+    expect(await screen.findAllByText('Vendor')).toHaveLength(1);
+  });
+
   it('shows the fields of the appointment and its links', async () => {
     await renderViewing();
 
