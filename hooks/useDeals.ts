@@ -6,6 +6,7 @@ import {
   listStageChanges,
 } from '@/services/dealDetails.service';
 import {
+  findTenantId,
   DEAL_SUMMARY_TABLES,
   type DealSummary,
   findOpenDeal,
@@ -32,6 +33,15 @@ export function useOpenDeal(propertyId: string | null, applicantId: string | nul
       propertyId && applicantId
         ? findOpenDeal(reader, { property_id: propertyId, applicant_id: applicantId })
         : null,
+  });
+  return query.data ?? null;
+}
+
+export function useTenantId(propertyId: string | null): string | null {
+  const query = useLocalQuery({
+    key: ['deals', 'tenantId', propertyId],
+    tables: ['deals', 'people'],
+    read: async (reader) => (propertyId === null ? null : findTenantId(reader, propertyId)),
   });
   return query.data ?? null;
 }

@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { t } from '@/locales';
 import { setPropertyStatus } from '@/services/dealStages.service';
 import {
+  hasOnlyLets,
   countPropertiesByStatus,
   findPropertySummary,
   listProperties,
@@ -43,6 +44,15 @@ export function usePropertyStatusCounts(kind: PropertyKind | null): StatusCounts
     read: (reader) => countPropertiesByStatus(reader, kind),
   });
   return query.data ?? {};
+}
+
+export function useHasOnlyLets(): boolean {
+  const query = useLocalQuery({
+    key: ['properties', 'hasOnlyLets'],
+    tables: ['properties'],
+    read: hasOnlyLets,
+  });
+  return query.data ?? false;
 }
 
 export function usePropertyFiguresQuery(propertyId: string): UseQueryResult<PropertyFigures> {

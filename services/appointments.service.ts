@@ -7,6 +7,7 @@ import type { Appointment, Person, Property, ViewingFeedback } from '@/types/rec
 
 import { isActive, isOneOf } from './database/conditions';
 import type { LocalTableName, Reader } from './database/database';
+import { getRecord } from './database/queries';
 import { people, properties, viewingFeedback } from './database/schema';
 import { PERSON_SUMMARY_COLUMNS, type PersonSummary } from './people.service';
 import {
@@ -124,4 +125,17 @@ export async function saveAppointment(
   await writer.updateRecord('appointments', loaded, fields);
   await relinkFeedback(writer, loaded, fields);
   return loaded.id;
+}
+
+/** Sets the appointment's property, unless it already has one. */
+export async function linkMissingProperty(
+  writer: RecordWriter,
+  appointmentId: string,
+  propertyId: string,
+): Promise<void> {
+  const appointment = await getRecord(writer.transaction, 'appointments', appointmentId);
+  if (appointment.property_id === null) {
+    await writer.updateRecord('appointments', appointment, { property_id: propertyId });
+    await relinkFeedback(writer, appointment, { ...appointment, property_id: propertyId });
+  }
 }

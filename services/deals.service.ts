@@ -136,6 +136,25 @@ export function findDealMovedSince(
   return findLatestDeal(reader, pair, gte(deals.stage_entered_at, since));
 }
 
+/** Returns the applicant of the property's latest completed let, unless deleted or erased. */
+export async function findTenantId(reader: Reader, propertyId: string): Promise<string | null> {
+  const tenant = await reader
+    .select({ id: people.id, deleted: people.deleted, erased_at: people.erased_at })
+    .from(deals)
+    .innerJoin(people, eq(people.id, deals.applicant_id))
+    .where(
+      and(
+        isActive(deals),
+        eq(deals.property_id, propertyId),
+        eq(deals.kind, 'let'),
+        eq(deals.stage, 'completed'),
+      ),
+    )
+    .orderBy(desc(deals.stage_entered_at))
+    .get();
+  return tenant && !tenant.deleted && !tenant.erased_at ? tenant.id : null;
+}
+
 /** Creates a deal if `loaded` is null. Returns the saved deal. */
 export async function saveDeal(
   writer: RecordWriter,

@@ -1,5 +1,6 @@
 import { and, count, eq, type SQL } from 'drizzle-orm';
 
+import { PROPERTY_KINDS } from '@/constants/records';
 import type { Property, PropertyKind, PropertyStatus } from '@/types/records';
 import { parsePounds } from '@/utils/money';
 import type { PropertyFormValues } from '@/utils/validation/property';
@@ -59,6 +60,16 @@ export async function countPropertiesByStatus(
     .where(matchesFilter({ searchText: '', kind }))
     .groupBy(properties.status);
   return Object.fromEntries(rows.map((row) => [row.status, row.propertyCount]));
+}
+
+/** False for an agency without properties. */
+export async function hasOnlyLets(reader: Reader): Promise<boolean> {
+  const rows = await reader
+    .selectDistinct({ kind: properties.kind })
+    .from(properties)
+    .where(isActive(properties))
+    .limit(PROPERTY_KINDS.length);
+  return rows.length === 1 && rows[0].kind === 'let';
 }
 
 export function listProperties(

@@ -1,6 +1,7 @@
 import truncate from 'lodash/truncate';
 
 import { t } from '@/locales';
+import type { PropertyDefaults } from '@/types/quickAdd';
 import type { Appointment, AppointmentType, Member, Person, Property } from '@/types/records';
 
 import { isOvernight, type TimeRange } from './appointmentTimes';
@@ -26,6 +27,23 @@ export function canManageAppointment(
   appointment: Pick<Appointment, 'assignee_id'>,
 ): boolean {
   return member.role === 'admin' || member.id === appointment.assignee_id;
+}
+
+/** Returns what an appointment implies about a property that is created for it. */
+export function getPropertyDefaults({
+  type,
+  person_ids: personIds,
+}: Pick<Appointment, 'type' | 'person_ids'>): PropertyDefaults {
+  switch (type) {
+    case 'viewing':
+      return { status: 'available', owner_person_id: null };
+    case 'valuation':
+      return { owner_person_id: personIds.at(0) ?? null };
+    case 'inspection':
+      return { kind: 'let', status: 'sold_let', owner_person_id: null };
+    default:
+      return {};
+  }
 }
 
 /** The address, or else the person's name, the first line of `notes`, or the type. */

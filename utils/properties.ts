@@ -1,7 +1,7 @@
 import { MARKETED_STATUSES } from '@/constants/records';
 import { t } from '@/locales';
 import type { FormPrefill } from '@/types/quickAdd';
-import type { Property, PropertyKind, PropertyStatus } from '@/types/records';
+import type { AppointmentType, Property, PropertyKind, PropertyStatus } from '@/types/records';
 
 import { countDaysBetween } from './dates';
 import { formatPropertyStatus } from './labels';
@@ -44,7 +44,19 @@ export function countDaysListed(
   return isMarketed && listedAt ? Math.max(0, countDaysBetween(listedAt, today)) : null;
 }
 
-export function buildPropertyPrefill({ id, address_line: name, status }: Property): FormPrefill {
-  const appointmentType = status === 'draft' ? 'valuation' : 'viewing';
+export function isTenanted({ kind, status }: Pick<Property, 'kind' | 'status'>): boolean {
+  return kind === 'let' && status === 'sold_let';
+}
+
+function getLikelyAppointmentType(property: Property): AppointmentType {
+  if (property.status === 'draft') {
+    return 'valuation';
+  }
+  return isTenanted(property) ? 'inspection' : 'viewing';
+}
+
+export function buildPropertyPrefill(property: Property): FormPrefill {
+  const { id, address_line: name } = property;
+  const appointmentType = getLikelyAppointmentType(property);
   return { source: { type: 'property', id, name }, propertyId: id, appointmentType };
 }

@@ -13,7 +13,7 @@ import { findOverlap, type Overlap } from '@/services/overlaps.service';
 import type { RecordWriter } from '@/services/records/RecordWriter';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Appointment } from '@/types/records';
-import { canManageAppointment } from '@/utils/appointments';
+import { getPropertyDefaults, canManageAppointment } from '@/utils/appointments';
 import {
   type AppointmentFormValues,
   appointmentSchema,
@@ -26,12 +26,27 @@ import { AppointmentTypeField } from './AppointmentTypeField';
 import { AttendeesField } from './AttendeesField';
 import { OverlapNotice } from './OverlapNotice';
 import { ScheduleFields } from './ScheduleFields';
+import { useAppointmentForm } from './useAppointmentForm';
 
 interface AppointmentFormSheetProps {
   appointment?: Appointment;
   prefill?: FormPrefill;
   /** An earlier appointment whose type, property and people the new one starts with. */
   template?: Appointment;
+}
+
+function AppointmentPropertyField() {
+  const { t } = useTranslation();
+  const { values } = useAppointmentForm();
+
+  return (
+    <PropertyField
+      name="property_id"
+      label={t('appointments.form.property')}
+      propertyDefaults={getPropertyDefaults(values)}
+      isOptional
+    />
+  );
 }
 
 export function AppointmentFormSheet({
@@ -88,7 +103,7 @@ export function AppointmentFormSheet({
       feedback={{ message: t('appointments.form.saved') }}
     >
       <AppointmentTypeField />
-      <PropertyField name="property_id" label={t('appointments.form.property')} isOptional />
+      <AppointmentPropertyField />
       <AttendeesField isNew={!appointment} />
       <ScheduleFields />
       {isBooked && <OverlapNotice appointmentId={appointment?.id ?? null} />}

@@ -4,7 +4,11 @@ import { ValuationResultSheet } from '@/components/valuations/ValuationResultShe
 import { openSheet } from '@/hooks/sheetStore';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Appointment } from '@/types/records';
-import { formatAppointmentTitle, formatFollowUpTitle } from '@/utils/appointments';
+import {
+  getPropertyDefaults,
+  formatAppointmentTitle,
+  formatFollowUpTitle,
+} from '@/utils/appointments';
 
 import { AppointmentFormSheet } from './AppointmentFormSheet';
 import type { LinkedAppointment } from './types';
@@ -12,10 +16,14 @@ import type { LinkedAppointment } from './types';
 export function buildAppointmentPrefill({ appointment, links }: LinkedAppointment): FormPrefill {
   const { property, attendees, viewers } = links;
   const name = formatAppointmentTitle(appointment.type, property, attendees[0], appointment.notes);
+  const applicant =
+    appointment.type === 'valuation' ? null : viewers.find((person) => !person.deleted);
   return {
     source: { type: 'appointment', id: appointment.id, name },
     personId: [...viewers, ...attendees].find((person) => !person.deleted)?.id,
+    applicantId: applicant?.id ?? null,
     propertyId: property?.deleted ? null : property?.id,
+    propertyDefaults: appointment.property_id ? undefined : getPropertyDefaults(appointment),
   };
 }
 

@@ -29,7 +29,11 @@ export function DealFormFields({ deal }: { deal?: Deal }) {
 
   return (
     <>
-      <PropertyField name="property_id" label={t('deals.form.property')} />
+      <PropertyField
+        name="property_id"
+        label={t('deals.form.property')}
+        propertyDefaults={{ status: 'available' }}
+      />
       <PersonField name="applicant_id" label={t('deals.form.applicant')} defaultRole="applicant" />
       {openDeal && openDeal.id !== deal?.id && !isClosing && (
         <Notice

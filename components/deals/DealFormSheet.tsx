@@ -16,10 +16,11 @@ interface DealFormSheetProps {
   prefill?: FormPrefill;
 }
 
-export function DealFormSheet({ deal, prefill }: DealFormSheetProps) {
+export function DealFormSheet({ deal, prefill = {} }: DealFormSheetProps) {
   const { t } = useTranslation();
   const { memberId } = useAgencySession();
   const revealDeal = useRevealDeal();
+  const { applicantId = prefill.personId } = prefill;
 
   return (
     <RecordFormSheet
@@ -29,11 +30,11 @@ export function DealFormSheet({ deal, prefill }: DealFormSheetProps) {
       submitLabel={t('deals.form.save')}
       schema={dealSchema}
       buildValues={(record) => ({
-        property_id: record?.property_id ?? prefill?.propertyId ?? null,
-        applicant_id: record?.applicant_id ?? prefill?.personId ?? null,
+        property_id: record?.property_id ?? prefill.propertyId ?? null,
+        applicant_id: record?.applicant_id ?? applicantId ?? null,
         value: formatPoundsInput(record?.value ?? null),
         stage: record?.stage ?? 'enquiry',
-        assignee_id: record?.assignee_id ?? prefill?.assigneeId ?? memberId,
+        assignee_id: record?.assignee_id ?? prefill.assigneeId ?? memberId,
         fall_through_reason: record?.fall_through_reason ?? '',
       })}
       saveValues={(writer, values, loaded) =>

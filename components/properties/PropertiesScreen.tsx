@@ -90,7 +90,7 @@ export function PropertiesScreen() {
         renderItem={({ item }) => <PropertyCard property={item} />}
         emptyState={renderEmptyState()}
       />
-      <QuickAddButton />
+      <QuickAddButton prefill={kind ? { propertyDefaults: { kind } } : undefined} />
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ import { PersonField } from '@/components/people/PersonField';
 import { MAX_BEDROOMS } from '@/constants/limits';
 import { PROPERTY_KINDS } from '@/constants/records';
 import { useRecordQuery } from '@/hooks/useLocalQuery';
+import { useHasOnlyLets } from '@/hooks/useProperties';
 import type { PropertyKind } from '@/types/records';
 import { getOwnerRole, listStatusOptions } from '@/utils/properties';
 
@@ -32,7 +33,8 @@ export function PropertyFormFields({ isNew, prefilledOwnerId }: PropertyFormFiel
   const [isExpanded, setIsExpanded] = useState(!isNew);
   const ownerRole = getOwnerRole(kind);
   const prefilledOwner = useRecordQuery('people', prefilledOwnerId).data;
-  useFieldDefaults({ kind: prefilledOwner?.roles.includes('landlord') ? 'let' : undefined });
+  const isLikelyLet = useHasOnlyLets() || prefilledOwner?.roles.includes('landlord');
+  useFieldDefaults({ kind: isNew && isLikelyLet ? 'let' : undefined });
 
   return (
     <>

@@ -3,11 +3,14 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordFormSheet } from '@/components/form/RecordFormSheet';
+import { linkMissingProperty } from '@/services/appointments.service';
 import { saveProperty } from '@/services/properties.service';
+import type { RecordWriter } from '@/services/records/RecordWriter';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Property } from '@/types/records';
 import { getRecordPath } from '@/utils/routes';
 import {
+  type PropertyFormValues,
   buildPropertyValues,
   parsePropertySearch,
   propertySchema,
@@ -31,7 +34,23 @@ export function PropertyFormSheet({
 }: PropertyFormSheetProps) {
   const { t } = useTranslation();
   const savedIdRef = useRef('');
-  const defaults = { ...parsePropertySearch(searchText), owner_person_id: prefill?.personId };
+  const defaults = {
+    ...parsePropertySearch(searchText),
+    owner_person_id: prefill?.personId ?? null,
+    ...prefill?.propertyDefaults,
+  };
+
+  async function saveValues(
+    writer: RecordWriter,
+    values: PropertyFormValues,
+    loaded: Property | null,
+  ): Promise<string> {
+    const propertyId = await saveProperty(writer, loaded, values);
+    if (prefill?.source?.type === 'appointment') {
+      await linkMissingProperty(writer, prefill.source.id, propertyId);
+    }
+    return propertyId;
+  }
 
   function handleSaved(propertyId: string): void {
     savedIdRef.current = propertyId;
@@ -53,11 +72,11 @@ export function PropertyFormSheet({
       submitLabel={t('properties.form.save')}
       schema={propertySchema}
       buildValues={(record) => buildPropertyValues(record ?? defaults)}
-      saveValues={(writer, values, loaded) => saveProperty(writer, loaded, values)}
+      saveValues={saveValues}
       feedback={{ message: t('properties.form.saved'), action: canOpen ? openAction : undefined }}
       onSaved={handleSaved}
     >
-      <PropertyFormFields isNew={!property} prefilledOwnerId={prefill?.personId ?? null} />
+      <PropertyFormFields isNew={!property} prefilledOwnerId={defaults.owner_person_id} />
     </RecordFormSheet>
   );
 }

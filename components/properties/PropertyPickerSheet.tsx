@@ -5,16 +5,23 @@ import { PickerSheet } from '@/components/sheet/PickerSheet';
 import { openSheet, useCloseSheet } from '@/hooks/sheetStore';
 import { usePropertiesQuery } from '@/hooks/useProperties';
 import { useSearch } from '@/hooks/useSearch';
+import type { PropertyDefaults } from '@/types/quickAdd';
 
 import { PropertyFormSheet } from './PropertyFormSheet';
 import { PropertyRow } from './PropertyRow';
 
 interface PropertyPickerSheetProps {
   title: string;
+  /** The fields that a property created from this picker starts with. */
+  propertyDefaults?: PropertyDefaults;
   onSelect: (propertyId: string) => void;
 }
 
-export function PropertyPickerSheet({ title, onSelect }: PropertyPickerSheetProps) {
+export function PropertyPickerSheet({
+  title,
+  propertyDefaults,
+  onSelect,
+}: PropertyPickerSheetProps) {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const search = useSearch();
@@ -44,7 +51,13 @@ export function PropertyPickerSheet({ title, onSelect }: PropertyPickerSheetProp
       createAction={{
         label: t('properties.form.newTitle'),
         onPress: () =>
-          openSheet(<PropertyFormSheet searchText={search.text} onSaved={selectProperty} />),
+          openSheet(
+            <PropertyFormSheet
+              prefill={{ propertyDefaults }}
+              searchText={search.text}
+              onSaved={selectProperty}
+            />,
+          ),
       }}
     />
   );

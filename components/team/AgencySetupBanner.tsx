@@ -34,7 +34,8 @@ export function AgencySetupBanner() {
       label: t('team.setup.property'),
       description: t('team.setup.propertyHint'),
       icon: 'home',
-      onPress: () => openSheet(<PropertyFormSheet />),
+      onPress: () =>
+        openSheet(<PropertyFormSheet prefill={{ propertyDefaults: { status: 'available' } }} />),
     },
     !progress.hasPerson && {
       label: t('team.setup.person'),

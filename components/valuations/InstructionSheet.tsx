@@ -7,6 +7,7 @@ import { useFormField } from '@/components/form/useFormField';
 import { PropertyField } from '@/components/properties/PropertyField';
 import { usePropertySummaryQuery } from '@/hooks/useProperties';
 import { recordInstruction } from '@/services/valuations.service';
+import { getPropertyDefaults } from '@/utils/appointments';
 import { formatPoundsInput, formatPriceOrRent, parsePounds } from '@/utils/money';
 import { instructionSchema } from '@/utils/validation/valuation';
 
@@ -69,7 +70,11 @@ export function InstructionSheet({ valuation, property }: ValuationProps) {
       feedback={{ message: t('valuations.instruction.saved'), canUndo: true }}
     >
       {!activeProperty && (
-        <PropertyField name="property_id" label={t('appointments.form.property')} />
+        <PropertyField
+          name="property_id"
+          label={t('appointments.form.property')}
+          propertyDefaults={getPropertyDefaults(valuation)}
+        />
       )}
       <AskingPriceFields valuation={valuation} property={activeProperty} />
     </RecordFormSheet>
