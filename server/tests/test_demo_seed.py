@@ -37,6 +37,9 @@ VIOLATION_QUERIES = {
     "over ten bookings of a property made on one day": """
         SELECT property_id FROM appointments
         GROUP BY property_id, created_at::date HAVING count(*) > 10""",
+    "duplicate feedback comment on a property": """
+        SELECT property_id FROM viewing_feedback
+        GROUP BY property_id, vendor_comment HAVING count(*) > 1""",
     "duplicate phone number": """
         SELECT phone FROM people, unnest(phones) phone GROUP BY phone HAVING count(*) > 1""",
 }

@@ -5,10 +5,23 @@ from fanlight.models.synced import TableName
 from fanlight.models.viewing_feedback import InterestLevel
 
 
+def choose_feedback(history: History, address: str, interest: InterestLevel) -> tuple[str, str]:
+    """Return a price opinion, and a vendor comment that `address` does not have yet."""
+    used_comments = history.comments_by_address[address]
+    unused_feedback = [
+        (price_opinion, comment)
+        for price_opinion, comment in PHRASES["feedback"][interest]
+        if comment not in used_comments
+    ]
+    price_opinion, comment = history.random.choice(unused_feedback)
+    used_comments.add(comment)
+    return price_opinion, comment
+
+
 def add_feedback(history: History, viewing: Booking, interest: InterestLevel) -> None:
     """Vendors are told on the next day, so yesterday's and today's feedback is still untold."""
     request = viewing.request
-    price_opinion, vendor_comment = history.random.choice(PHRASES["feedback"][interest])
+    price_opinion, vendor_comment = choose_feedback(history, request.address, interest)
     told_day = request.day + 1
     fields = {
         "appointment_id": build_record_id(request.key),

@@ -33,6 +33,7 @@ class History:
     def __init__(self, *, now: datetime, member_ids: dict[str, UUID]) -> None:
         self.now = now
         self.random = Random(RANDOM_SEED)
+        self.comments_by_address: defaultdict[str, set[str]] = defaultdict(set)
         self._member_ids = member_ids
         self._write_counts: Counter[str] = Counter()
         self._batches: defaultdict[tuple[int, int, str], list[Change]] = defaultdict(list)
