@@ -9,6 +9,7 @@ import {
   TYPOGRAPHY,
 } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { insertEmailBreaks } from '@/utils/emailBreaks';
 
 export interface TextProps extends NativeTextProps {
   ref?: Ref<NativeText>;
@@ -18,6 +19,13 @@ export interface TextProps extends NativeTextProps {
   hue?: Hue;
   /** Limits scaling, for text in a bar or header. */
   isCompact?: boolean;
+}
+
+/** The label hides the inserted breaks from screen readers. Selectable text can be copied, so has none. */
+function getEmailProps({ children, selectable }: NativeTextProps): NativeTextProps | null {
+  return typeof children === 'string' && children.includes('@') && !selectable
+    ? { children: insertEmailBreaks(children), 'aria-label': children }
+    : null;
 }
 
 export function Text({ variant = 'body', color, hue, isCompact, style, ...textProps }: TextProps) {
@@ -33,6 +41,7 @@ export function Text({ variant = 'body', color, hue, isCompact, style, ...textPr
         style,
       ]}
       {...textProps}
+      {...getEmailProps(textProps)}
     />
   );
 }
