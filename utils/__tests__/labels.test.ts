@@ -13,9 +13,9 @@ describe('formatPersonName', () => {
     );
   });
 
-  it('names an erased person "Erased contact"', () => {
+  it('names an erased person "Erased person"', () => {
     expect(formatPersonName({ first_name: '', last_name: '', deleted: false })).toBe(
-      'Erased contact',
+      'Erased person',
     );
   });
 });

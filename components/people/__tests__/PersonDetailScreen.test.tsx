@@ -51,6 +51,29 @@ describe('PersonDetailScreen', () => {
     expect(setStringAsync).toHaveBeenCalledWith('07700 900123');
   });
 
+  it('labels a wrappable e-mail address with its plain text', async () => {
+    await renderPerson();
+
+    expect(await screen.findByText('ann\u200b@example\u200b.com')).toHaveAccessibleName(
+      'ann@example.com',
+    );
+  });
+
+  it('copies an e-mail address without its line break characters', async () => {
+    await renderPerson();
+
+    await fireEventAsync(await screen.findByLabelText('ann@example.com'), 'longPress');
+    await screen.findByText(/^E-mail.* copied$/);
+
+    expect(setStringAsync).toHaveBeenLastCalledWith('ann@example.com');
+  });
+
+  it('leaves an e-mail address in selectable notes unchanged', async () => {
+    await renderPerson({ ...ann, notes: 'Copy in tom@example.com' });
+
+    expect(await screen.findByText('Copy in tom@example.com')).toBeOnTheScreen();
+  });
+
   it('lists the properties that the person owns', async () => {
     await renderPerson();
 
@@ -85,7 +108,7 @@ describe('PersonDetailScreen', () => {
       buildPerson({ first_name: '', last_name: '', erased_at: '2027-01-05T09:00:00.000Z' }),
     );
 
-    await screen.findByRole('heading', { name: 'Erased contact' });
+    await screen.findByRole('heading', { name: 'Erased person' });
 
     expect(screen.queryAllByRole('button', { name: /^(Edit|More actions|Quick add)/ })).toEqual([]);
   });

@@ -73,7 +73,7 @@ describe('PersonPrivacySection', () => {
 
     await pressButton('Erase permanently');
 
-    await screen.findByText('Contact erased');
+    await screen.findByText('Person erased');
     expect(await screen.findByText('Details erased')).toBeOnTheScreen();
     expect(screen.queryByText(/Ann Reed/)).not.toBeOnTheScreen();
   });

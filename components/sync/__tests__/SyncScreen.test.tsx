@@ -78,10 +78,10 @@ describe('FailedChangeToasts', () => {
     ).toBeOnTheScreen();
   });
 
-  it('does not show the text of a change about an erased contact', async () => {
+  it('does not show the text of a change about an erased person', async () => {
     await renderWithRejection('person_erased');
 
-    expect(await screen.findByText('That contact has been erased.')).toBeOnTheScreen();
+    expect(await screen.findByText('That person’s details have been erased.')).toBeOnTheScreen();
     expect(screen.queryByText(/After 4 pm only/)).toBeNull();
   });
 });

@@ -17,7 +17,7 @@ describe('AgencySetupBanner', () => {
   it('disappears once the agency has a property and a person', async () => {
     await renderApp('/', { tables: { properties: [buildProperty()] } });
     await pressButton(/^Set up your agency/);
-    await pressButton(/^Add your first contact/);
+    await pressButton(/^Add your first person/);
     await fillField('First name', 'Ann');
 
     await pressButton('Save person');

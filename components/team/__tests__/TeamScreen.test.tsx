@@ -160,13 +160,13 @@ describe('removing a member', () => {
 
     expect(await screen.findByText('Tom Ashby · Owen Pryce · 1,238 more')).toBeOnTheScreen();
     expect(await screen.findByText('Collect keys')).toBeOnTheScreen();
-    expect(screen.getByText('1,240 contacts')).toBeOnTheScreen();
+    expect(screen.getByText('1,240 people')).toBeOnTheScreen();
   });
 
   it('lists the records behind a count', async () => {
     await renderRemovalSheet();
 
-    await pressButton(/^1,240 contacts/);
+    await pressButton(/^1,240 people/);
 
     expect(await screen.findByText('Ann Reed')).toBeOnTheScreen();
     expect(screen.getByText('Showing the first 3')).toBeOnTheScreen();
