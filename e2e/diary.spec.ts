@@ -78,3 +78,18 @@ test("a colleague's booking appears in Branch without a reload", async ({
 
   await expect(phone.getControl('button', 'Meeting · 10:00–10:30 · Megan Cole')).toBeVisible();
 });
+
+test('the same times stay in view when a short appointment stretches an earlier hour', async ({
+  admin,
+  openPhone,
+}) => {
+  const phone = await openPhone(admin, { now: NOW });
+  const slot = phone.getControl('button', 'Book 11:00, Thu 7 Jan');
+  await expect(slot).toBeInViewport();
+  const initialBox = await slot.boundingBox();
+
+  await insertMeeting(admin, '2027-01-07T07:00:00Z', '2027-01-07T07:15:00Z');
+
+  await expect(phone.getControl('button', '1 earlier')).toBeVisible();
+  await expect.poll(() => slot.boundingBox()).toEqual(initialBox);
+});

@@ -3,12 +3,11 @@ import sortBy from 'lodash/sortBy';
 
 import type { DiaryAppointment, DiaryPeriod } from '@/types/diary';
 
-import { type DiaryBlock, layOutDay } from './diaryLayout';
+import { cascadeDay, type DiaryBlock, layOutDay } from './diaryLayout';
 
 /** The narrowest block that shows a useful part of an address. */
 const MIN_READABLE_WIDTH = 80;
 const SCROLLING_COLUMN_WIDTH = 120;
-const MIN_PERSONAL_LANE_COUNT = 2;
 
 export interface DiaryColumn {
   day: Date;
@@ -47,15 +46,16 @@ export function buildGridLayout(
   const isScrollable = hasColleagueColumns && evenWidth < MIN_READABLE_WIDTH;
   const columnWidth = isScrollable ? SCROLLING_COLUMN_WIDTH : evenWidth;
   const readableLaneCount = Math.max(Math.floor(columnWidth / MIN_READABLE_WIDTH), 1);
-  // One person's double booking is always side by side, however narrow.
-  const personalLaneCount = Math.max(readableLaneCount, MIN_PERSONAL_LANE_COUNT);
 
-  const columns = columnKeys.map((key) => ({
-    ...key,
-    blocks:
-      key.assigneeId === null
-        ? layOutDay(appointments, key.day, readableLaneCount)
-        : layOutDay(appointmentsByAssignee[key.assigneeId] ?? [], key.day, personalLaneCount),
-  }));
+  const columns = columnKeys.map((key) => {
+    const items =
+      key.assigneeId === null ? appointments : (appointmentsByAssignee[key.assigneeId] ?? []);
+    // A whole branch has too many overlaps to cascade, so they are grouped.
+    const isCascade = key.assigneeId !== null && readableLaneCount === 1;
+    const blocks = isCascade
+      ? cascadeDay(items, key.day)
+      : layOutDay(items, key.day, readableLaneCount);
+    return { ...key, blocks };
+  });
   return { columns, columnWidth, hasColleagueColumns, isScrollable };
 }

@@ -1,4 +1,5 @@
 // Positions are clock minutes, not elapsed minutes, so 10:00 stays on its line when the clocks change.
+import findLast from 'lodash/findLast';
 import partition from 'lodash/partition';
 import range from 'lodash/range';
 
@@ -6,9 +7,6 @@ import { addDays, type DateInput, getMinuteOfDay, setMinuteOfDay } from './dates
 
 export const MINUTES_PER_DAY = 24 * 60;
 export const SLOT_MINUTES = 30;
-
-/** A shorter block has no room for its three lines, or for a thumb. */
-export const MIN_BLOCK_MINUTES = 30;
 
 /** Splits a long run of overlaps, so that a group's heading stays near the times that it lists. */
 const GROUP_SPAN_MINUTES = 60;
@@ -28,7 +26,13 @@ interface Extent<Item> {
 export interface DiaryBlock<Item> extends Extent<Item> {
   laneIndex: number;
   laneCount: number;
+  /** 0 unless the block is drawn over an earlier one. */
+  depth: number;
+  /** Earlier than `endMinute` if a later block is drawn over this one. */
+  exposedEndMinute: number;
 }
+
+type LaneExtent<Item> = Omit<DiaryBlock<Item>, 'depth' | 'exposedEndMinute'>;
 
 /** An item that ends at midnight belongs only to the day before. */
 export function filterByDay<Item extends TimeInterval>(items: Item[], day: Date): Item[] {
@@ -48,7 +52,8 @@ function measureExtents<Item extends TimeInterval>(items: Item[], day: Date): Ex
       const startMinute = new Date(item.starts_at) < day ? 0 : getMinuteOfDay(item.starts_at);
       const clockEndMinute =
         new Date(item.ends_at) >= nextDay ? MINUTES_PER_DAY : getMinuteOfDay(item.ends_at);
-      const endMinute = Math.max(clockEndMinute, startMinute + MIN_BLOCK_MINUTES);
+      // When the clocks go back, an item can end at an earlier clock time than it starts.
+      const endMinute = clockEndMinute > startMinute ? clockEndMinute : startMinute + SLOT_MINUTES;
       return { items: [item], startMinute, endMinute };
     })
     .sort(
@@ -71,7 +76,7 @@ function splitIntoClusters<Item>(extents: Extent<Item>[]): Extent<Item>[][] {
   return clusters;
 }
 
-function assignLanes<Item>(cluster: Extent<Item>[]): DiaryBlock<Item>[] {
+function assignLanes<Item>(cluster: Extent<Item>[]): LaneExtent<Item>[] {
   const laneEndMinutes: number[] = [];
   const laneIndexes = cluster.map((extent) => {
     const freeIndex = laneEndMinutes.findIndex((endMinute) => endMinute <= extent.startMinute);
@@ -104,7 +109,7 @@ function mergeOverlaps<Item>(extents: Extent<Item>[]): Extent<Item>[] {
   return groups;
 }
 
-function limitLanes<Item>(blocks: DiaryBlock<Item>[], maxLaneCount: number): DiaryBlock<Item>[] {
+function limitLanes<Item>(blocks: LaneExtent<Item>[], maxLaneCount: number): LaneExtent<Item>[] {
   if (blocks[0].laneCount <= maxLaneCount) {
     return blocks;
   }
@@ -123,9 +128,38 @@ export function layOutDay<Item extends TimeInterval>(
   day: Date,
   maxLaneCount: number,
 ): DiaryBlock<Item>[] {
-  return splitIntoClusters(measureExtents(items, day)).flatMap((cluster) =>
-    limitLanes(assignLanes(cluster), maxLaneCount),
-  );
+  return splitIntoClusters(measureExtents(items, day))
+    .flatMap((cluster) => limitLanes(assignLanes(cluster), maxLaneCount))
+    .map((block) => ({ ...block, depth: 0, exposedEndMinute: block.endMinute }));
+}
+
+/** Positions the items of `day` in one lane, each over the end of those that it overlaps. */
+export function cascadeDay<Item extends TimeInterval>(
+  items: Item[],
+  day: Date,
+): DiaryBlock<Item>[] {
+  const blocks: DiaryBlock<Item>[] = [];
+  for (const extent of measureExtents(items, day)) {
+    const previousBlock = blocks.at(-1);
+    let { startMinute } = extent;
+    if (previousBlock) {
+      // Equal start times are one minute apart here, so that the earlier block has an exposed part.
+      startMinute = Math.max(startMinute, previousBlock.startMinute + 1);
+      previousBlock.exposedEndMinute = Math.min(previousBlock.endMinute, startMinute);
+    }
+    const endMinute = Math.max(extent.endMinute, startMinute + 1);
+    const coveredBlock = findLast(blocks, (block) => block.endMinute > extent.startMinute);
+    blocks.push({
+      items: extent.items,
+      startMinute,
+      endMinute,
+      laneIndex: 0,
+      laneCount: 1,
+      depth: coveredBlock ? coveredBlock.depth + 1 : 0,
+      exposedEndMinute: endMinute,
+    });
+  }
+  return blocks;
 }
 
 interface FreeSlot {
@@ -138,10 +172,11 @@ interface FreeSlot {
 export function listFreeSlots(blocks: DiaryBlock<unknown>[], day: Date): FreeSlot[] {
   const fullWidthBlocks = blocks.filter((block) => block.laneCount === 1);
   return range(0, MINUTES_PER_DAY, SLOT_MINUTES).flatMap((slotMinute) => {
-    const coveringBlock = fullWidthBlocks.find(
-      (block) => block.startMinute <= slotMinute && slotMinute < block.endMinute,
+    const freeMinute = fullWidthBlocks.reduce(
+      (minute, { startMinute, endMinute }) =>
+        startMinute <= minute && minute < endMinute ? endMinute : minute,
+      slotMinute,
     );
-    const freeMinute = coveringBlock?.endMinute ?? slotMinute;
     const startsAt = setMinuteOfDay(day, freeMinute);
     const isFree =
       freeMinute < slotMinute + SLOT_MINUTES && getMinuteOfDay(startsAt) === freeMinute;

@@ -76,10 +76,26 @@ test('an offline diary with every status and long names', async ({ admin, openPh
   await captureScreen(phone, 'diary-offline');
 
   await phone.pressControl('radio', '3-day');
-  await captureScreen(phone, 'diary-three-day-overlaps');
+  await captureScreen(phone, 'diary-three-day-long-names');
 
   await phone.pressControl('radio', 'Week');
   await captureScreen(phone, 'diary-week-long-names');
+});
+
+test('double bookings', async ({ admin, openPhone }) => {
+  const links = await insertLinks(admin, 'Ann Reed', { address_line: '14 Alder Crescent' });
+  const otherLinks = await insertLinks(admin, 'Hana Bose', { address_line: '2 Canal Walk' });
+  await insertAppointment(admin, '10:00-10:30', links);
+  await insertAppointment(admin, '10:15-10:45', otherLinks);
+  await insertAppointment(admin, '11:00-12:00', { ...otherLinks, type: 'valuation' });
+  await insertAppointment(admin, '11:00-11:30', links);
+  await insertAppointment(admin, '11:15-11:45', { ...otherLinks, type: 'inspection' });
+  const phone = await openPhone(admin, { now: SATURDAY_NOW });
+  await expect(phone.getText('Today · 5 appointments')).toBeVisible();
+  await captureScreen(phone, 'diary-overlaps');
+
+  await phone.pressControl('radio', '3-day');
+  await captureScreen(phone, 'diary-three-day-overlaps');
 });
 
 test('ten colleagues booked at once', async ({ apiUrl, admin, openPhone }) => {

@@ -30,7 +30,7 @@ describe('buildGridLayout', () => {
     expect(columns.map((column) => column.assigneeId)).toEqual(['member-1', 'member-0']);
   });
 
-  it("keeps one member's double booking side by side in the 3-day mode", () => {
+  it("cascades one member's double booking in the 3-day mode", () => {
     const period = {
       days: getPeriodDays('threeDay', DAY),
       assigneeId: 'member-0',
@@ -39,6 +39,9 @@ describe('buildGridLayout', () => {
 
     const { columns } = buildGridLayout(period, memberIds, AVAILABLE_WIDTH);
 
-    expect(columns[0].blocks).toMatchObject([{ laneIndex: 0 }, { laneIndex: 1 }]);
+    expect(columns[0].blocks).toMatchObject([
+      { laneCount: 1, depth: 0 },
+      { laneCount: 1, depth: 1 },
+    ]);
   });
 });

@@ -2,7 +2,8 @@ import { array, assert, constantFrom, integer, property, record } from 'fast-che
 import times from 'lodash/times';
 
 import { addMinutes, formatTime } from '../dates';
-import { type DiaryBlock, filterByDay, layOutDay, listFreeSlots } from '../diaryLayout';
+import { cascadeDay, type DiaryBlock, filterByDay, layOutDay, listFreeSlots } from '../diaryLayout';
+import { buildMinuteOffsets } from '../diaryScale';
 
 const DAY = new Date('2027-01-14T00:00');
 
@@ -30,7 +31,7 @@ describe('layOutDay', () => {
     ]);
   });
 
-  it('keeps the minimum height when the clocks go back during an appointment', () => {
+  it('uses a 30-minute block when the clocks go back during an appointment', () => {
     const viewing = { starts_at: '2027-10-31T00:45Z', ends_at: '2027-10-31T01:15Z' };
 
     expect(layOutDay([viewing], new Date('2027-10-31T00:00'), 3)).toMatchObject([
@@ -49,8 +50,11 @@ describe('layOutDay', () => {
     expect(layOutDay([item], new Date(`${date}T00:00`), 3)).toMatchObject(expectedBlocks);
   });
 
-  it('gives adjacent appointments the full width', () => {
-    const items = [buildInterval('10:00', '10:30'), buildInterval('10:30', '11:00')];
+  it.each([
+    ['10:30', '11:00'],
+    ['10:15', '10:30'],
+  ])('gives the full width to appointments that touch at %s', (sharedTime, endTime) => {
+    const items = [buildInterval('10:00', sharedTime), buildInterval(sharedTime, endTime)];
 
     expect(layOutDay(items, DAY, 3)).toMatchObject([{ laneCount: 1 }, { laneCount: 1 }]);
   });
@@ -85,7 +89,34 @@ describe('layOutDay', () => {
   });
 });
 
-describe('layOutDay for generated days', () => {
+describe('cascadeDay', () => {
+  it('draws an overlapping appointment over the end of the earlier one', () => {
+    const items = [buildInterval('10:00', '10:30'), buildInterval('10:15', '10:45')];
+
+    expect(cascadeDay(items, DAY)).toMatchObject([
+      { depth: 0, exposedEndMinute: 615, endMinute: 630 },
+      { depth: 1, exposedEndMinute: 645, endMinute: 645 },
+    ]);
+  });
+
+  it('does not indent appointments that only touch', () => {
+    const items = [buildInterval('10:00', '10:15'), buildInterval('10:15', '10:30')];
+
+    expect(cascadeDay(items, DAY)).toMatchObject([{ depth: 0 }, { depth: 0 }]);
+  });
+
+  it('gives the same depth to consecutive appointments within a longer one', () => {
+    const items = [
+      buildInterval('09:00', '17:00'),
+      buildInterval('10:00', '10:30'),
+      buildInterval('10:30', '11:00'),
+    ];
+
+    expect(cascadeDay(items, DAY).map((block) => block.depth)).toEqual([0, 1, 1]);
+  });
+});
+
+describe('the layout of generated days', () => {
   const RUN_OPTIONS = { seed: 20270114, numRuns: 500 };
   const layoutArbitrary = record({
     date: constantFrom('2027-01-14', '2027-03-28', '2027-10-31'),
@@ -104,7 +135,11 @@ describe('layOutDay for generated days', () => {
       starts_at: addMinutes(day, offsetMinutes),
       ends_at: addMinutes(day, offsetMinutes + durationMinutes),
     }));
-    return { dayItems: filterByDay(items, day), blocks: layOutDay(items, day, maxLaneCount) };
+    return {
+      dayItems: filterByDay(items, day),
+      blocks: layOutDay(items, day, maxLaneCount),
+      cascadedBlocks: cascadeDay(items, day),
+    };
   });
 
   function startsBeforeEnd(first: DiaryBlock<unknown>, second: DiaryBlock<unknown>) {
@@ -120,6 +155,13 @@ describe('layOutDay for generated days', () => {
         (other) =>
           other !== block && startsBeforeEnd(block, other) && startsBeforeEnd(other, block),
       ),
+    );
+  }
+
+  function findSmallBlocks(blocks: DiaryBlock<unknown>[]) {
+    const offsets = buildMinuteOffsets(blocks, 2);
+    return blocks.filter(
+      (block) => !(offsets[block.exposedEndMinute] - offsets[block.startMinute] >= 59),
     );
   }
 
@@ -143,14 +185,17 @@ describe('layOutDay for generated days', () => {
     );
   });
 
-  it('makes no block shorter than 30 minutes', () => {
-    assert(
-      property(layoutArbitrary, ({ blocks }) => {
-        expect(blocks.filter((block) => block.endMinute - block.startMinute < 30)).toEqual([]);
-      }),
-      RUN_OPTIONS,
-    );
-  });
+  it.each(['blocks', 'cascadedBlocks'] as const)(
+    'exposes the height of half an hour in all %s',
+    (layoutName) => {
+      assert(
+        property(layoutArbitrary, (layouts) => {
+          expect(findSmallBlocks(layouts[layoutName])).toEqual([]);
+        }),
+        RUN_OPTIONS,
+      );
+    },
+  );
 });
 
 describe('listFreeSlots', () => {
@@ -160,6 +205,14 @@ describe('listFreeSlots', () => {
     const startTimes = listFreeSlots(blocks, DAY).map((slot) => formatTime(slot.startsAt));
 
     expect(startTimes.slice(0, 3)).toEqual(['00:00', '01:15', '01:30']);
+  });
+
+  it('omits a slot that two short appointments fill', () => {
+    const items = [buildInterval('00:00', '00:15'), buildInterval('00:15', '00:30')];
+
+    const [firstSlot] = listFreeSlots(layOutDay(items, DAY, 2), DAY);
+
+    expect(formatTime(firstSlot.startsAt)).toBe('00:30');
   });
 
   it('omits the hour that the clocks skip', () => {

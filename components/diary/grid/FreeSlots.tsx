@@ -8,21 +8,22 @@ import { openSheet } from '@/hooks/sheetStore';
 import { formatDate, formatTime } from '@/utils/dates';
 import type { DiaryColumn } from '@/utils/diaryColumns';
 import { listFreeSlots, SLOT_MINUTES } from '@/utils/diaryLayout';
+import type { MinuteOffsets } from '@/utils/diaryScale';
 import { joinDetails } from '@/utils/labels';
 
-import { useGridMetrics } from './metrics';
 import { useSwipeGuard } from '../useSwipeGuard';
 
 interface FreeSlotsProps {
   column: DiaryColumn;
   assigneeName: string | null;
+  minuteOffsets: MinuteOffsets;
 }
 
 /** The half hours of a column. Each opens the appointment form at its time. */
-export function FreeSlots({ column: { day, assigneeId, blocks }, assigneeName }: FreeSlotsProps) {
+export function FreeSlots({ column, assigneeName, minuteOffsets }: FreeSlotsProps) {
+  const { day, assigneeId, blocks } = column;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { minuteHeight } = useGridMetrics();
   const columnLabel = joinDetails(formatDate(day, 'ddd D MMM'), assigneeName);
 
   const openForm = useSwipeGuard((startsAt: Date) => {
@@ -37,7 +38,10 @@ export function FreeSlots({ column: { day, assigneeId, blocks }, assigneeName }:
       onPress={() => openForm(startsAt)}
       style={({ pressed }) => [
         styles.slot,
-        { top: slotMinute * minuteHeight, height: SLOT_MINUTES * minuteHeight },
+        {
+          top: minuteOffsets[slotMinute],
+          height: minuteOffsets[slotMinute + SLOT_MINUTES] - minuteOffsets[slotMinute],
+        },
         pressed && { backgroundColor: colors.accentTint },
       ]}
     />

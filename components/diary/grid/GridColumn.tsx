@@ -1,9 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RADII } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useMemberNames } from '@/hooks/useMembers';
 import type { DiaryColumn } from '@/utils/diaryColumns';
+import type { MinuteOffsets } from '@/utils/diaryScale';
 
 import { AppointmentBlock } from './AppointmentBlock';
 import { FreeSlots } from './FreeSlots';
@@ -11,9 +13,14 @@ import { GroupBlock } from './GroupBlock';
 import { useGridMetrics } from './metrics';
 import { CurrentTimeLine } from './TimeAxis';
 
+const CASCADE_INDENT = 8;
+/** A deeper indent would leave too little room for an address. */
+const MAX_INDENT_DEPTH = 2;
+
 interface GridColumnProps {
   column: DiaryColumn;
   width: number;
+  minuteOffsets: MinuteOffsets;
   isBranch: boolean;
   hasDivider: boolean;
 }
@@ -21,34 +28,40 @@ interface GridColumnProps {
 export const GridColumn = memo(function GridColumn({
   column,
   width,
+  minuteOffsets,
   isBranch,
   hasDivider,
 }: GridColumnProps) {
   const { colors } = useTheme();
-  const { scale, minuteHeight, gridHeight } = useGridMetrics();
+  const { scale } = useGridMetrics();
   const getMemberName = useMemberNames();
   const isShared = column.assigneeId === null;
+  const outlineStyle = [styles.outline, { backgroundColor: colors.card }];
 
   return (
-    <View style={{ width, height: gridHeight }}>
+    <View style={{ width, height: minuteOffsets.at(-1) }}>
       {hasDivider && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
       <FreeSlots
         column={column}
+        minuteOffsets={minuteOffsets}
         assigneeName={isBranch && column.assigneeId ? getMemberName(column.assigneeId) : null}
       />
-      <CurrentTimeLine day={column.day} />
+      <CurrentTimeLine day={column.day} minuteOffsets={minuteOffsets} />
       {column.blocks.map((block) => {
         const [appointment] = block.items;
         const laneWidth = width / block.laneCount;
+        const indent = Math.min(block.depth, MAX_INDENT_DEPTH) * CASCADE_INDENT;
+        const top = minuteOffsets[block.startMinute];
         const frame = {
-          top: block.startMinute * minuteHeight,
-          left: block.laneIndex * laneWidth,
-          width: laneWidth,
-          height: (block.endMinute - block.startMinute) * minuteHeight,
+          top,
+          left: block.laneIndex * laneWidth + indent,
+          width: laneWidth - indent,
+          height: minuteOffsets[block.endMinute] - top,
         };
-        const size = { width: frame.width / scale, height: frame.height / scale };
+        const exposedHeight = minuteOffsets[block.exposedEndMinute] - top;
+        const size = { width: frame.width / scale, height: exposedHeight / scale };
         return (
-          <View key={appointment.id} style={[styles.block, frame]}>
+          <View key={appointment.id} style={[styles.block, frame, block.depth > 0 && outlineStyle]}>
             {block.items.length > 1 ? (
               <GroupBlock block={block} day={column.day} size={size} hasInitials={isShared} />
             ) : (
@@ -69,4 +82,5 @@ export const GridColumn = memo(function GridColumn({
 const styles = StyleSheet.create({
   divider: { position: 'absolute', width: 1, height: '100%' },
   block: { position: 'absolute', paddingLeft: 3, paddingRight: 1, paddingVertical: 1 },
+  outline: { paddingLeft: 1, borderRadius: RADII.badge + 1 },
 });

@@ -8,20 +8,22 @@ import { useBottomLayout } from '@/hooks/useBottomLayout';
 import { useNow } from '@/hooks/useClock';
 import { countMinutesBetween, getMinuteOfDay } from '@/utils/dates';
 import type { DiaryColumn } from '@/utils/diaryColumns';
-import { getInitialTopMinute, getTopMinute } from '@/utils/diaryScroll';
+import type { MinuteOffsets } from '@/utils/diaryScale';
+import { getInitialScrollOffset, getScrollOffset, getScrollShift } from '@/utils/diaryScroll';
 
 import { useGridMetrics } from './metrics';
 import { FloatingButton } from '../FloatingButton';
 
 const TOP_PADDING = 18;
 /** The scroll position is rounded to this step, so that few scroll events cause a render. */
-const SCROLL_STEP_MINUTES = 10;
+const SCROLL_STEP = 20;
 /** A shorter time in the background, such as a call, keeps the scroll position. */
 const SCROLL_RESET_MINUTES = 15;
 
 interface GridScrollViewProps extends PropsWithChildren {
   days: Date[];
-  columns: DiaryColumn[];
+  blocks: DiaryColumn['blocks'];
+  minuteOffsets: MinuteOffsets;
   includesToday: boolean;
 }
 
@@ -34,36 +36,58 @@ function countItems(blocks: DiaryColumn['blocks']): number {
 }
 
 /** Opens at the current time or the first appointment, and points to those out of view. */
-export function GridScrollView({ days, columns, includesToday, children }: GridScrollViewProps) {
+export function GridScrollView({
+  days,
+  blocks,
+  minuteOffsets,
+  includesToday,
+  children,
+}: GridScrollViewProps) {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const { minuteHeight } = useGridMetrics();
   const { aboveBarOffset, tabContentPadding } = useBottomLayout();
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
-  const [topMinute, setTopMinute] = useState(0);
+  const scrollOffsetRef = useRef(0);
+  const [topOffset, setTopOffset] = useState(0);
 
   const isMeasured = viewportHeight > 0;
-  const visibleMinutes = (viewportHeight - aboveBarOffset - TOP_PADDING) / minuteHeight;
-  const blocks = columns.flatMap((column) => column.blocks);
-  const earlierBlocks = blocks.filter((block) => block.endMinute <= topMinute);
-  const laterBlocks = blocks.filter((block) => block.startMinute >= topMinute + visibleMinutes);
+  const visibleHeight = viewportHeight - aboveBarOffset - TOP_PADDING;
+  const viewport = { minuteOffsets, visibleHeight };
+  const earlierBlocks = blocks.filter((block) => minuteOffsets[block.endMinute] <= topOffset);
+  const laterBlocks = blocks.filter(
+    (block) => minuteOffsets[block.startMinute] >= topOffset + visibleHeight,
+  );
 
-  function scrollToMinute(minute: number, isAnimated: boolean): void {
-    scrollViewRef.current?.scrollTo({
-      y: Math.max(minute, 0) * minuteHeight,
-      animated: isAnimated,
-    });
+  function scrollToOffset(offset: number, isAnimated: boolean): void {
+    scrollViewRef.current?.scrollTo({ y: offset, animated: isAnimated });
   }
 
   function revealMinute(minute: number): void {
-    scrollToMinute(getTopMinute(minute, visibleMinutes), !isMotionReduced);
+    scrollToOffset(getScrollOffset(minute, viewport), !isMotionReduced);
   }
 
   const scrollToInitialTime = useEffectEvent(() => {
     const currentMinute = includesToday ? getMinuteOfDay(new Date()) : null;
-    scrollToMinute(getInitialTopMinute(blocks, currentMinute, visibleMinutes), false);
+    scrollOffsetRef.current = getInitialScrollOffset(blocks, currentMinute, viewport);
+    scrollToOffset(scrollOffsetRef.current, false);
   });
+
+  // The same times stay in view when the minutes above them stretch or shrink.
+  const previousOffsetsRef = useRef(minuteOffsets);
+  useEffect(() => {
+    const shift = getScrollShift(
+      scrollOffsetRef.current,
+      previousOffsetsRef.current,
+      minuteOffsets,
+    );
+    previousOffsetsRef.current = minuteOffsets;
+    if (shift !== 0) {
+      scrollOffsetRef.current += shift;
+      scrollToOffset(scrollOffsetRef.current, false);
+    }
+  }, [minuteOffsets]);
 
   const firstDayMs = days[0].getTime();
   useEffect(() => {
@@ -93,8 +117,8 @@ export function GridScrollView({ days, columns, includesToday, children }: GridS
           setViewportHeight(nativeEvent.layout.height || viewportHeight)
         }
         onScroll={({ nativeEvent }) => {
-          const stepCount = nativeEvent.contentOffset.y / minuteHeight / SCROLL_STEP_MINUTES;
-          setTopMinute(Math.round(stepCount) * SCROLL_STEP_MINUTES);
+          scrollOffsetRef.current = nativeEvent.contentOffset.y;
+          setTopOffset(Math.round(nativeEvent.contentOffset.y / SCROLL_STEP) * SCROLL_STEP);
         }}
       >
         <View>{children}</View>

@@ -6,29 +6,36 @@ import { FIXED_COLORS, RADII } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useNow } from '@/hooks/useClock';
 import { formatTime, getMinuteOfDay, isSameDay } from '@/utils/dates';
+import type { MinuteOffsets } from '@/utils/diaryScale';
 
 import { useGridMetrics } from './metrics';
 
 const HOURS = range(0, 25);
 const ROW_HEIGHT = 24;
 /** The current time's label would overlap an hour's label within this distance. */
-const LABEL_CLEARANCE_MINUTES = 9;
+const LABEL_CLEARANCE = 17;
+
+interface TimeAxisProps {
+  minuteOffsets: MinuteOffsets;
+  hasCurrentTime: boolean;
+}
 
 /** The hour labels and lines behind the columns. */
-export function TimeAxis({ hasCurrentTime }: { hasCurrentTime: boolean }) {
+export function TimeAxis({ minuteOffsets, hasCurrentTime }: TimeAxisProps) {
   const { colors } = useTheme();
-  const { minuteHeight, axisWidth } = useGridMetrics();
+  const { scale, axisWidth } = useGridMetrics();
   const now = useNow();
-  const currentMinute = getMinuteOfDay(now);
+  const currentOffset = minuteOffsets[getMinuteOfDay(now)];
 
   function isLabelCovered(hour: number): boolean {
-    return hasCurrentTime && Math.abs(hour * 60 - currentMinute) < LABEL_CLEARANCE_MINUTES;
+    const distance = Math.abs(minuteOffsets[hour * 60] - currentOffset);
+    return hasCurrentTime && distance < LABEL_CLEARANCE * scale;
   }
 
   return (
     <View aria-hidden style={styles.axis}>
       {HOURS.map((hour) => (
-        <View key={hour} style={[styles.row, { top: hour * 60 * minuteHeight }]}>
+        <View key={hour} style={[styles.row, { top: minuteOffsets[hour * 60] }]}>
           <Text variant="caption" isCompact style={[styles.label, { width: axisWidth }]}>
             {isLabelCovered(hour) ? '' : `${String(hour % 24).padStart(2, '0')}:00`}
           </Text>
@@ -36,7 +43,7 @@ export function TimeAxis({ hasCurrentTime }: { hasCurrentTime: boolean }) {
         </View>
       ))}
       {hasCurrentTime && (
-        <View style={[styles.row, { top: currentMinute * minuteHeight, width: axisWidth }]}>
+        <View style={[styles.row, { top: currentOffset, width: axisWidth }]}>
           <View style={styles.currentTime}>
             <Text variant="badge" color="onAccent" isCompact style={styles.label}>
               {formatTime(now)}
@@ -48,12 +55,16 @@ export function TimeAxis({ hasCurrentTime }: { hasCurrentTime: boolean }) {
   );
 }
 
+interface CurrentTimeLineProps {
+  day: Date;
+  minuteOffsets: MinuteOffsets;
+}
+
 /** Renders nothing unless `day` is today. */
-export function CurrentTimeLine({ day }: { day: Date }) {
-  const { minuteHeight } = useGridMetrics();
+export function CurrentTimeLine({ day, minuteOffsets }: CurrentTimeLineProps) {
   const now = useNow();
   return isSameDay(day, now) ? (
-    <View style={[styles.currentTimeLine, { top: getMinuteOfDay(now) * minuteHeight }]} />
+    <View style={[styles.currentTimeLine, { top: minuteOffsets[getMinuteOfDay(now)] }]} />
   ) : null;
 }
 

@@ -13,6 +13,7 @@ import { useActiveMembers } from '@/hooks/useMembers';
 import type { DiaryPeriod } from '@/types/diary';
 import { isSameDay } from '@/utils/dates';
 import { buildGridLayout } from '@/utils/diaryColumns';
+import { buildMinuteOffsets } from '@/utils/diaryScale';
 
 import { ColumnHeadings } from './ColumnHeadings';
 import { GridColumn } from './GridColumn';
@@ -35,7 +36,7 @@ export function TimeGrid({ period, selection }: TimeGridProps) {
   const members = useActiveMembers();
   const today = useToday();
   const { aboveBarOffset } = useBottomLayout();
-  const { axisWidth } = useGridMetrics();
+  const { minuteHeight, axisWidth } = useGridMetrics();
   const isSingleColumn = period.days.length === 1 && period.assigneeId !== null;
   const rightMargin = isSingleColumn ? RIGHT_MARGINS.singleColumn : RIGHT_MARGINS.multipleColumns;
   const availableWidth = useSafeAreaFrame().width - axisWidth - rightMargin;
@@ -43,6 +44,11 @@ export function TimeGrid({ period, selection }: TimeGridProps) {
   const layout = useMemo(
     () => buildGridLayout(period, [memberId, ...members.map(({ id }) => id)], availableWidth),
     [period, memberId, members, availableWidth],
+  );
+  const blocks = useMemo(() => layout.columns.flatMap((column) => column.blocks), [layout]);
+  const minuteOffsets = useMemo(
+    () => buildMinuteOffsets(blocks, minuteHeight),
+    [blocks, minuteHeight],
   );
   const includesToday = period.days.some((day) => isSameDay(day, today));
   const scrollX = useSharedValue(0);
@@ -55,6 +61,7 @@ export function TimeGrid({ period, selection }: TimeGridProps) {
       key={columnIndex}
       column={column}
       width={layout.columnWidth}
+      minuteOffsets={minuteOffsets}
       isBranch={period.assigneeId === null}
       hasDivider={columnIndex > 0}
     />
@@ -67,8 +74,13 @@ export function TimeGrid({ period, selection }: TimeGridProps) {
       style={[styles.pager, { backgroundColor: colors.card }]}
     >
       <ColumnHeadings layout={layout} scrollX={scrollX} selection={selection} />
-      <GridScrollView days={period.days} columns={layout.columns} includesToday={includesToday}>
-        <TimeAxis hasCurrentTime={includesToday} />
+      <GridScrollView
+        days={period.days}
+        blocks={blocks}
+        minuteOffsets={minuteOffsets}
+        includesToday={includesToday}
+      >
+        <TimeAxis minuteOffsets={minuteOffsets} hasCurrentTime={includesToday} />
         {layout.isScrollable ? (
           <Animated.ScrollView
             horizontal

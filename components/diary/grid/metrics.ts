@@ -2,7 +2,6 @@ import clamp from 'lodash/clamp';
 import { useWindowDimensions } from 'react-native';
 
 import { COMPACT_FONT_SCALE, SIZES } from '@/constants/theme';
-import { MIN_BLOCK_MINUTES, MINUTES_PER_DAY } from '@/utils/diaryLayout';
 
 const AXIS_WIDTH = 52;
 
@@ -15,19 +14,12 @@ export interface BlockSize {
 interface GridMetrics {
   /** The grid grows with the system's text size, so that a block keeps room for its lines. */
   scale: number;
+  /** The height of a minute that is not stretched. */
   minuteHeight: number;
-  /** Includes room for a minimum-height block that starts just before midnight. */
-  gridHeight: number;
   axisWidth: number;
 }
 
 export function useGridMetrics(): GridMetrics {
   const scale = clamp(useWindowDimensions().fontScale, 1, COMPACT_FONT_SCALE);
-  const minuteHeight = (SIZES.diaryHour * scale) / 60;
-  return {
-    scale,
-    minuteHeight,
-    gridHeight: (MINUTES_PER_DAY + MIN_BLOCK_MINUTES) * minuteHeight,
-    axisWidth: AXIS_WIDTH * scale,
-  };
+  return { scale, minuteHeight: (SIZES.diaryHour * scale) / 60, axisWidth: AXIS_WIDTH * scale };
 }
