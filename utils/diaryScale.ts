@@ -1,6 +1,6 @@
 import { type DiaryBlock, MINUTES_PER_DAY } from './diaryLayout';
 
-/** A block that is lower than this many regular minutes has no room for its three lines. */
+/** A block needs the height of this many unstretched minutes for its three lines. */
 const MIN_BLOCK_MINUTES = 30;
 
 /** The distance in points from the top of the grid to each minute. The last is the grid's height. */

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Hue, RADII, SIZES } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { IconName } from '@/types/icons';
 
 import type { Action } from './Button';
@@ -9,7 +10,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const MIN_MESSAGE_WIDTH = 135;
+const MIN_MESSAGE_WIDTH = 150;
 
 interface NoticeProps {
   message: string;
@@ -20,10 +21,11 @@ interface NoticeProps {
 
 export function Notice({ message, hue = 'amber', icon = 'warning-outline', action }: NoticeProps) {
   const { hues } = useTheme();
+  const hasLargeText = useHasLargeText();
   const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: hues[hue].tint }]}>
-      <Icon name={icon} hue={hue} size={19} isInline />
+      {!hasLargeText && <Icon name={icon} hue={hue} size={19} isInline />}
       <View style={styles.body}>
         <Text variant="label" hue={hue} style={[styles.message, { flexBasis }]}>
           {message}
@@ -57,5 +59,5 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
   },
-  actionLabel: { textDecorationLine: 'underline' },
+  actionLabel: { paddingVertical: 11, textDecorationLine: 'underline' },
 });

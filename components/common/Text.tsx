@@ -9,7 +9,8 @@ import {
   TYPOGRAPHY,
 } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { insertEmailBreaks } from '@/utils/emailBreaks';
+
+import { EmailText } from './EmailText';
 
 export interface TextProps extends NativeTextProps {
   ref?: Ref<NativeText>;
@@ -21,27 +22,28 @@ export interface TextProps extends NativeTextProps {
   isCompact?: boolean;
 }
 
-/** The label hides the inserted breaks from screen readers. Selectable text can be copied, so has none. */
-function getEmailProps({ children, selectable }: NativeTextProps): NativeTextProps | null {
-  return typeof children === 'string' && children.includes('@') && !selectable
-    ? { children: insertEmailBreaks(children), 'aria-label': children }
-    : null;
-}
-
-export function Text({ variant = 'body', color, hue, isCompact, style, ...textProps }: TextProps) {
+export function Text({
+  variant = 'body',
+  color,
+  hue,
+  isCompact,
+  style,
+  children,
+  ...textProps
+}: TextProps) {
   const { colors, hues } = useTheme();
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'secondaryText' : 'text';
+  const textColor = hue ? hues[hue].text : colors[color ?? defaultColor];
+  const nativeProps = {
+    maxFontSizeMultiplier: isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE,
+    style: [TYPOGRAPHY[variant], { color: textColor }, style],
+    ...textProps,
+  };
 
-  return (
-    <NativeText
-      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
-      style={[
-        TYPOGRAPHY[variant],
-        { color: hue ? hues[hue].text : colors[color ?? defaultColor] },
-        style,
-      ]}
-      {...textProps}
-      {...getEmailProps(textProps)}
-    />
+  // A copy of selectable text would include the invisible characters that `EmailText` inserts.
+  return typeof children === 'string' && children.includes('@') && !textProps.selectable ? (
+    <EmailText {...nativeProps}>{children}</EmailText>
+  ) : (
+    <NativeText {...nativeProps}>{children}</NativeText>
   );
 }

@@ -81,7 +81,7 @@ export function FieldBox({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', columnGap: 8, rowGap: 12 },
   wrapping: { flexWrap: 'wrap' },
   stacked: { width: '100%' },
   box: {

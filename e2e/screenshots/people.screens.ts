@@ -153,6 +153,6 @@ test('denied access to contacts', async ({ admin, openPhone }) => {
   await phone.page.evaluate(() => localStorage.setItem('fanlight.contactsPermission', 'denied'));
   await phone.openQuickAdd('Person');
   await phone.pressButton('Fill from phone contacts');
-  await expect(phone.getText(/needs access to a contact/)).toBeVisible();
+  await expect(phone.getText(/needs access to your phone’s contacts/)).toBeVisible();
   await captureScreen(phone, 'person-form-contacts-denied');
 });

@@ -73,7 +73,7 @@ function NarrowBlock({ appointment, assigneeName, size, hasInitials }: Appointme
     <AppointmentSurface
       appointmentId={appointment.id}
       presentation={presentation}
-      style={[styles.narrow, !hasInlineIcons && styles.narrowest]}
+      style={styles.narrow}
     >
       <View style={styles.narrowRow}>
         {hasInlineIcons && (
@@ -123,7 +123,6 @@ const styles = StyleSheet.create({
   },
   wideTitle: { lineHeight: 17 },
   narrow: { paddingLeft: 4, paddingRight: 3, paddingTop: 3, borderRadius: RADII.badge },
-  narrowest: { paddingLeft: 1, paddingRight: 0, borderLeftWidth: 2 },
   narrowRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   narrowTitle: { letterSpacing: -0.2 },
   cancelled: { textDecorationLine: 'line-through' },
