@@ -85,6 +85,8 @@ test('the same times stay in view when a short appointment stretches an earlier 
 }) => {
   const phone = await openPhone(admin, { now: NOW });
   const slot = phone.getControl('button', 'Book 11:00, Thu 7 Jan');
+  // The banner loads after the grid, and moves it down.
+  await expect(phone.getText('Set up your agency')).toBeVisible();
   await expect(slot).toBeInViewport();
   const initialBox = await slot.boundingBox();
 
