@@ -12,8 +12,14 @@ interface ButtonRowProps {
 export function ButtonRow({ secondaryActions = [], primaryAction }: ButtonRowProps) {
   return (
     <View style={styles.row}>
-      {secondaryActions.map((action) => (
-        <Button key={action.label} variant="secondary" style={styles.secondary} {...action} />
+      {secondaryActions.map(({ label, onPress }) => (
+        <Button
+          key={label}
+          label={label}
+          variant="secondary"
+          onPress={onPress}
+          style={styles.secondary}
+        />
       ))}
       {primaryAction && <Button style={styles.primary} {...primaryAction} />}
     </View>
