@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 
@@ -14,6 +15,7 @@ import type { RecordWriter } from '@/services/records/RecordWriter';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Appointment } from '@/types/records';
 import { getPropertyDefaults, canManageAppointment } from '@/utils/appointments';
+import { getRecordPath } from '@/utils/routes';
 import {
   type AppointmentFormValues,
   appointmentSchema,
@@ -33,6 +35,11 @@ interface AppointmentFormSheetProps {
   prefill?: FormPrefill;
   /** An earlier appointment whose type, property and people the new one starts with. */
   template?: Appointment;
+}
+
+interface SaveResult {
+  id: string;
+  overlap: Overlap | null;
 }
 
 function AppointmentPropertyField() {
@@ -74,20 +81,23 @@ export function AppointmentFormSheet({
     writer: RecordWriter,
     values: InferType<typeof appointmentSchema>,
     loaded: Appointment | null,
-  ): Promise<Overlap | null> {
+  ): Promise<SaveResult> {
     const id = await saveAppointment(writer, loaded, { ...values, notes: values.notes || null });
-    return isBooked ? findOverlap(writer.transaction, { ...values, id }) : null;
+    const overlap = isBooked ? await findOverlap(writer.transaction, { ...values, id }) : null;
+    return { id, overlap };
   }
 
-  /** On a small screen, the form's own warning can be out of view when the user saves. */
-  function showOverlapToast(overlap: Overlap | null): void {
-    if (overlap) {
-      showToast({
-        tone: 'warning',
-        message: t('appointments.form.saved'),
-        detail: formatOverlap(overlap),
-      });
-    }
+  function showSavedToast({ id, overlap }: SaveResult): void {
+    const openAction = {
+      label: t('appointments.form.open'),
+      onPress: () => router.push(getRecordPath({ type: 'appointment', id })),
+    };
+    showToast({
+      message: t('appointments.form.saved'),
+      action: appointment ? undefined : openAction,
+      // On a small screen, the form's own warning can be out of view when the user saves.
+      ...(overlap && { tone: 'warning', detail: formatOverlap(overlap) }),
+    });
   }
 
   return (
@@ -99,7 +109,7 @@ export function AppointmentFormSheet({
       schema={appointmentSchema}
       buildValues={buildValues}
       saveValues={saveValues}
-      onSaved={showOverlapToast}
+      onSaved={showSavedToast}
       feedback={{ message: t('appointments.form.saved') }}
     >
       <AppointmentTypeField />

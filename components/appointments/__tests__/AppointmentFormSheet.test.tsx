@@ -63,6 +63,15 @@ describe('AppointmentFormSheet', () => {
     ]);
   });
 
+  it('opens a new appointment from its toast', async () => {
+    await openNewForm();
+    await saveForm();
+
+    await pressButton('Open');
+
+    expect(await screen.findByText('Today, 11:00–11:30')).toBeOnTheScreen();
+  });
+
   it('moves the end when the type changes', async () => {
     await openNewForm();
 
