@@ -1,4 +1,5 @@
 import { MAX_APPOINTMENT_PEOPLE } from '@/constants/limits';
+import type { FormPrefill } from '@/types/quickAdd';
 import type { Appointment, AppointmentType, PersonRole, Property } from '@/types/records';
 
 import { getOwnerRole } from './properties';
@@ -23,6 +24,18 @@ const ATTENDEE_ROLES: Partial<Record<AppointmentType, PersonRole>> = {
 
 export function hasOwnerRole(roles: PersonRole[]): boolean {
   return roles.includes('vendor') || roles.includes('landlord');
+}
+
+/** An owner who is not an applicant starts with a valuation, if they have a draft or no property. */
+export function getBookingDefaults(
+  roles: PersonRole[],
+  ownedProperties: Pick<Property, 'id' | 'status'>[],
+): FormPrefill {
+  const drafts = ownedProperties.filter((property) => property.status === 'draft');
+  const needsValuation = drafts.length > 0 || ownedProperties.length === 0;
+  return needsValuation && hasOwnerRole(roles) && !roles.includes('applicant')
+    ? { appointmentType: 'valuation', propertyId: drafts.length === 1 ? drafts[0].id : null }
+    : {};
 }
 
 export function getLikelyRole({ property, appointment }: PersonSource): PersonRole | undefined {

@@ -5,9 +5,11 @@ import { ActionRow, type HeaderAction } from '@/components/detail/ActionRow';
 import { MenuSheet } from '@/components/sheet/MenuSheet';
 import { openSheet } from '@/hooks/sheetStore';
 import { useContactActions } from '@/hooks/useContactActions';
+import { useOwnedPropertiesQuery } from '@/hooks/usePeople';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Person } from '@/types/records';
 import { formatPersonName } from '@/utils/labels';
+import { getBookingDefaults } from '@/utils/personLinks';
 
 interface ContactAction extends Pick<HeaderAction, 'label' | 'icon' | 'hue'> {
   /** The title of the menu that opens when there are several `recipients`. */
@@ -40,6 +42,7 @@ function buildContactAction({
 export function PersonActions({ person, prefill }: { person: Person; prefill: FormPrefill }) {
   const { t } = useTranslation();
   const { startCall, composeText, composeEmail } = useContactActions();
+  const ownedProperties = useOwnedPropertiesQuery(person.id).data;
   const name = formatPersonName(person);
 
   const contactActions: ContactAction[] = [
@@ -68,12 +71,13 @@ export function PersonActions({ person, prefill }: { person: Person; prefill: Fo
       onSelect: composeEmail,
     },
   ];
+  const bookingDefaults = ownedProperties && getBookingDefaults(person.roles, ownedProperties);
   const bookAction: HeaderAction = {
     label: t('people.detail.book'),
     icon: 'calendar',
     hue: 'violet',
     isDisabled: person.deleted,
-    onPress: () => openSheet(<AppointmentFormSheet prefill={prefill} />),
+    onPress: () => openSheet(<AppointmentFormSheet prefill={{ ...prefill, ...bookingDefaults }} />),
   };
 
   return <ActionRow actions={[...contactActions.map(buildContactAction), bookAction]} />;

@@ -2,7 +2,7 @@ import times from 'lodash/times';
 
 import { buildAppointment, buildProperty } from '@/testing/factories';
 
-import { findPersonLink, getLikelyRole } from '../personLinks';
+import { getBookingDefaults, findPersonLink, getLikelyRole } from '../personLinks';
 
 const unownedProperty = buildProperty({ id: 'property' });
 const ownedProperty = buildProperty({ id: 'property', owner_person_id: 'owner' });
@@ -40,4 +40,20 @@ describe('findPersonLink', () => {
 
     expect(findPersonLink({ appointment }, [])).toBeNull();
   });
+});
+
+describe('getBookingDefaults', () => {
+  const draft = buildProperty({ id: 'draft', status: 'draft' });
+
+  it.each([
+    [['vendor'], [], { appointmentType: 'valuation', propertyId: null }],
+    [['landlord'], [ownedProperty, draft], { appointmentType: 'valuation', propertyId: 'draft' }],
+    [['vendor'], [ownedProperty], {}],
+    [['vendor', 'applicant'], [draft], {}],
+  ] as const)(
+    'starts a valuation only for an owner who needs one: case %#',
+    (roles, properties, expected) => {
+      expect(getBookingDefaults([...roles], [...properties])).toEqual(expected);
+    },
+  );
 });
