@@ -7,6 +7,7 @@ import { getStartOfDay, isSameDay } from '@/utils/dates';
 import { getAdjacentPeriodDay, getPeriodDays, type PeriodDirection } from '@/utils/diaryPeriods';
 
 import { useToday } from './useClock';
+import { useActiveMembers } from './useMembers';
 import { usePreference } from './usePreference';
 
 export interface DiarySelection {
@@ -28,11 +29,13 @@ export function useDiarySelection(): DiarySelection {
   const today = useToday();
   const [mode, setMode] = usePreference('diaryMode');
   const [scope, saveScope] = usePreference('diaryScope');
-  const [colleagueId, setColleagueId] = useState<string | null>(null);
+  const members = useActiveMembers();
+  const [chosenColleagueId, setColleagueId] = useState<string | null>(null);
   // Null follows `today`, so a diary left open moves on at midnight.
   const [chosenDay, setChosenDay] = useState<Date | null>(null);
 
   const selectedDay = chosenDay ?? today;
+  const colleagueId = members.find(({ id }) => id === chosenColleagueId)?.id ?? null;
   const assigneeId = scope === 'mine' ? memberId : colleagueId;
   const filter = useMemo(
     () => ({ days: getPeriodDays(mode, selectedDay), assigneeId }),

@@ -2,7 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
 
 import { setCurrentTime } from '@/testing/clock';
-import { buildAppointment, buildPerson, buildProperty, COLLEAGUE_ID } from '@/testing/factories';
+import {
+  buildMember,
+  buildAppointment,
+  buildPerson,
+  buildProperty,
+  COLLEAGUE_ID,
+} from '@/testing/factories';
 import { pickDateTime, pressButton, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
@@ -91,6 +97,17 @@ describe('DiaryScreen', () => {
 
     await waitFor(() => expect(screen.queryAllByLabelText(/^Viewing/).length).toBe(0));
     expect(await screen.findByLabelText('Meeting · 10:00–10:30')).toBeOnTheScreen();
+  });
+
+  it('shows everyone once the filtered colleague is removed', async () => {
+    const { server } = await renderApp('/', { preferences: { diaryScope: 'branch' } });
+    await pressButton('Filter by colleague');
+    await pressControl('radio', /Megan Cole/);
+    await screen.findByText('Show everyone');
+
+    server.store.putRecord('members', buildMember({ id: COLLEAGUE_ID, deleted: true }));
+
+    await waitFor(() => expect(screen.queryAllByText('Show everyone').length).toBe(0));
   });
 
   it('lists ten simultaneous appointments from their group block', async () => {
