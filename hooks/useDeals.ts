@@ -6,10 +6,10 @@ import {
   listStageChanges,
 } from '@/services/dealDetails.service';
 import {
-  findTenantId,
   DEAL_SUMMARY_TABLES,
   type DealSummary,
   findOpenDeal,
+  findTenantId,
   listLinkedDeals,
 } from '@/services/deals.service';
 import type { DealDetails } from '@/types/deals';

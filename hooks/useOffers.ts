@@ -1,11 +1,11 @@
 import {
-  readDefaultOfferTerms,
-  type OfferTerms,
   listPropertyOffers,
+  type OfferTerms,
   type PropertyOffer,
+  readDefaultOfferTerms,
 } from '@/services/offers.service';
 
-import { useLocalQuery, type PagedQuery, usePagedQuery } from './useLocalQuery';
+import { type PagedQuery, useLocalQuery, usePagedQuery } from './useLocalQuery';
 
 export function usePropertyOffersQuery(propertyId: string): PagedQuery<PropertyOffer> {
   return usePagedQuery({

@@ -3,9 +3,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { t } from '@/locales';
 import { setPropertyStatus } from '@/services/dealStages.service';
 import {
-  hasOnlyLets,
   countPropertiesByStatus,
   findPropertySummary,
+  hasOnlyLets,
   listProperties,
   PROPERTY_SUMMARY_TABLES,
   type PropertyFilter,

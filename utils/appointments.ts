@@ -14,8 +14,8 @@ import {
 } from './dates';
 import {
   formatAddressLine,
-  formatPostalAddress,
   formatPersonName,
+  formatPostalAddress,
   type PersonName,
 } from './labels';
 

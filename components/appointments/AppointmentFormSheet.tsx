@@ -14,7 +14,7 @@ import { findOverlap, type Overlap } from '@/services/overlaps.service';
 import type { RecordWriter } from '@/services/records/RecordWriter';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Appointment } from '@/types/records';
-import { getPropertyDefaults, canManageAppointment } from '@/utils/appointments';
+import { canManageAppointment, getPropertyDefaults } from '@/utils/appointments';
 import { getRecordPath } from '@/utils/routes';
 import {
   type AppointmentFormValues,

@@ -5,9 +5,9 @@ import { openSheet } from '@/hooks/sheetStore';
 import type { FormPrefill } from '@/types/quickAdd';
 import type { Appointment } from '@/types/records';
 import {
-  getPropertyDefaults,
   formatAppointmentTitle,
   formatFollowUpTitle,
+  getPropertyDefaults,
 } from '@/utils/appointments';
 
 import { AppointmentFormSheet } from './AppointmentFormSheet';

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import { useState } from 'react';
 
-import { useFieldDefaults } from '@/components/deals/useFieldDefaults';
+import { useFieldDefaults } from '@/components/form/useFieldDefaults';
 import { useTenantId } from '@/hooks/useDeals';
 import type { AppointmentLinks } from '@/services/appointments.service';
 import { isTenanted } from '@/utils/properties';

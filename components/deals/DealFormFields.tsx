@@ -4,6 +4,7 @@ import { Notice } from '@/components/common/Notice';
 import { ChipField } from '@/components/form/ChipField';
 import { MemberField } from '@/components/form/MemberField';
 import { TextField } from '@/components/form/TextField';
+import { useFieldDefaults } from '@/components/form/useFieldDefaults';
 import { useFormField } from '@/components/form/useFormField';
 import { PersonField } from '@/components/people/PersonField';
 import { PropertyField } from '@/components/properties/PropertyField';
@@ -15,7 +16,6 @@ import type { Deal } from '@/types/records';
 import { formatPoundsInput } from '@/utils/money';
 
 import { DealAmountField } from './DealAmountField';
-import { useFieldDefaults } from './useFieldDefaults';
 
 /** `deal` is undefined for a new deal. An existing deal's stage changes in its stage picker. */
 export function DealFormFields({ deal }: { deal?: Deal }) {

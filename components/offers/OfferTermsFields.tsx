@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFieldDefaults } from '@/components/deals/useFieldDefaults';
 import { TextField } from '@/components/form/TextField';
+import { useFieldDefaults } from '@/components/form/useFieldDefaults';
 import { useFormField } from '@/components/form/useFormField';
 import { useDefaultOfferTerms } from '@/hooks/useOffers';
 import type { PropertyKind } from '@/types/records';

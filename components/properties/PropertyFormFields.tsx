@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TextLink } from '@/components/common/TextLink';
-import { useFieldDefaults } from '@/components/deals/useFieldDefaults';
 import { ChipField } from '@/components/form/ChipField';
 import { FieldRow } from '@/components/form/Field';
 import { MoneyField } from '@/components/form/MoneyField';
@@ -11,6 +10,7 @@ import { NEXT_FIELD_PROPS } from '@/components/form/nextFieldProps';
 import { PostcodeField } from '@/components/form/PostcodeField';
 import { StepperField } from '@/components/form/StepperField';
 import { TextField } from '@/components/form/TextField';
+import { useFieldDefaults } from '@/components/form/useFieldDefaults';
 import { useFormField } from '@/components/form/useFormField';
 import { PersonField } from '@/components/people/PersonField';
 import { MAX_BEDROOMS } from '@/constants/limits';
@@ -22,19 +22,24 @@ import { getOwnerRole, listStatusOptions } from '@/utils/properties';
 
 interface PropertyFormFieldsProps {
   isNew: boolean;
+  isKindPrefilled: boolean;
   /** If this person is a landlord, the property starts as a let. */
   prefilledOwnerId: string | null;
 }
 
 /** A new property's form starts short, with its long text fields collapsed. */
-export function PropertyFormFields({ isNew, prefilledOwnerId }: PropertyFormFieldsProps) {
+export function PropertyFormFields({
+  isNew,
+  isKindPrefilled,
+  prefilledOwnerId,
+}: PropertyFormFieldsProps) {
   const { t } = useTranslation();
   const { value: kind } = useFormField<PropertyKind>('kind');
   const [isExpanded, setIsExpanded] = useState(!isNew);
   const ownerRole = getOwnerRole(kind);
   const prefilledOwner = useRecordQuery('people', prefilledOwnerId).data;
   const isLikelyLet = useHasOnlyLets() || prefilledOwner?.roles.includes('landlord');
-  useFieldDefaults({ kind: isNew && isLikelyLet ? 'let' : undefined });
+  useFieldDefaults({ kind: isNew && !isKindPrefilled && isLikelyLet ? 'let' : undefined });
 
   return (
     <>

@@ -10,9 +10,9 @@ import type { FormPrefill } from '@/types/quickAdd';
 import type { Property } from '@/types/records';
 import { getRecordPath } from '@/utils/routes';
 import {
-  type PropertyFormValues,
   buildPropertyValues,
   parsePropertySearch,
+  type PropertyFormValues,
   propertySchema,
 } from '@/utils/validation/property';
 
@@ -76,7 +76,11 @@ export function PropertyFormSheet({
       feedback={{ message: t('properties.form.saved'), action: canOpen ? openAction : undefined }}
       onSaved={handleSaved}
     >
-      <PropertyFormFields isNew={!property} prefilledOwnerId={defaults.owner_person_id} />
+      <PropertyFormFields
+        isNew={!property}
+        isKindPrefilled={defaults.kind !== undefined}
+        prefilledOwnerId={defaults.owner_person_id}
+      />
     </RecordFormSheet>
   );
 }

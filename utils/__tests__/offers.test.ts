@@ -2,7 +2,7 @@ import { buildRivalOffers } from '@/testing/dealFixtures';
 import { buildDeal, buildOffer } from '@/testing/factories';
 
 import { buildOfferLetter } from '../offerLetter';
-import { isOnlyAgreedOffer, getConfirmationDeadline } from '../offers';
+import { getConfirmationDeadline, isOnlyAgreedOffer } from '../offers';
 
 const SIGNATURE = {
   sender: { display_name: 'Priya Shah', phone: '01632 960001' },

@@ -2,7 +2,7 @@ import times from 'lodash/times';
 
 import { buildAppointment, buildProperty } from '@/testing/factories';
 
-import { getBookingDefaults, findPersonLink, getLikelyRole } from '../personLinks';
+import { findPersonLink, getBookingDefaults, getLikelyRole } from '../personLinks';
 
 const unownedProperty = buildProperty({ id: 'property' });
 const ownedProperty = buildProperty({ id: 'property', owner_person_id: 'owner' });

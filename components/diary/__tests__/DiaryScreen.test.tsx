@@ -3,8 +3,8 @@ import times from 'lodash/times';
 
 import { setCurrentTime } from '@/testing/clock';
 import {
-  buildMember,
   buildAppointment,
+  buildMember,
   buildPerson,
   buildProperty,
   COLLEAGUE_ID,

@@ -112,6 +112,17 @@ describe('a new property', () => {
 
     expect(await screen.findByLabelText('Monthly rent')).toBeOnTheScreen();
   });
+
+  it('is saved as a sale from the list of sales, in an agency that has only lets', async () => {
+    await renderApp('/properties', { tables: { properties: [flat] } });
+    await pressButton('Sale or let');
+    await pressControl('radio', 'For sale');
+
+    await openQuickAdd('Property');
+    await saveProperty();
+
+    expect(await screen.findByRole('button', { name: /8 Mill Lane/ })).toBeOnTheScreen();
+  });
 });
 
 describe('a new deal', () => {
