@@ -8,6 +8,9 @@ import { cascadeDay, type DiaryBlock, layOutDay } from './diaryLayout';
 /** The narrowest block that shows a useful part of an address. */
 const MIN_READABLE_WIDTH = 80;
 const SCROLLING_COLUMN_WIDTH = 120;
+/** The narrowest block that shows a time and is large enough to tap. */
+const MIN_LANE_WIDTH = 48;
+const MIN_PERSONAL_LANE_COUNT = 2;
 
 export interface DiaryColumn {
   day: Date;
@@ -47,15 +50,18 @@ export function buildGridLayout(
   const columnWidth = isScrollable ? SCROLLING_COLUMN_WIDTH : evenWidth;
   const readableLaneCount = Math.max(Math.floor(columnWidth / MIN_READABLE_WIDTH), 1);
 
-  const columns = columnKeys.map((key) => {
-    const items =
-      key.assigneeId === null ? appointments : (appointmentsByAssignee[key.assigneeId] ?? []);
-    // A whole branch has too many overlaps to cascade, so they are grouped.
-    const isCascade = key.assigneeId !== null && readableLaneCount === 1;
-    const blocks = isCascade
-      ? cascadeDay(items, key.day)
-      : layOutDay(items, key.day, readableLaneCount);
-    return { ...key, blocks };
-  });
+  function layOutMemberDay(items: DiaryAppointment[], day: Date): DiaryColumn['blocks'] {
+    return columnWidth < MIN_PERSONAL_LANE_COUNT * MIN_LANE_WIDTH
+      ? cascadeDay(items, day)
+      : layOutDay(items, day, Math.max(readableLaneCount, MIN_PERSONAL_LANE_COUNT));
+  }
+
+  const columns = columnKeys.map((key) => ({
+    ...key,
+    blocks:
+      key.assigneeId === null
+        ? layOutDay(appointments, key.day, readableLaneCount)
+        : layOutMemberDay(appointmentsByAssignee[key.assigneeId] ?? [], key.day),
+  }));
   return { columns, columnWidth, hasColleagueColumns, isScrollable };
 }

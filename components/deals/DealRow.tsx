@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -38,10 +39,10 @@ export function DealRow({ deal, isPropertyHidden, highlightText, warning, status
   const isStacked = useHasLargeText();
   const assigneeName = getFirstName(useMemberNames()(deal.assignee_id));
   const applicantName = formatApplicantName(deal.applicant);
-  const details = joinDetails(
-    !isPropertyHidden && applicantName,
-    assigneeName && t('deals.withMember', { name: assigneeName }),
-  );
+  const assigneeText = assigneeName && t('deals.withMember', { name: assigneeName });
+  const details = isPropertyHidden
+    ? upperFirst(assigneeText)
+    : joinDetails(applicantName, assigneeText);
 
   const lineStyle = isStacked ? styles.stack : styles.line;
   const textProps = isStacked ? { numberOfLines: 4 } : { numberOfLines: 2, style: styles.lineText };

@@ -30,18 +30,26 @@ describe('buildGridLayout', () => {
     expect(columns.map((column) => column.assigneeId)).toEqual(['member-1', 'member-0']);
   });
 
-  it("cascades one member's double booking in the 3-day mode", () => {
+  describe("one member's double booking in the 3-day mode", () => {
     const period = {
       days: getPeriodDays('threeDay', DAY),
       assigneeId: 'member-0',
       appointments: times(2, () => buildDiaryAppointment({ assignee_id: 'member-0' })),
     };
 
-    const { columns } = buildGridLayout(period, memberIds, AVAILABLE_WIDTH);
+    it('is side by side', () => {
+      const { columns } = buildGridLayout(period, memberIds, AVAILABLE_WIDTH);
 
-    expect(columns[0].blocks).toMatchObject([
-      { laneCount: 1, depth: 0 },
-      { laneCount: 1, depth: 1 },
-    ]);
+      expect(columns[0].blocks).toMatchObject([{ laneIndex: 0 }, { laneIndex: 1 }]);
+    });
+
+    it('cascades in a column that is too narrow for two lanes', () => {
+      const { columns } = buildGridLayout(period, memberIds, 260);
+
+      expect(columns[0].blocks).toMatchObject([
+        { laneCount: 1, depth: 0 },
+        { laneCount: 1, depth: 1 },
+      ]);
+    });
   });
 });

@@ -13,9 +13,9 @@ describe('formatPersonName', () => {
     );
   });
 
-  it('names an erased person "Erased person"', () => {
+  it('names an erased person "Erased contact"', () => {
     expect(formatPersonName({ first_name: '', last_name: '', deleted: false })).toBe(
-      'Erased person',
+      'Erased contact',
     );
   });
 });

@@ -108,7 +108,7 @@ describe('PersonDetailScreen', () => {
       buildPerson({ first_name: '', last_name: '', erased_at: '2027-01-05T09:00:00.000Z' }),
     );
 
-    await screen.findByRole('heading', { name: 'Erased person' });
+    await screen.findByRole('heading', { name: 'Erased contact' });
 
     expect(screen.queryAllByRole('button', { name: /^(Edit|More actions|Quick add)/ })).toEqual([]);
   });
