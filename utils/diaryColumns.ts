@@ -35,6 +35,7 @@ export function buildGridLayout(
   { days, assigneeId, appointments }: DiaryPeriod,
   memberIds: string[],
   availableWidth: number,
+  textScale = 1,
 ): GridLayout {
   const hasColleagueColumns = assigneeId === null && days.length === 1 && appointments.length > 0;
   const appointmentsByAssignee = groupBy(appointments, (appointment) => appointment.assignee_id);
@@ -51,7 +52,7 @@ export function buildGridLayout(
   const readableLaneCount = Math.max(Math.floor(columnWidth / MIN_READABLE_WIDTH), 1);
 
   function layOutMemberDay(items: DiaryAppointment[], day: Date): DiaryColumn['blocks'] {
-    return columnWidth < MIN_PERSONAL_LANE_COUNT * MIN_LANE_WIDTH
+    return columnWidth < MIN_PERSONAL_LANE_COUNT * MIN_LANE_WIDTH * textScale
       ? cascadeDay(items, day)
       : layOutDay(items, day, Math.max(readableLaneCount, MIN_PERSONAL_LANE_COUNT));
   }

@@ -43,8 +43,11 @@ describe('buildGridLayout', () => {
       expect(columns[0].blocks).toMatchObject([{ laneIndex: 0 }, { laneIndex: 1 }]);
     });
 
-    it('cascades in a column that is too narrow for two lanes', () => {
-      const { columns } = buildGridLayout(period, memberIds, 260);
+    it.each([
+      ['on a narrow screen', 260, 1],
+      ['with large text', AVAILABLE_WIDTH, 1.3],
+    ])('cascades %s', (_name, availableWidth, textScale) => {
+      const { columns } = buildGridLayout(period, memberIds, availableWidth, textScale);
 
       expect(columns[0].blocks).toMatchObject([
         { laneCount: 1, depth: 0 },

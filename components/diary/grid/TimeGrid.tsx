@@ -36,14 +36,15 @@ export function TimeGrid({ period, selection }: TimeGridProps) {
   const members = useActiveMembers();
   const today = useToday();
   const { aboveBarOffset } = useBottomLayout();
-  const { minuteHeight, axisWidth } = useGridMetrics();
+  const { minuteHeight, axisWidth, scale } = useGridMetrics();
   const isSingleColumn = period.days.length === 1 && period.assigneeId !== null;
   const rightMargin = isSingleColumn ? RIGHT_MARGINS.singleColumn : RIGHT_MARGINS.multipleColumns;
   const availableWidth = useSafeAreaFrame().width - axisWidth - rightMargin;
 
   const layout = useMemo(
-    () => buildGridLayout(period, [memberId, ...members.map(({ id }) => id)], availableWidth),
-    [period, memberId, members, availableWidth],
+    () =>
+      buildGridLayout(period, [memberId, ...members.map(({ id }) => id)], availableWidth, scale),
+    [period, memberId, members, availableWidth, scale],
   );
   const blocks = useMemo(() => layout.columns.flatMap((column) => column.blocks), [layout]);
   const minuteOffsets = useMemo(
