@@ -3,14 +3,13 @@ import sortBy from 'lodash/sortBy';
 
 import type { DiaryAppointment, DiaryPeriod } from '@/types/diary';
 
-import { cascadeDay, type DiaryBlock, layOutDay } from './diaryLayout';
+import { type DiaryBlock, layOutDay } from './diaryLayout';
 
 /** The narrowest block that shows a useful part of an address. */
 const MIN_READABLE_WIDTH = 80;
 const SCROLLING_COLUMN_WIDTH = 120;
 /** The narrowest block that shows a time and is large enough to tap. */
 const MIN_LANE_WIDTH = 48;
-const MIN_PERSONAL_LANE_COUNT = 2;
 
 export interface DiaryColumn {
   day: Date;
@@ -50,19 +49,16 @@ export function buildGridLayout(
   const isScrollable = hasColleagueColumns && evenWidth < MIN_READABLE_WIDTH;
   const columnWidth = isScrollable ? SCROLLING_COLUMN_WIDTH : evenWidth;
   const readableLaneCount = Math.max(Math.floor(columnWidth / MIN_READABLE_WIDTH), 1);
-
-  function layOutMemberDay(items: DiaryAppointment[], day: Date): DiaryColumn['blocks'] {
-    return columnWidth < MIN_PERSONAL_LANE_COUNT * MIN_LANE_WIDTH * textScale
-      ? cascadeDay(items, day)
-      : layOutDay(items, day, Math.max(readableLaneCount, MIN_PERSONAL_LANE_COUNT));
-  }
+  // One member's double booking is side by side, even if that truncates its addresses.
+  const hasRoomForTwoLanes = columnWidth >= 2 * MIN_LANE_WIDTH * textScale;
+  const personalLaneCount = hasRoomForTwoLanes ? Math.max(readableLaneCount, 2) : 1;
 
   const columns = columnKeys.map((key) => ({
     ...key,
     blocks:
       key.assigneeId === null
         ? layOutDay(appointments, key.day, readableLaneCount)
-        : layOutMemberDay(appointmentsByAssignee[key.assigneeId] ?? [], key.day),
+        : layOutDay(appointmentsByAssignee[key.assigneeId] ?? [], key.day, personalLaneCount),
   }));
   return { columns, columnWidth, hasColleagueColumns, isScrollable };
 }

@@ -1,5 +1,4 @@
 // Positions are clock minutes, not elapsed minutes, so 10:00 stays on its line when the clocks change.
-import findLast from 'lodash/findLast';
 import partition from 'lodash/partition';
 import range from 'lodash/range';
 
@@ -26,13 +25,7 @@ interface Extent<Item> {
 export interface DiaryBlock<Item> extends Extent<Item> {
   laneIndex: number;
   laneCount: number;
-  /** 0 unless the block is drawn over an earlier one. */
-  depth: number;
-  /** Earlier than `endMinute` if a later block is drawn over this one. */
-  exposedEndMinute: number;
 }
-
-type LaneExtent<Item> = Omit<DiaryBlock<Item>, 'depth' | 'exposedEndMinute'>;
 
 /** An item that ends at midnight belongs only to the day before. */
 export function filterByDay<Item extends TimeInterval>(items: Item[], day: Date): Item[] {
@@ -76,7 +69,7 @@ function splitIntoClusters<Item>(extents: Extent<Item>[]): Extent<Item>[][] {
   return clusters;
 }
 
-function assignLanes<Item>(cluster: Extent<Item>[]): LaneExtent<Item>[] {
+function assignLanes<Item>(cluster: Extent<Item>[]): DiaryBlock<Item>[] {
   const laneEndMinutes: number[] = [];
   const laneIndexes = cluster.map((extent) => {
     const freeIndex = laneEndMinutes.findIndex((endMinute) => endMinute <= extent.startMinute);
@@ -109,7 +102,7 @@ function mergeOverlaps<Item>(extents: Extent<Item>[]): Extent<Item>[] {
   return groups;
 }
 
-function limitLanes<Item>(blocks: LaneExtent<Item>[], maxLaneCount: number): LaneExtent<Item>[] {
+function limitLanes<Item>(blocks: DiaryBlock<Item>[], maxLaneCount: number): DiaryBlock<Item>[] {
   if (blocks[0].laneCount <= maxLaneCount) {
     return blocks;
   }
@@ -128,38 +121,9 @@ export function layOutDay<Item extends TimeInterval>(
   day: Date,
   maxLaneCount: number,
 ): DiaryBlock<Item>[] {
-  return splitIntoClusters(measureExtents(items, day))
-    .flatMap((cluster) => limitLanes(assignLanes(cluster), maxLaneCount))
-    .map((block) => ({ ...block, depth: 0, exposedEndMinute: block.endMinute }));
-}
-
-/** Positions the items of `day` in one lane, each over the end of those that it overlaps. */
-export function cascadeDay<Item extends TimeInterval>(
-  items: Item[],
-  day: Date,
-): DiaryBlock<Item>[] {
-  const blocks: DiaryBlock<Item>[] = [];
-  for (const extent of measureExtents(items, day)) {
-    const previousBlock = blocks.at(-1);
-    let { startMinute } = extent;
-    if (previousBlock) {
-      // Equal start times are one minute apart here, so that the earlier block has an exposed part.
-      startMinute = Math.max(startMinute, previousBlock.startMinute + 1);
-      previousBlock.exposedEndMinute = Math.min(previousBlock.endMinute, startMinute);
-    }
-    const endMinute = Math.max(extent.endMinute, startMinute + 1);
-    const coveredBlock = findLast(blocks, (block) => block.endMinute > extent.startMinute);
-    blocks.push({
-      items: extent.items,
-      startMinute,
-      endMinute,
-      laneIndex: 0,
-      laneCount: 1,
-      depth: coveredBlock ? coveredBlock.depth + 1 : 0,
-      exposedEndMinute: endMinute,
-    });
-  }
-  return blocks;
+  return splitIntoClusters(measureExtents(items, day)).flatMap((cluster) =>
+    limitLanes(assignLanes(cluster), maxLaneCount),
+  );
 }
 
 interface FreeSlot {

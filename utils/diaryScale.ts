@@ -16,9 +16,9 @@ export function buildMinuteOffsets(
 ): MinuteOffsets {
   const minuteCount = Math.max(MINUTES_PER_DAY, ...blocks.map((block) => block.endMinute));
   const scaleFactors = new Array<number>(minuteCount).fill(1);
-  for (const { startMinute, exposedEndMinute } of blocks) {
-    const scaleFactor = MIN_BLOCK_MINUTES / (exposedEndMinute - startMinute);
-    for (let minute = startMinute; minute < exposedEndMinute; minute++) {
+  for (const { startMinute, endMinute } of blocks) {
+    const scaleFactor = MIN_BLOCK_MINUTES / (endMinute - startMinute);
+    for (let minute = startMinute; minute < endMinute; minute++) {
       scaleFactors[minute] = Math.max(scaleFactors[minute], scaleFactor);
     }
   }

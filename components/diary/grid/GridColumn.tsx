@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useMemberNames } from '@/hooks/useMembers';
 import type { DiaryColumn } from '@/utils/diaryColumns';
@@ -12,10 +11,6 @@ import { FreeSlots } from './FreeSlots';
 import { GroupBlock } from './GroupBlock';
 import { useGridMetrics } from './metrics';
 import { CurrentTimeLine } from './TimeAxis';
-
-const CASCADE_INDENT = 8;
-/** A deeper indent would leave too little room for an address. */
-const MAX_INDENT_DEPTH = 2;
 
 interface GridColumnProps {
   column: DiaryColumn;
@@ -36,7 +31,6 @@ export const GridColumn = memo(function GridColumn({
   const { scale } = useGridMetrics();
   const getMemberName = useMemberNames();
   const isShared = column.assigneeId === null;
-  const outlineStyle = [styles.outline, { backgroundColor: colors.card }];
 
   return (
     <View style={{ width, height: minuteOffsets.at(-1) }}>
@@ -50,18 +44,16 @@ export const GridColumn = memo(function GridColumn({
       {column.blocks.map((block) => {
         const [appointment] = block.items;
         const laneWidth = width / block.laneCount;
-        const indent = Math.min(block.depth, MAX_INDENT_DEPTH) * CASCADE_INDENT;
         const top = minuteOffsets[block.startMinute];
         const frame = {
           top,
-          left: block.laneIndex * laneWidth + indent,
-          width: laneWidth - indent,
+          left: block.laneIndex * laneWidth,
+          width: laneWidth,
           height: minuteOffsets[block.endMinute] - top,
         };
-        const exposedHeight = minuteOffsets[block.exposedEndMinute] - top;
-        const size = { width: frame.width / scale, height: exposedHeight / scale };
+        const size = { width: frame.width / scale, height: frame.height / scale };
         return (
-          <View key={appointment.id} style={[styles.block, frame, block.depth > 0 && outlineStyle]}>
+          <View key={appointment.id} style={[styles.block, frame]}>
             {block.items.length > 1 ? (
               <GroupBlock block={block} day={column.day} size={size} hasInitials={isShared} />
             ) : (
@@ -82,5 +74,4 @@ export const GridColumn = memo(function GridColumn({
 const styles = StyleSheet.create({
   divider: { position: 'absolute', width: 1, height: '100%' },
   block: { position: 'absolute', paddingLeft: 3, paddingRight: 1, paddingVertical: 1 },
-  outline: { paddingLeft: 1, borderRadius: RADII.badge + 1 },
 });
