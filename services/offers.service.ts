@@ -5,6 +5,7 @@ import type { DealDetails, OfferParty } from '@/types/deals';
 import type { Deal, DealStage, Offer, OfferStatus, PropertyKind } from '@/types/records';
 import { getStageAtLeast } from '@/utils/deals';
 import type { PersonName } from '@/utils/labels';
+import { getDefaultOfferTerms } from '@/utils/offers';
 
 import { isActive, isOneOf } from './database/conditions';
 import type { Reader } from './database/database';
@@ -40,11 +41,8 @@ export async function readDefaultOfferTerms(
 ): Promise<Omit<OfferTerms, 'amount'>> {
   const applicant = await findRecord(reader, 'people', pair.applicant_id);
   const deal = await findOpenDeal(reader, pair);
-  const latestOffer = deal && (await listDealOffers(reader, [deal.id])).at(0);
-  return {
-    buyer_position: applicant?.buyer_position ?? latestOffer?.buyer_position ?? null,
-    conditions: latestOffer?.conditions ?? null,
-  };
+  const dealOffers = deal ? await listDealOffers(reader, [deal.id]) : [];
+  return getDefaultOfferTerms({ applicant, offers: dealOffers });
 }
 
 /** Offers that still stand are first. Each part is ordered from the highest amount. */

@@ -50,6 +50,18 @@ export function listSupersededOffers(offers: Offer[], acceptedOffer: Offer): Off
   );
 }
 
+/** Returns the terms that a new bid starts with. The latest of `offers` is first. */
+export function getDefaultOfferTerms({
+  applicant,
+  offers,
+}: Pick<DealDetails, 'applicant' | 'offers'>): Pick<Offer, 'buyer_position' | 'conditions'> {
+  const latestOffer = offers.at(0);
+  return {
+    buyer_position: applicant?.buyer_position ?? latestOffer?.buyer_position ?? null,
+    conditions: latestOffer?.conditions ?? null,
+  };
+}
+
 /** True if `offer` is accepted on an agreed deal that has no other standing offer. */
 export function isOnlyAgreedOffer(
   { deal, offers }: Pick<DealDetails, 'deal' | 'offers'>,

@@ -11,6 +11,7 @@ import type { Deal, Property } from '@/types/records';
 import { formatDealName } from '@/utils/dealLabels';
 import { formatAddressLine } from '@/utils/labels';
 import { formatPoundsInput, parsePounds } from '@/utils/money';
+import { getDefaultOfferTerms } from '@/utils/offers';
 import { offerSchema } from '@/utils/validation/offer';
 
 import { OfferTermsFields } from './OfferTermsFields';
@@ -26,6 +27,7 @@ export function OfferFormSheet({ property, details }: OfferFormSheetProps) {
   const { kind } = details?.deal ?? property;
   // A first offer for a let is usually the advertised rent.
   const initialAmount = property.kind === 'let' && !details?.offers.length ? property.price : null;
+  const initialTerms = details && getDefaultOfferTerms(details);
 
   function saveOffer(
     writer: RecordWriter,
@@ -52,8 +54,8 @@ export function OfferFormSheet({ property, details }: OfferFormSheetProps) {
       buildValues={(deal) => ({
         applicant_id: deal?.applicant_id ?? null,
         amount: formatPoundsInput(initialAmount),
-        buyer_position: null,
-        conditions: '',
+        buyer_position: kind === 'sale' ? (initialTerms?.buyer_position ?? null) : null,
+        conditions: initialTerms?.conditions ?? '',
       })}
       saveValues={saveOffer}
       feedback={{ message: t('offers.form.saved'), canUndo: true }}
@@ -71,7 +73,7 @@ export function OfferFormSheet({ property, details }: OfferFormSheetProps) {
         property={property}
         selectTextOnFocus
       />
-      <OfferTermsFields propertyId={property.id} kind={kind} />
+      <OfferTermsFields propertyId={property.id} kind={kind} isApplicantEditable={!details} />
     </RecordFormSheet>
   );
 }

@@ -8,13 +8,20 @@ import type { PropertyKind } from '@/types/records';
 
 import { BuyerPositionField } from './BuyerPositionField';
 
-/** The position and conditions start as those already recorded for the form's applicant. */
-export function OfferTermsFields({ propertyId, kind }: { propertyId: string; kind: PropertyKind }) {
+interface OfferTermsFieldsProps {
+  propertyId: string;
+  kind: PropertyKind;
+  /** If true, choosing an applicant fills in the terms that are already recorded for them. */
+  isApplicantEditable: boolean;
+}
+
+export function OfferTermsFields({ propertyId, kind, isApplicantEditable }: OfferTermsFieldsProps) {
   const { t } = useTranslation();
-  const terms = useDefaultOfferTerms(propertyId, useFormField<string | null>('applicant_id').value);
+  const applicantId = useFormField<string | null>('applicant_id').value;
+  const terms = useDefaultOfferTerms(propertyId, isApplicantEditable ? applicantId : null);
   useFieldDefaults({
     buyer_position: kind === 'sale' ? terms?.buyer_position : undefined,
-    conditions: terms?.conditions ?? '',
+    conditions: terms ? (terms.conditions ?? '') : undefined,
   });
 
   return (

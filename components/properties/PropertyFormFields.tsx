@@ -38,7 +38,8 @@ export function PropertyFormFields({
   const [isExpanded, setIsExpanded] = useState(!isNew);
   const ownerRole = getOwnerRole(kind);
   const prefilledOwner = useRecordQuery('people', prefilledOwnerId).data;
-  const isLikelyLet = useHasOnlyLets() || prefilledOwner?.roles.includes('landlord');
+  const hasOnlyLets = useHasOnlyLets();
+  const isLikelyLet = prefilledOwnerId ? prefilledOwner?.roles.includes('landlord') : hasOnlyLets;
   useFieldDefaults({ kind: isNew && !isKindPrefilled && isLikelyLet ? 'let' : undefined });
 
   return (

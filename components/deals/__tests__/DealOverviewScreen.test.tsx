@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { offers } from '@/services/database/schema';
 import { buildRivalOffers } from '@/testing/dealFixtures';
@@ -198,6 +198,19 @@ describe('offers', () => {
         conditions: 'Subject to survey',
       }),
     );
+  });
+
+  it('keeps the conditions of the previous offer through Reload', async () => {
+    const { deal, tables } = buildRivalOffers({ offer: { conditions: 'Subject to survey' } });
+    const { server } = await renderApp(`/deal/${deal.id}`, { tables });
+    await pressButton('Record offer');
+    await screen.findByDisplayValue('Subject to survey');
+    server.store.putRecord('deals', { ...deal, value: 61_500_000, updated_by_id: COLLEAGUE_ID });
+
+    await pressButton('Reload');
+
+    await waitFor(() => expect(screen.queryByText('Reload')).toBeNull());
+    expect(screen.getByDisplayValue('Subject to survey')).toBeOnTheScreen();
   });
 
   it('offers to close the deal and relist the property when its accepted offer is withdrawn', async () => {

@@ -103,6 +103,20 @@ describe('a new property', () => {
     expect(await findCheckedRadio('To let')).toBeOnTheScreen();
   });
 
+  it('is saved as a sale for a vendor, in an agency that has only lets', async () => {
+    const vendor = buildPerson({ roles: ['vendor'] });
+    const { reader } = await renderApp(`/person/${vendor.id}`, {
+      tables: { people: [vendor], properties: [flat] },
+    });
+
+    await openQuickAdd('Property');
+    await saveProperty();
+
+    expect(await reader.select().from(properties)).toContainEqual(
+      expect.objectContaining({ owner_person_id: vendor.id, kind: 'sale' }),
+    );
+  });
+
   it('starts as a let while the list is filtered to lets', async () => {
     await renderApp('/properties', { tables: { properties: [house, flat] } });
     await pressButton('Sale or let');
