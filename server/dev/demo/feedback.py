@@ -6,14 +6,15 @@ from fanlight.models.viewing_feedback import InterestLevel
 
 
 def choose_feedback(history: History, address: str, interest: InterestLevel) -> tuple[str, str]:
-    """Return a price opinion, and a vendor comment that `address` does not have yet."""
+    """Return a price opinion and a vendor comment, which repeats only if `address` has them all."""
+    all_feedback = PHRASES["feedback"][interest]
     used_comments = history.comments_by_address[address]
     unused_feedback = [
         (price_opinion, comment)
-        for price_opinion, comment in PHRASES["feedback"][interest]
+        for price_opinion, comment in all_feedback
         if comment not in used_comments
     ]
-    price_opinion, comment = history.random.choice(unused_feedback)
+    price_opinion, comment = history.random.choice(unused_feedback or all_feedback)
     used_comments.add(comment)
     return price_opinion, comment
 
